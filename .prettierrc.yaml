@@ -1,0 +1,3 @@
+printWidth: 100
+semi: false
+singleQuote: true

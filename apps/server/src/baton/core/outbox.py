@@ -1,0 +1,153 @@
+"""The executing side of the transactional outbox."""
+
+from datetime import timedelta
+from typing import Any
+
+import structlog
+from sqlalchemy import delete, exists, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from baton.core.clock import get_current_time
+from baton.core.context import AppContext
+from baton.core.jobs import REPUBLISH_DELAY, Job
+from baton.core.tasks import RetryJobError, Task, load_tasks
+from baton.models.outbox_job import OutboxJob
+
+MAX_ATTEMPT_COUNT = 8
+POLL_BATCH_SIZE = 500
+
+logger = structlog.get_logger()
+
+EarlierJob = aliased(OutboxJob)
+IS_FIRST_IN_ORDER = ~exists().where(
+    EarlierJob.ordering_key == OutboxJob.ordering_key,
+    EarlierJob.id < OutboxJob.id,
+    EarlierJob.failed_at.is_(None),
+)
+
+
+class Outbox:
+    def __init__(self, context: AppContext) -> None:
+        self._context = context
+        self._database = context.database
+        self._tasks = load_tasks()
+
+    def schedule_periodic_jobs(self) -> None:
+        now = get_current_time()
+        periodic_jobs = [task.job_class for task in self._tasks.values() if task.interval]
+        with self._database.begin() as session:
+            for job in periodic_jobs:
+                session.execute(
+                    insert(OutboxJob)
+                    .values(kind=job.kind, schedule_key=job.kind, queue=job.queue, payload={})
+                    .values(run_at=now, publish_at=now)
+                    .on_conflict_do_nothing()
+                )
+
+    def publish_due_jobs(self) -> None:
+        """Publish scheduled jobs, jobs that the broker lost and jobs whose lease expired."""
+        now = get_current_time()
+        due_job_ids = (
+            select(OutboxJob.id)
+            .where(OutboxJob.failed_at.is_(None), OutboxJob.publish_at <= now, IS_FIRST_IN_ORDER)
+            .order_by(OutboxJob.publish_at)
+            .limit(POLL_BATCH_SIZE)
+            .with_for_update(skip_locked=True)
+        )
+        with self._database.begin() as session:
+            due_jobs = session.execute(
+                update(OutboxJob)
+                .where(OutboxJob.id.in_(due_job_ids))
+                .values(publish_at=now + REPUBLISH_DELAY)
+                .returning(OutboxJob.id, OutboxJob.queue)
+            ).all()
+        for job_id, queue in sorted(due_jobs):
+            self._database.job_publisher.publish_job(job_id, queue)
+
+    def run_job(self, job_id: int) -> None:
+        """Run the job unless it is finished, leased, not due or behind another in its order."""
+        row = self._lease_job(job_id)
+        if row is None:
+            return
+        task = self._tasks[row.kind]
+        job = task.job_class.model_validate(row.payload)
+        try:
+            task.handle_job(self._context, job)
+        except RetryJobError as retry:
+            self._reschedule_job(row, retry.delay, attempt_count=0)
+        except Exception:
+            logger.exception("job_failed", job_id=row.id, kind=row.kind, attempt=row.attempt_count)
+            self._retry_or_fail_job(row, task, job)
+        else:
+            self._complete_job(row, task)
+
+    def _lease_job(self, job_id: int) -> OutboxJob | None:
+        now = get_current_time()
+        with self._database.begin() as session:
+            row = session.scalar(
+                select(OutboxJob)
+                .where(
+                    OutboxJob.id == job_id,
+                    OutboxJob.failed_at.is_(None),
+                    OutboxJob.run_at <= now,
+                    or_(OutboxJob.lease_expires_at.is_(None), OutboxJob.lease_expires_at <= now),
+                    IS_FIRST_IN_ORDER,
+                )
+                .with_for_update()
+            )
+            if row is not None:
+                row.lease_expires_at = row.publish_at = now + self._tasks[row.kind].lease_duration
+                row.attempt_count += 1
+            return row
+
+    def _complete_job(self, row: OutboxJob, task: Task[Any]) -> None:
+        if task.interval:
+            self._reschedule_job(row, task.interval, attempt_count=0)
+            return
+        with self._database.begin() as session:
+            session.execute(delete(OutboxJob).where(OutboxJob.id == row.id))
+        self._publish_next_in_order(row)
+
+    def _retry_or_fail_job(self, row: OutboxJob, task: Task[Any], job: Job) -> None:
+        if row.attempt_count < MAX_ATTEMPT_COUNT:
+            backoff = timedelta(seconds=2 ** (row.attempt_count - 1))
+            self._reschedule_job(row, backoff, row.attempt_count)
+        elif task.interval:
+            self._reschedule_job(row, task.interval, attempt_count=0)
+        else:
+            if task.handle_failure:
+                task.handle_failure(self._context, job)
+            self._update_job(row, failed_at=get_current_time())
+            self._publish_next_in_order(row)
+
+    def _reschedule_job(self, row: OutboxJob, delay: timedelta, attempt_count: int) -> None:
+        run_at = get_current_time() + delay
+        self._update_job(
+            row,
+            run_at=run_at,
+            publish_at=run_at,
+            lease_expires_at=None,
+            attempt_count=attempt_count,
+        )
+
+    def _update_job(self, row: OutboxJob, **values: object) -> None:
+        with self._database.begin() as session:
+            session.execute(update(OutboxJob).where(OutboxJob.id == row.id).values(**values))
+
+    def _publish_next_in_order(self, finished_row: OutboxJob) -> None:
+        if finished_row.ordering_key is None:
+            return
+        # A separate transaction: it must see jobs that were enqueued while `finished_row` existed.
+        with self._database.begin() as session:
+            next_job = session.execute(
+                select(OutboxJob.id, OutboxJob.queue)
+                .where(
+                    OutboxJob.ordering_key == finished_row.ordering_key,
+                    OutboxJob.failed_at.is_(None),
+                )
+                .order_by(OutboxJob.id)
+                .limit(1)
+            ).first()
+        if next_job is not None:
+            self._database.job_publisher.publish_job(next_job.id, next_job.queue)

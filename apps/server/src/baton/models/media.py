@@ -1,0 +1,28 @@
+from enum import StrEnum, auto
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baton.models.base import Base, CreatedAt, PrimaryKey, WorkspaceId
+
+
+class MediaState(StrEnum):
+    PENDING = auto()
+    READY = auto()
+    FAILED = auto()
+
+
+class Media(Base):
+    __tablename__ = "media"
+
+    id: Mapped[PrimaryKey]
+    workspace_id: Mapped[WorkspaceId]
+    # Inbound WhatsApp media is pending until the worker has copied it.
+    state: Mapped[MediaState] = mapped_column(default=MediaState.READY)
+    storage_key: Mapped[str]
+    mime: Mapped[str]
+    size_bytes: Mapped[int] = mapped_column(default=0)
+    file_name: Mapped[str]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    duration_s: Mapped[int | None]
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,23 @@
+from typing import Any
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baton.models.base import Base, PrimaryKey, WorkspaceId
+
+
+class Template(Base):
+    __tablename__ = "template"
+    __table_args__ = (UniqueConstraint("workspace_id", "external_id"),)
+
+    id: Mapped[PrimaryKey]
+    workspace_id: Mapped[WorkspaceId]
+    external_id: Mapped[str]
+    name: Mapped[str]
+    language: Mapped[str]
+    body: Mapped[str]
+    variable_count: Mapped[int]
+    approved: Mapped[bool]
+    # The `components` array as the Cloud API lists it.
+    components: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)

@@ -1,0 +1,131 @@
+"""Answers one customer message. No connection or lock is held during the assistant call."""
+
+from datetime import timedelta
+
+import structlog
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from baton.core.context import AppContext
+from baton.models.conversation import Conversation
+from baton.models.message import Message, MessageSender, MessageType
+from baton.models.notification import NotificationKind
+from baton.modules.assistant.history import load_chat_turns
+from baton.modules.conversations.handoff import HandoffReason, hand_off_conversation
+from baton.modules.conversations.jobs import AnswerMessageJob
+from baton.modules.conversations.locking import lock_message
+from baton.modules.conversations.outbound import send_reply
+from baton.modules.conversations.periods import record_agent_needed
+from baton.modules.conversations.preview import build_preview
+from baton.modules.notifications.service import list_responsible_members, notify_members
+from baton.providers.assistant.interface import (
+    HANDOFF_TOKEN,
+    Assistant,
+    AssistantRequest,
+    AssistantTimeoutError,
+)
+
+# These limits stop a loop with a customer's auto-responder.
+MAX_REPLY_COUNTS = {timedelta(minutes=2): 15, timedelta(hours=24): 40}
+
+logger = structlog.get_logger()
+
+
+def answer_message(context: AppContext, job: AnswerMessageJob) -> None:
+    with context.database.begin() as session:
+        conversation, question = lock_message(session, job.message_id)
+        if not question.is_awaiting_assistant:
+            return
+        if not conversation.is_assistant_active:
+            pass_question_to_members(session, conversation, question)
+            return
+        if reason := find_handoff_reason(session, conversation, question):
+            hand_off_conversation(session, conversation, reason)
+            return
+        request = AssistantRequest(
+            conversation.workspace.assistant_knowledge, load_chat_turns(session, question)
+        )
+    store_outcome(context, job, call_assistant(context.providers.assistant, request))
+
+
+def hand_off_unanswered_message(context: AppContext, job: AnswerMessageJob) -> None:
+    store_outcome(context, job, HandoffReason.SERVICE_ERROR)
+
+
+def find_handoff_reason(
+    session: Session, conversation: Conversation, question: Message
+) -> HandoffReason | None:
+    if not conversation.is_window_open:
+        return HandoffReason.WINDOW_CLOSED
+    if question.type is not MessageType.TEXT:
+        return HandoffReason.UNREADABLE_ATTACHMENT
+    if is_reply_limit_reached(session, conversation):
+        return HandoffReason.REPLY_LIMIT
+    return None
+
+
+def is_reply_limit_reached(session: Session, conversation: Conversation) -> bool:
+    reply_ages = session.scalars(
+        select(func.age(func.now(), Message.created_at)).where(
+            Message.conversation_id == conversation.id,
+            Message.sender == MessageSender.BOT,
+            Message.created_at > func.now() - max(MAX_REPLY_COUNTS),
+        )
+    ).all()
+    return any(
+        sum(age < interval for age in reply_ages) >= max_count
+        for interval, max_count in MAX_REPLY_COUNTS.items()
+    )
+
+
+def call_assistant(assistant: Assistant, request: AssistantRequest) -> Message | HandoffReason:
+    try:
+        text = assistant.generate_reply(request)
+    except AssistantTimeoutError:
+        return HandoffReason.TIMED_OUT
+    except Exception:
+        logger.exception("assistant_call_failed")
+        return HandoffReason.SERVICE_ERROR
+    if HANDOFF_TOKEN in text:
+        return HandoffReason.HANDED_OVER
+    return Message(sender=MessageSender.BOT, type=MessageType.TEXT, body=text)
+
+
+def store_outcome(
+    context: AppContext, job: AnswerMessageJob, outcome: Message | HandoffReason
+) -> None:
+    with context.database.begin() as session:
+        conversation, question = lock_message(session, job.message_id)
+        # A take-over or close during the assistant call cleared the flag.
+        if not question.is_awaiting_assistant:
+            return
+        if not conversation.is_assistant_active:
+            pass_question_to_members(session, conversation, question)
+        elif isinstance(outcome, HandoffReason):
+            hand_off_conversation(session, conversation, outcome)
+        else:
+            store_reply(session, conversation, question, outcome)
+
+
+def store_reply(
+    session: Session, conversation: Conversation, question: Message, reply: Message
+) -> None:
+    question.is_awaiting_assistant = False
+    next_question_created_at = session.scalar(
+        select(func.min(Message.created_at)).where(
+            Message.conversation_id == conversation.id, Message.is_awaiting_assistant
+        )
+    )
+    send_reply(session, conversation, reply)
+    conversation.awaiting_reply_since = next_question_created_at
+
+
+def pass_question_to_members(
+    session: Session, conversation: Conversation, question: Message
+) -> None:
+    """Handle a question that was queued before an admin turned the assistant off."""
+    question.is_awaiting_assistant = False
+    record_agent_needed(session, conversation, question.created_at)
+    members = list_responsible_members(session, conversation)
+    preview = build_preview(question)
+    notify_members(session, members, conversation, NotificationKind.MESSAGE, preview, question.id)

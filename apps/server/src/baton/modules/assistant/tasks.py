@@ -1,0 +1,5 @@
+from baton.core.tasks import Task
+from baton.modules.assistant.replies import answer_message, hand_off_unanswered_message
+from baton.modules.conversations.jobs import AnswerMessageJob
+
+TASKS = [Task(AnswerMessageJob, answer_message, handle_failure=hand_off_unanswered_message)]

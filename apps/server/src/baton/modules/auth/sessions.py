@@ -1,0 +1,70 @@
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.orm import Session
+
+from baton.core.clock import get_current_time
+from baton.core.encryption import derive_key
+from baton.core.errors import UnauthenticatedError
+from baton.core.events import EventReference, publish_event
+from baton.core.settings import Settings
+from baton.models.auth_session import AuthSession
+from baton.models.member import Member
+from baton.models.workspace import Workspace
+from baton.modules.auth.identity import Identity
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+SESSION_REVOKED_EVENT_TYPE = "session.revoked"
+
+IDENTITY_STATEMENT = (
+    select(Member, Workspace)
+    .select_from(AuthSession)
+    .join(Member)
+    .join(Workspace)
+    .where(AuthSession.id == bindparam("auth_session_id"), Member.removed_at.is_(None))
+)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(derive_key(settings, "session-token"), TOKEN_ALGORITHM)
+
+
+def create_session_token(session: Session, settings: Settings, member: Member) -> str:
+    expires_at = get_current_time() + SESSION_LIFETIME
+    auth_session = AuthSession(member_id=member.id, expires_at=expires_at)
+    session.add(auth_session)
+    session.flush()
+    claims = {"jti": str(auth_session.id), "exp": expires_at}
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def decode_session_token(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("bearer token is missing, invalid or expired") from error
+    return UUID(claims["jti"])
+
+
+def load_identity(session: Session, auth_session_id: UUID) -> Identity:
+    row = session.execute(IDENTITY_STATEMENT, {"auth_session_id": auth_session_id}).first()
+    if row is None:
+        raise UnauthenticatedError(f"auth_session_id={auth_session_id} is revoked")
+    return Identity(auth_session_id, row.Member, row.Workspace)
+
+
+def revoke_sessions(session: Session, member: Member, auth_session_ids: list[UUID]) -> None:
+    """Revoke the sessions' tokens, close their sockets and stop pushes to the member."""
+    session.execute(delete(AuthSession).where(AuthSession.id.in_(auth_session_ids)))
+    stored_member = session.get_one(Member, member.id)
+    stored_member.push_token = stored_member.push_platform = stored_member.last_active_at = None
+    for auth_session_id in auth_session_ids:
+        reference = EventReference(
+            type=SESSION_REVOKED_EVENT_TYPE,
+            workspace_id=member.workspace_id,
+            entity_id=auth_session_id,
+        )
+        publish_event(session, reference)

@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from baton.core.errors import NotFoundError
+from baton.models.conversation import Conversation, ConversationStatus
+from baton.models.member import Member
+from baton.modules.members.schemas import MemberPage, MemberResponse, MemberSummary
+
+
+def list_active_members(session: Session, workspace_id: UUID) -> list[Member]:
+    return list(
+        session.scalars(
+            select(Member)
+            .where(Member.workspace_id == workspace_id, Member.removed_at.is_(None))
+            .order_by(Member.display_name, Member.id)
+        )
+    )
+
+
+def get_active_member(session: Session, workspace_id: UUID, member_id: UUID) -> Member:
+    member = session.get(Member, member_id)
+    if member is None or member.workspace_id != workspace_id or member.removed_at:
+        raise NotFoundError(f"member_id={member_id} does not exist")
+    return member
+
+
+def count_open_conversations(session: Session, workspace_id: UUID) -> dict[UUID | None, int]:
+    """Count the conversations that are not closed, by `assignee_member_id`."""
+    rows = session.execute(
+        select(Conversation.assignee_member_id, func.count())
+        .where(
+            Conversation.workspace_id == workspace_id,
+            Conversation.status.in_([ConversationStatus.OPEN, ConversationStatus.IN_PROGRESS]),
+        )
+        .group_by(Conversation.assignee_member_id)
+    )
+    return {row[0]: row[1] for row in rows}
+
+
+def list_members(session: Session, workspace_id: UUID) -> MemberPage:
+    conversation_counts = count_open_conversations(session, workspace_id)
+    return MemberPage(
+        items=[
+            MemberResponse(
+                **dict(MemberSummary.model_validate(member)),
+                open_conversation_count=conversation_counts.get(member.id, 0),
+            )
+            for member in list_active_members(session, workspace_id)
+        ]
+    )

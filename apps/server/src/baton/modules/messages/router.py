@@ -1,0 +1,47 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from baton.core.context import DatabaseDependency
+from baton.core.errors import describe_errors
+from baton.core.pagination import PageQuery
+from baton.modules.auth.dependencies import AUTHENTICATED_ROUTE_ERRORS, CurrentMember
+from baton.modules.messages import queries, service
+from baton.modules.messages.errors import MessageIdConflictError, WindowClosedError
+from baton.modules.messages.schemas import MessagePage, MessageResponse, SendMessageRequest
+
+router = APIRouter(tags=["messages"], responses=AUTHENTICATED_ROUTE_ERRORS)
+
+
+@router.get("/conversations/{conversation_id}/messages")
+def list_messages(
+    conversation_id: UUID,
+    query: Annotated[PageQuery, Query()],
+    member: CurrentMember,
+    database: DatabaseDependency,
+) -> MessagePage:
+    with database.begin() as session:
+        return queries.list_messages(session, member, conversation_id, query)
+
+
+@router.post(
+    "/conversations/{conversation_id}/messages",
+    responses=describe_errors(MessageIdConflictError, WindowClosedError),
+)
+def send_message(
+    conversation_id: UUID,
+    body: SendMessageRequest,
+    member: CurrentMember,
+    database: DatabaseDependency,
+) -> MessageResponse:
+    with database.begin() as session:
+        return service.send_message(session, member, conversation_id, body)
+
+
+@router.post("/messages/{message_id}/retry", responses=describe_errors(WindowClosedError))
+def retry_message(
+    message_id: UUID, member: CurrentMember, database: DatabaseDependency
+) -> MessageResponse:
+    with database.begin() as session:
+        return service.retry_message(session, member, message_id)

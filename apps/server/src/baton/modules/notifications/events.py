@@ -1,0 +1,36 @@
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from baton.core.events import EventDefinition, EventReference, publish_event
+from baton.core.schemas import ResponseModel
+from baton.models.notification import Notification, NotificationKind
+
+
+class NotificationEvent(ResponseModel):
+    type: Literal["notification"] = "notification"
+    id: UUID
+    kind: NotificationKind
+    conversation_id: UUID | None
+    message_id: UUID | None
+    title: str
+    body: str
+
+
+def publish_notification(session: Session, notification: Notification) -> None:
+    reference = EventReference(
+        type="notification", workspace_id=notification.workspace_id, entity_id=notification.id
+    )
+    publish_event(session, reference)
+
+
+def load_notification_events(
+    session: Session, reference: EventReference, _member_ids: set[UUID]
+) -> dict[UUID, NotificationEvent]:
+    notification = session.get_one(Notification, reference.entity_id)
+    event = NotificationEvent.model_validate(notification)
+    return dict.fromkeys(notification.recipient_member_ids, event)
+
+
+EVENTS = [EventDefinition("notification", NotificationEvent, load_notification_events)]

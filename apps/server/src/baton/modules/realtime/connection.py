@@ -1,0 +1,40 @@
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+
+from fastapi import WebSocket, WebSocketDisconnect
+
+from baton.modules.realtime.registry import CloseCode, SocketRegistry, Subscriber
+
+LISTENER_TIMEOUT_SECONDS = 5
+
+
+async def serve_socket(
+    websocket: WebSocket, subscriber: Subscriber, handle_frame: Callable[[str], Awaitable[None]]
+) -> None:
+    """Accept `websocket` and exchange frames until either side closes it.
+
+    The subscriber is registered before the handshake completes, so a client that refetches when
+    its socket opens misses no change.
+    """
+    registry: SocketRegistry = websocket.app.state.socket_registry
+    try:
+        await asyncio.wait_for(registry.listening.wait(), LISTENER_TIMEOUT_SECONDS)
+    except TimeoutError:
+        await websocket.close(CloseCode.TRY_AGAIN_LATER)
+        return
+    with registry.register_subscriber(subscriber):
+        await websocket.accept()
+        sender_task = asyncio.create_task(send_queued_frames(websocket, subscriber))
+        try:
+            while (message := await websocket.receive())["type"] == "websocket.receive":
+                await handle_frame(message.get("text") or "")
+        finally:
+            sender_task.cancel()
+
+
+async def send_queued_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
+    with suppress(WebSocketDisconnect):
+        while not isinstance(frame := await subscriber.frames.get(), CloseCode):
+            await websocket.send_text(frame)
+        await websocket.close(frame)

@@ -1,0 +1,13 @@
+from baton.core.tasks import Task
+from baton.modules.conversations.jobs import DispatchMessageJob
+from baton.modules.whatsapp.dispatch import (
+    dispatch_message,
+    expire_dispatch,
+    fail_undispatched_message,
+)
+from baton.modules.whatsapp.jobs import ExpireDispatchJob
+
+TASKS = [
+    Task(DispatchMessageJob, dispatch_message, handle_failure=fail_undispatched_message),
+    Task(ExpireDispatchJob, expire_dispatch),
+]

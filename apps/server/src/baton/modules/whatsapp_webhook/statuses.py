@@ -1,0 +1,49 @@
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import Session
+
+from baton.models.message import DeliveryStatus, Message, MessageSender
+from baton.modules.conversations.locking import lock_message
+from baton.modules.messages.delivery import advance_delivery, fail_delivery
+from baton.modules.whatsapp.error_codes import get_delivery_failure
+from baton.modules.whatsapp_webhook.schemas import WebhookStatus
+
+SUCCESS_STATUSES = {
+    "sent": DeliveryStatus.SENT,
+    "delivered": DeliveryStatus.DELIVERED,
+    "read": DeliveryStatus.READ,
+    "played": DeliveryStatus.READ,
+}
+
+
+def find_message_id(session: Session, workspace_id: UUID, status: WebhookStatus) -> UUID | None:
+    conditions = [Message.external_id == status.id]
+    # The callback data identifies a message whose send response is not stored yet.
+    with suppress(ValueError):
+        conditions.append(Message.id == UUID(status.biz_opaque_callback_data or ""))
+    return session.scalar(
+        select(Message.id).where(
+            Message.workspace_id == workspace_id,
+            Message.sender != MessageSender.CUSTOMER,
+            or_(*conditions),
+        )
+    )
+
+
+def apply_status(session: Session, workspace_id: UUID, status: WebhookStatus) -> None:
+    message_id = find_message_id(session, workspace_id, status)
+    if message_id is None:
+        return
+    conversation, message = lock_message(session, message_id)
+    if status.id not in (message.previous_external_ids or []):
+        message.external_id = status.id
+    elif status.status in ("sent", "failed"):
+        # These describe the attempt before an explicit retry, not the retry.
+        return
+    if status.status in SUCCESS_STATUSES:
+        advance_delivery(session, conversation, message, SUCCESS_STATUSES[status.status])
+    elif status.status == "failed":
+        failure = get_delivery_failure(status.error_code)
+        fail_delivery(session, conversation, message, failure, status.error_code)

@@ -1,0 +1,26 @@
+from dataclasses import dataclass
+
+import httpx2
+
+from baton.core.settings import Settings
+from baton.providers.assistant.built_in import BuiltInAssistant
+from baton.providers.assistant.interface import Assistant
+from baton.providers.push.interface import PushSender
+from baton.providers.whatsapp.cloud_api import REQUEST_TIMEOUT, CloudApiClient
+from baton.providers.whatsapp.interface import WhatsAppClient
+
+
+@dataclass(frozen=True)
+class Providers:
+    """The adapters for external services. `None` means that the service is not configured."""
+
+    whatsapp: WhatsAppClient
+    assistant: Assistant
+    push_sender: PushSender | None = None
+
+
+def create_providers(settings: Settings) -> Providers:
+    return Providers(
+        whatsapp=CloudApiClient(httpx2.Client(timeout=REQUEST_TIMEOUT), settings.whatsapp_api_url),
+        assistant=BuiltInAssistant(),
+    )

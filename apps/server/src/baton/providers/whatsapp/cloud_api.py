@@ -1,0 +1,89 @@
+from http import HTTPStatus
+from typing import Any
+
+import httpx2
+from pydantic import AliasPath, BaseModel, Field, ValidationError
+
+from baton.providers.whatsapp.interface import (
+    OutboundMessage,
+    WhatsAppCredentials,
+    WhatsAppError,
+    WhatsAppOutcomeUnknownError,
+    WhatsAppRejectedError,
+)
+
+REQUEST_TIMEOUT = httpx2.Timeout(15, connect=5)
+RETRYABLE_ERROR_CODES = {1, 2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004}
+
+
+class GraphErrorBody(BaseModel):
+    code: int = Field(validation_alias=AliasPath("error", "code"))
+    is_transient: bool = Field(default=False, validation_alias=AliasPath("error", "is_transient"))
+
+
+class SendResponseBody(BaseModel):
+    message_id: str = Field(validation_alias=AliasPath("messages", 0, "id"))
+
+
+class CloudApiClient:
+    def __init__(self, http_client: httpx2.Client, api_url: str) -> None:
+        self._http_client = http_client
+        self._api_url = api_url.rstrip("/")
+
+    def send_message(self, credentials: WhatsAppCredentials, message: OutboundMessage) -> str:
+        response = self._send_request(
+            credentials,
+            "POST",
+            f"/{credentials.phone_number_id}/messages",
+            json=build_message_body(message),
+        )
+        try:
+            return SendResponseBody.model_validate_json(response.content).message_id
+        except ValidationError as error:
+            raise WhatsAppOutcomeUnknownError("send response has no messages[0].id") from error
+
+    def _send_request(
+        self, credentials: WhatsAppCredentials, method: str, path: str, **options: Any
+    ) -> httpx2.Response:
+        headers = {"Authorization": f"Bearer {credentials.access_token}"}
+        try:
+            response = self._http_client.request(
+                method, self._api_url + path, headers=headers, **options
+            )
+        except (httpx2.ConnectError, httpx2.ConnectTimeout, httpx2.PoolTimeout) as error:
+            raise WhatsAppRejectedError(None, is_retryable=True) from error
+        except httpx2.RequestError as error:
+            raise WhatsAppOutcomeUnknownError(f"{method} {path} raised {error!r}") from error
+        if not response.is_success:
+            raise classify_error_response(response)
+        return response
+
+
+def build_message_body(message: OutboundMessage) -> dict[str, Any]:
+    body: dict[str, Any] = {
+        "messaging_product": "whatsapp",
+        "recipient_type": "individual",
+        "biz_opaque_callback_data": message.callback_data,
+        "type": message.type,
+        message.type: message.content,
+    }
+    if message.recipient_phone:
+        body["to"] = message.recipient_phone
+    else:
+        body["recipient"] = message.recipient_user_id
+    if message.quoted_external_id:
+        body["context"] = {"message_id": message.quoted_external_id}
+    return body
+
+
+def classify_error_response(response: httpx2.Response) -> WhatsAppError:
+    is_rate_limited = response.status_code == HTTPStatus.TOO_MANY_REQUESTS
+    unknown_outcome = WhatsAppOutcomeUnknownError(f"status_code={response.status_code}")
+    try:
+        body = GraphErrorBody.model_validate_json(response.content)
+    except ValidationError:
+        if response.is_server_error:
+            return unknown_outcome
+        return WhatsAppRejectedError(None, is_retryable=is_rate_limited)
+    is_retryable = body.code in RETRYABLE_ERROR_CODES or body.is_transient or is_rate_limited
+    return WhatsAppRejectedError(body.code, is_retryable=is_retryable)

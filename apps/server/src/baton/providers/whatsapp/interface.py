@@ -1,0 +1,45 @@
+from dataclasses import dataclass, field
+from typing import Any, Protocol
+
+
+@dataclass(frozen=True)
+class WhatsAppCredentials:
+    phone_number_id: str
+    business_account_id: str
+    access_token: str = field(repr=False)
+
+
+@dataclass(frozen=True)
+class OutboundMessage:
+    # Returned in status webhooks, which can arrive before the send response.
+    callback_data: str
+    # E.164. When it is None, the message is addressed to `recipient_user_id`.
+    recipient_phone: str | None
+    recipient_user_id: str | None
+    type: str
+    # The Cloud API object that `type` names.
+    content: dict[str, Any]
+    quoted_external_id: str | None = None
+
+
+class WhatsAppError(Exception):
+    """A Cloud API call failed."""
+
+
+class WhatsAppRejectedError(WhatsAppError):
+    """The request had no effect. `code` is None when the API returned no error code."""
+
+    def __init__(self, code: int | None, *, is_retryable: bool) -> None:
+        super().__init__(f"Cloud API request failed with code={code}, is_retryable={is_retryable}")
+        self.code = code
+        self.is_retryable = is_retryable
+
+
+class WhatsAppOutcomeUnknownError(WhatsAppError):
+    """The request may have taken effect, so repeating a send could deliver it twice."""
+
+
+class WhatsAppClient(Protocol):
+    def send_message(self, credentials: WhatsAppCredentials, message: OutboundMessage) -> str:
+        """Send `message` and return its WhatsApp message id."""
+        ...

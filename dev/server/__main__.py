@@ -1,0 +1,54 @@
+"""Prepares the dev database, then runs the API, the worker and the simulator."""
+
+import os
+import signal
+import subprocess
+import sys
+from typing import Annotated
+
+import typer
+
+from baton.core.migrations import migrate_database
+from dev.server.config import API_URL, SIMULATOR_URL, get_database_url
+from dev.server.context import create_dev_context
+from dev.server.databases import create_database_if_absent, drop_database
+from dev.server.seed.logins import LOGIN_DESCRIPTIONS, PASSWORD
+from dev.server.seed.sample_data import seed_database_once
+
+PROCESS_MODULES = ["dev.server.simulator", "dev.server.api", "dev.server.worker"]
+
+
+def print_addresses() -> None:
+    print(f"\nAPI        {API_URL}\nSimulator  {SIMULATOR_URL}")
+    print(f"\nTest logins, all with the password {PASSWORD}")
+    for email, description in LOGIN_DESCRIPTIONS.items():
+        print(f"  {email:<25}{description}", flush=True)
+
+
+def run_processes() -> None:
+    """Run until a signal arrives or one process exits, then stop the others."""
+    processes = [subprocess.Popen([sys.executable, "-m", module]) for module in PROCESS_MODULES]
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: sys.exit(0))
+    try:
+        os.wait()
+        sys.exit(1)
+    finally:
+        for process in processes:
+            process.terminate()
+        for process in processes:
+            process.wait()
+
+
+def main(reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False) -> None:
+    database_url = get_database_url()
+    if reset:
+        drop_database(database_url)
+    create_database_if_absent(database_url)
+    migrate_database(database_url)
+    seed_database_once(create_dev_context())
+    print_addresses()
+    run_processes()
+
+
+typer.run(main)

@@ -1,0 +1,26 @@
+"""The entry point of the simulator."""
+
+from fastapi import FastAPI
+
+from baton.core.server import serve_app
+from dev.server.config import API_URL, SIMULATOR_PORT
+from dev.server.context import create_dev_context, create_local_client
+from dev.server.seed.accounts import IsolatedWorkspace, create_isolated_workspace
+from dev.simulator.app import create_simulator_app, reset_simulator_state
+
+
+def create_dev_simulator_app() -> FastAPI:
+    context = create_dev_context()
+    app = create_simulator_app()
+    reset_simulator_state(app, create_local_client(API_URL))
+
+    @app.post("/workspaces")
+    def create_workspace() -> IsolatedWorkspace:
+        with context.database.begin() as session:
+            return create_isolated_workspace(session, context.settings)
+
+    return app
+
+
+if __name__ == "__main__":
+    serve_app(create_dev_simulator_app(), "127.0.0.1", SIMULATOR_PORT)

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Baton simulator</title>
+    <link rel="stylesheet" href="styles.css" />
+    <script type="module" src="panels/whatsapp.js"></script>
+    <script type="module" src="panels/assistant.js"></script>
+    <script type="module" src="panels/pushes.js"></script>
+  </head>
+  <body>
+    <header>
+      <h1>Baton simulator</h1>
+      <p>Be the customer. Nothing here leaves this computer.</p>
+    </header>
+    <main></main>
+  </body>
+</html>
