@@ -3,7 +3,7 @@
 Prints its HTTP and WebSocket URLs as one JSON line, and runs until its standard input closes.
 
     POST /auth/login   Signs in admin@example.com; noworkspace@example.com gets 403
-    POST /events       Replays an array of events to every connected socket
+    POST /events       Replays the `events` array to every connected socket
     POST /disconnect   Closes every socket
 """
 
@@ -43,7 +43,7 @@ class RequestHandler(BaseHTTPRequestHandler):
             if self.path == "/disconnect":
                 connection.close()
             elif self.path == "/events":
-                for event in body:
+                for event in body["events"]:
                     connection.send(json.dumps(event))
         self.send_json(HTTPStatus.OK, {})
 

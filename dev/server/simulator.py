@@ -1,6 +1,9 @@
 """The entry point of the simulator."""
 
-from fastapi import FastAPI
+from http import HTTPStatus
+
+import httpx2
+from fastapi import FastAPI, Response
 
 from baton.core.server import serve_app
 from dev.server.config import API_URL, SIMULATOR_PORT
@@ -12,7 +15,16 @@ from dev.simulator.app import create_simulator_app, reset_simulator_state
 def create_dev_simulator_app() -> FastAPI:
     context = create_dev_context()
     app = create_simulator_app()
-    reset_simulator_state(app, create_local_client(API_URL))
+    server_client = create_local_client(API_URL)
+    reset_simulator_state(app, server_client)
+
+    @app.get("/api-health")
+    def get_api_health() -> Response:
+        """Lets a test runner wait for the simulator and the API with one URL."""
+        try:
+            return Response(status_code=server_client.get("/health").status_code)
+        except httpx2.ConnectError:
+            return Response(status_code=HTTPStatus.SERVICE_UNAVAILABLE)
 
     @app.post("/workspaces")
     def create_workspace() -> IsolatedWorkspace:

@@ -16,7 +16,9 @@ const form = addPanel(`
   </form>
 `).querySelector('form')
 
-form.addEventListener('change', () => sendJson('PUT', '/assistant', Object.fromEntries(new FormData(form))))
+form.addEventListener('change', () =>
+  sendJson('PUT', '/assistant', Object.fromEntries(new FormData(form))),
+)
 
 pollJson(
   () => '/assistant',

@@ -22,8 +22,14 @@ function createTranscriptItem({ content, is_inbound }) {
 
 form.addEventListener('submit', async (event) => {
   event.preventDefault()
-  const response = await sendJson('POST', '/whatsapp/inbound', Object.fromEntries(new FormData(form)))
-  panel.querySelector('[role=alert]').textContent = response.ok ? '' : 'Not sent. Is the API running?'
+  const response = await sendJson(
+    'POST',
+    '/whatsapp/inbound',
+    Object.fromEntries(new FormData(form)),
+  )
+  panel.querySelector('[role=alert]').textContent = response.ok
+    ? ''
+    : 'Not sent. Is the API running?'
   if (response.ok) form.elements.text.value = ''
 })
 

@@ -42,6 +42,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("failed_at IS NULL"),
     )
     op.create_table(
+        "rate_limit_counter",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counter")),
+    )
+    op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),

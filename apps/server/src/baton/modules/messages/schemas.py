@@ -30,6 +30,9 @@ class MessageResponse(ResponseModel):
     template_id: UUID | None
     details: MessageDetails | None
     event_kind: SystemEventKind | None
+    reaction: str | None
+    edited_at: datetime | None
+    deleted_at: datetime | None
     external_id: str | None
     delivery: DeliveryStatus
     delivery_failure: DeliveryFailure | None

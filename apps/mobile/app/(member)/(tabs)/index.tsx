@@ -1,0 +1,1 @@
+export { InboxContainer as default } from '@/features/inbox/InboxContainer'

@@ -1,0 +1,1 @@
+export { SignInContainer as default } from '@/features/sign-in/SignInContainer'

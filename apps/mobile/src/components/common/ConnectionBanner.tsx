@@ -1,0 +1,15 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+
+import { Banner } from '@/components/ui/Banner'
+import { useIsOnline } from '@/lib/connectivity'
+import { useSocketStore } from '@/lib/realtime/use-realtime-connection'
+
+export function ConnectionBanner({ offlineMessage }: { offlineMessage: string }) {
+  const isOnline = useIsOnline()
+  // The first reconnection usually succeeds within a second, so it shows no banner.
+  const isReconnecting = useSocketStore((state) => state.failureCount > 1)
+  if (!isOnline) return <Banner icon={WifiOff} message={offlineMessage} />
+  if (isReconnecting) return <Banner icon={RefreshCw} message="Can’t reach Baton. Reconnecting…" />
+  return null
+}

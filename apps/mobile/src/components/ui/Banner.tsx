@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { StyleSheet, View } from 'react-native'
+
+import { useTheme } from '@/theme/theme-context'
+import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
+
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface BannerProps {
+  icon: LucideIcon
+  message: string
+  color?: ColorName
+  onPress?: () => void
+}
+
+export function Banner({ icon, message, color = 'warning', onPress }: BannerProps) {
+  const { getTint } = useTheme()
+  const banner = (
+    <View
+      aria-live="polite"
+      style={[styles.banner, onPress && styles.pressable, { backgroundColor: getTint(color) }]}
+    >
+      <Icon icon={icon} size={16} color={color} />
+      <Text variant="label" color={color} style={styles.message}>
+        {message}
+      </Text>
+      {onPress && <Icon icon={ChevronRight} size={16} color={color} />}
+    </View>
+  )
+  return onPress ? <Touchable onPress={() => onPress()}>{banner}</Touchable> : banner
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 9,
+  },
+  pressable: { minHeight: MIN_TOUCH_SIZE },
+  message: { flex: 1 },
+})

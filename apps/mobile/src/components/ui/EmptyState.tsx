@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { StyleSheet, View } from 'react-native'
+
+import { useTheme } from '@/theme/theme-context'
+import { radius, spacing } from '@/theme/tokens'
+
+import { Button } from './Button'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+interface EmptyStateProps {
+  icon: LucideIcon
+  message: string
+  action?: { label: string; onPress: () => void }
+}
+
+export function EmptyState({ icon, message, action }: EmptyStateProps) {
+  const { colors } = useTheme()
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconFrame, { backgroundColor: colors.surfaceFill }]}>
+        <Icon icon={icon} size={22} />
+      </View>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="secondary" {...action} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+  },
+  iconFrame: { padding: 11, borderRadius: radius.field },
+  message: { maxWidth: 230 },
+})

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '@/theme/tokens'
+
+import { Text } from './Text'
+
+export function GroupTitle({ title, accessory }: { title: string; accessory?: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 15 },
+  title: { flex: 1 },
+})

@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { View } from 'react-native'
+
+import { useTheme } from '@/theme/theme-context'
+import type { ColorName } from '@/theme/tokens'
+
+interface IconProps {
+  icon: LucideIcon
+  size?: number
+  color?: ColorName
+}
+
+export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme()
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
+    </View>
+  )
+}

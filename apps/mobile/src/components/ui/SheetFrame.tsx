@@ -1,0 +1,100 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react'
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useTheme } from '@/theme/theme-context'
+import { radius, spacing, springConfig } from '@/theme/tokens'
+
+import { Text } from './Text'
+
+const DISMISS_DISTANCE = 100
+const DISMISS_VELOCITY = 800
+const sheetSpring = { ...springConfig, overshootClamping: true }
+
+export interface SheetFrameProps extends PropsWithChildren {
+  title?: string
+  /** Stays above the scrolling content, below the title. */
+  header?: ReactNode
+  /** Removes the side padding, for `ListRow` children. */
+  isList?: boolean
+  onClose: () => void
+}
+
+/** A bottom sheet and its backdrop. A `sheets/` route renders it directly; `Sheet` in a modal. */
+export function SheetFrame({ title, header, isList, onClose, children }: SheetFrameProps) {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const offset = useSharedValue(useWindowDimensions().height)
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+
+  useEffect(() => offset.set(withSpring(0, sheetSpring)), [offset])
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.sm)
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      // The sheet always returns, because `onClose` can ask for confirmation and keep it open.
+      offset.set(withSpring(0, sheetSpring))
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) onClose()
+    })
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        onPress={() => onClose()}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { backgroundColor: colors.surface }, offsetStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={[styles.handle, { backgroundColor: colors.border }]} />
+            {title && (
+              <Text role="heading" variant="sheetTitle">
+                {title}
+              </Text>
+            )}
+            {header}
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            isList ? styles.list : styles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handle: { alignSelf: 'center', width: 36, height: 5, marginBottom: spacing.xs, borderRadius: 3 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  list: { paddingHorizontal: 2 },
+})

@@ -1,0 +1,67 @@
+import { useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useTheme } from '@/theme/theme-context'
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
+
+import { Text } from './Text'
+import { hideToast, useToastStore } from './toast-store'
+import { Touchable } from './Touchable'
+
+const TOAST_DURATION_MS = 5000
+// Clears the tab bar and the composer.
+const BOTTOM_OFFSET = 96
+
+export function ToastHost() {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const toast = useToastStore((state) => state.toast)
+
+  useEffect(() => {
+    if (!toast) return
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS)
+    return () => clearTimeout(timeoutId)
+  }, [toast])
+
+  if (!toast) return null
+  const { message, action } = toast
+  return (
+    <KeyboardStickyView
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.inert]}
+    >
+      <View role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Text color="textInverse" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={() => {
+              hideToast()
+              action.onPress()
+            }}
+            style={styles.action}
+          >
+            <Text weight="semibold" color="textInverse">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  inert: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.field,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+})

@@ -1,0 +1,18 @@
+import { AccessibilityInfo } from 'react-native'
+import { create } from 'zustand'
+
+interface Toast {
+  message: string
+  action?: { label: string; onPress: () => void }
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }))
+
+export function showToast(message: string, action?: Toast['action']): void {
+  useToastStore.setState({ toast: { message, action } })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null })
+}

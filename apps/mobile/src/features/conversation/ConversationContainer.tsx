@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query'
+
+import { QueryFallback } from '@/components/common/QueryFallback'
+import { ContentSurface } from '@/components/ui/ContentSurface'
+import { Screen } from '@/components/ui/Screen'
+import { StackHeader } from '@/components/ui/StackHeader'
+import { MessageListContainer } from '@/features/messages/MessageListContainer'
+import { MessageListSkeleton } from '@/features/messages/MessageListSkeleton'
+
+import { getConversationQuery } from './conversation-cache'
+import { ConversationFooter } from './ConversationFooter'
+import { ConversationHeader } from './ConversationHeader'
+import { ConversationToolbar } from './ConversationToolbar'
+import { ConversationView } from './ConversationView'
+import { useConversationUpdate } from './use-conversation-update'
+
+export function ConversationContainer({ conversationId }: { conversationId: string }) {
+  const conversationQuery = useQuery(getConversationQuery(conversationId))
+  const updateConversation = useConversationUpdate()
+  const conversation = conversationQuery.data
+
+  if (!conversation) {
+    return (
+      <Screen>
+        <StackHeader title="Chat" />
+        <ContentSurface>
+          <QueryFallback query={conversationQuery} skeleton={<MessageListSkeleton />} />
+        </ContentSurface>
+      </Screen>
+    )
+  }
+  return (
+    <ConversationView
+      header={<ConversationHeader conversation={conversation} />}
+      toolbar={
+        <ConversationToolbar
+          conversation={conversation}
+          onUpdate={(update) => updateConversation(conversation, update)}
+        />
+      }
+      messages={<MessageListContainer conversation={conversation} />}
+      footer={<ConversationFooter conversation={conversation} />}
+    />
+  )
+}

@@ -1,0 +1,52 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import { StyleSheet, View } from 'react-native'
+
+import type { ConversationResponse } from '@/api/generated'
+import { SOURCE_APPEARANCES } from '@/components/common/conversation-appearance'
+import { Icon } from '@/components/ui/Icon'
+import { IconButton } from '@/components/ui/IconButton'
+import { Text } from '@/components/ui/Text'
+import { useClockValue } from '@/lib/clock'
+import { navigateBack } from '@/lib/navigation'
+import { spacing } from '@/theme/tokens'
+
+import { formatWindowStatus } from './reply-window'
+
+export function ConversationHeader({ conversation }: { conversation: ConversationResponse }) {
+  const source = SOURCE_APPEARANCES[conversation.source]
+  const windowStatus = useClockValue((now) => formatWindowStatus(conversation, now))
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="rowTitle"
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.text}
+        >
+          {conversation.contact.name}
+        </Text>
+        <View style={styles.subtitle}>
+          <Icon icon={source.icon} color={source.color} size={13} />
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+            {[source.label, windowStatus].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1, textAlign: 'left' },
+})

@@ -1,0 +1,118 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Clock from 'lucide-react-native/icons/clock'
+import { memo } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+
+import type { ConversationResponse } from '@/api/generated'
+import {
+  MODE_APPEARANCES,
+  SOURCE_APPEARANCES,
+  STATUS_APPEARANCES,
+} from '@/components/common/conversation-appearance'
+import { Avatar } from '@/components/ui/Avatar'
+import { CountBadge } from '@/components/ui/CountBadge'
+import { Icon } from '@/components/ui/Icon'
+import { Tag } from '@/components/ui/Tag'
+import { Text } from '@/components/ui/Text'
+import { formatWindowWarning } from '@/features/conversation/reply-window'
+import { useClockValue } from '@/lib/clock'
+import { formatActivityTime } from '@/lib/format/dates'
+import { useTheme } from '@/theme/theme-context'
+import { spacing } from '@/theme/tokens'
+
+import { describeConversation, formatPreview } from './conversation-summary'
+
+interface ConversationRowProps {
+  conversation: ConversationResponse
+  memberId: string
+  onOpen: (conversationId: string) => void
+}
+
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  memberId,
+  onOpen,
+}: ConversationRowProps) {
+  const { colors } = useTheme()
+  const time = useClockValue((now) => formatActivityTime(conversation.last_message_at, now))
+  const windowWarning = useClockValue((now) => formatWindowWarning(conversation, now))
+  const source = SOURCE_APPEARANCES[conversation.source]
+  const isUnread = conversation.unread_count > 0
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={describeConversation(conversation, memberId, time)}
+      onPress={() => onOpen(conversation.id)}
+      style={({ pressed }) => [
+        styles.row,
+        { backgroundColor: pressed ? colors.background : colors.surface },
+      ]}
+    >
+      <Avatar
+        name={conversation.contact.name}
+        badge={<Icon icon={source.icon} color={source.color} size={14} />}
+      />
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <Text
+            variant="rowTitle"
+            weight={isUnread ? 'semibold' : 'medium'}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {conversation.contact.name}
+          </Text>
+          <Text
+            variant="caption"
+            weight={isUnread ? 'medium' : 'regular'}
+            color={isUnread ? 'unread' : 'textSecondary'}
+            isNumeric
+          >
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text color={isUnread ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.text}>
+            {formatPreview(conversation, memberId)}
+          </Text>
+          <CountBadge count={conversation.unread_count} />
+        </View>
+        <View style={[styles.line, styles.footer]}>
+          <View style={styles.tags}>
+            <Tag {...STATUS_APPEARANCES[conversation.status]} />
+            <Tag {...MODE_APPEARANCES[conversation.mode]} />
+            {windowWarning && <Tag label={windowWarning} icon={Clock} color="warning" />}
+            {conversation.has_failed_delivery && (
+              <Tag label="Not sent" icon={CircleAlert} color="error" />
+            )}
+          </View>
+          {conversation.assignee_name ? (
+            <Avatar
+              name={conversation.assignee_name}
+              size={22}
+              isInverted={conversation.assignee_member_id === memberId}
+            />
+          ) : (
+            <View style={[styles.unassigned, { borderColor: colors.textDisabled }]} />
+          )}
+        </View>
+      </View>
+    </Pressable>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 11,
+  },
+  details: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, textAlign: 'left' },
+  footer: { marginTop: spacing.xs },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  unassigned: { width: 20, height: 20, borderRadius: 10, borderWidth: 1.5, borderStyle: 'dashed' },
+})

@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { DeliveryStatus } from '@/api/generated'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { formatTime } from '@/lib/format/dates'
+import { useTheme } from '@/theme/theme-context'
+import { radius, spacing } from '@/theme/tokens'
+
+import {
+  BUBBLE_APPEARANCES,
+  BubbleAppearanceContext,
+  type BubbleVariant,
+} from './bubble-appearance'
+import { DeliveryIndicator } from './DeliveryIndicator'
+
+export interface SenderLabel {
+  text: string
+  icon?: LucideIcon
+}
+
+interface BubbleFrameProps extends PropsWithChildren {
+  variant: BubbleVariant
+  timestamp: string
+  senderLabel?: SenderLabel
+  delivery?: DeliveryStatus
+  /** Rendered below the bubble. */
+  footer?: ReactNode
+}
+
+export function BubbleFrame({
+  variant,
+  timestamp,
+  senderLabel,
+  delivery,
+  footer,
+  children,
+}: BubbleFrameProps) {
+  const { colors, getTint } = useTheme()
+  const appearance = BUBBLE_APPEARANCES[variant]
+  const backgroundColor = appearance.isTinted ? getTint(appearance.fill) : colors[appearance.fill]
+  return (
+    <BubbleAppearanceContext value={appearance}>
+      <View style={styles.row}>
+        <View
+          testID={`${variant}-bubble`}
+          style={[
+            styles.bubble,
+            variant === 'customer' ? styles.incoming : styles.outgoing,
+            { backgroundColor },
+          ]}
+        >
+          {senderLabel && (
+            <View style={styles.line}>
+              {senderLabel.icon && (
+                <Icon icon={senderLabel.icon} size={13} color={appearance.labelColor} />
+              )}
+              <Text
+                variant="caption"
+                weight="medium"
+                color={appearance.labelColor}
+                style={styles.label}
+              >
+                {senderLabel.text}
+              </Text>
+            </View>
+          )}
+          {children}
+          <View style={[styles.line, styles.metadata]}>
+            <Text variant="caption" color={appearance.secondaryColor} isNumeric>
+              {formatTime(timestamp)}
+            </Text>
+            {delivery && <DeliveryIndicator delivery={delivery} />}
+          </View>
+        </View>
+        {footer}
+      </View>
+    </BubbleAppearanceContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  bubble: {
+    maxWidth: '84%',
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.group,
+  },
+  incoming: { alignSelf: 'flex-start', borderBottomLeftRadius: radius.tag },
+  outgoing: { alignSelf: 'flex-end', borderBottomRightRadius: radius.tag },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+  metadata: { alignSelf: 'flex-end' },
+})

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query'
+
+import { getErrorCode } from '@/api/errors'
+import type { DeliveryFailure } from '@/api/generated'
+import { retryMessageMutation } from '@/api/generated/@tanstack/react-query.gen'
+import { showToast } from '@/components/ui/toast-store'
+import { queryClient } from '@/lib/query/query-client'
+
+import { describeSendFailure } from './failure-texts'
+import { FailureNotice } from './FailureNotice'
+import { getMessagesQuery } from './message-cache'
+
+export function DeliveryFailureNotice({
+  messageId,
+  failure,
+}: {
+  messageId: string
+  failure: DeliveryFailure
+}) {
+  const retryMutation = useMutation({
+    ...retryMessageMutation(),
+    // The response can be older than a delivery event, so it is not written to the cache.
+    onSuccess: (message) =>
+      queryClient.invalidateQueries({
+        queryKey: getMessagesQuery(message.conversation_id).queryKey,
+      }),
+    onError: (error) => showToast(describeSendFailure(getErrorCode(error) ?? 'network')),
+  })
+  return (
+    <FailureNotice
+      reason={describeSendFailure(failure)}
+      onRetry={() => retryMutation.mutate({ path: { message_id: messageId } })}
+    />
+  )
+}

@@ -1,0 +1,63 @@
+import { onlineManager } from '@tanstack/react-query'
+
+import { getErrorCode, isTransientError } from '@/api/errors'
+import { sendMessage } from '@/api/generated'
+import { cacheNewMessage } from '@/features/messages/message-cache'
+
+import {
+  type QueuedMessage,
+  removeQueuedMessage,
+  updateQueuedMessage,
+  useSendQueueStore,
+} from './send-queue-store'
+
+const MAX_ATTEMPT_COUNT = 3
+const RETRY_DELAY_MS = 2000
+
+function recordFailedAttempt(entry: QueuedMessage, error: unknown): void {
+  // Neither time offline nor an expired session uses an attempt.
+  if (!onlineManager.isOnline() || getErrorCode(error) === 'unauthenticated') return
+  const attemptCount = entry.attemptCount + 1
+  const canRetry = isTransientError(error) && attemptCount < MAX_ATTEMPT_COUNT
+  const failureCode = canRetry ? null : (getErrorCode(error) ?? 'network')
+  updateQueuedMessage(entry.request.id, { attemptCount, failureCode })
+}
+
+async function attemptSend(entry: QueuedMessage): Promise<void> {
+  try {
+    const path = { conversation_id: entry.conversationId }
+    const { data: message } = await sendMessage({ path, body: entry.request })
+    cacheNewMessage(message)
+    removeQueuedMessage(message.id)
+  } catch (error) {
+    recordFailedAttempt(entry, error)
+    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS * (entry.attemptCount + 1)))
+  }
+}
+
+/** Sends queued messages, one at a time per conversation, until the returned function is called. */
+export function startSendQueue(): () => void {
+  const busyConversationIds = new Set<string>()
+  let isRunning = true
+
+  function sendNextEntries(): void {
+    if (!isRunning || !onlineManager.isOnline()) return
+    for (const entry of useSendQueueStore.getState().entries) {
+      if (entry.failureCode !== null || busyConversationIds.has(entry.conversationId)) continue
+      busyConversationIds.add(entry.conversationId)
+      void attemptSend(entry).then(() => {
+        busyConversationIds.delete(entry.conversationId)
+        sendNextEntries()
+      })
+    }
+  }
+
+  const unsubscribeFromQueue = useSendQueueStore.subscribe(sendNextEntries)
+  const unsubscribeFromNetwork = onlineManager.subscribe(sendNextEntries)
+  sendNextEntries()
+  return () => {
+    isRunning = false
+    unsubscribeFromQueue()
+    unsubscribeFromNetwork()
+  }
+}

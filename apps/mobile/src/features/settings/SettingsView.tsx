@@ -1,0 +1,60 @@
+import LogOut from 'lucide-react-native/icons/log-out'
+import { View } from 'react-native'
+
+import type { AccountResponse } from '@/api/generated'
+import { Avatar } from '@/components/ui/Avatar'
+import { GroupTitle } from '@/components/ui/GroupTitle'
+import { ListGroup } from '@/components/ui/ListGroup'
+import { ListRow } from '@/components/ui/ListRow'
+import { Screen } from '@/components/ui/Screen'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl'
+import { TabHeader } from '@/components/ui/TabHeader'
+import type { ThemePreference } from '@/theme/theme-store'
+
+const THEME_SEGMENTS: Segment<ThemePreference>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+]
+
+interface SettingsViewProps {
+  account: AccountResponse
+  themePreference: ThemePreference
+  onChangeTheme: (preference: ThemePreference) => void
+  onSignOut: () => void
+}
+
+export function SettingsView({
+  account: { member, workspace },
+  themePreference,
+  onChangeTheme,
+  onSignOut,
+}: SettingsViewProps) {
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScreenScrollView>
+        <ListGroup>
+          <ListRow
+            title={member.display_name}
+            subtitle={`${member.role === 'admin' ? 'Admin' : 'Agent'} · ${workspace.name}`}
+            leading={<Avatar name={member.display_name} isInverted />}
+          />
+        </ListGroup>
+        <View>
+          <GroupTitle title="Theme" />
+          <SegmentedControl
+            label="Theme"
+            segments={THEME_SEGMENTS}
+            value={themePreference}
+            onChange={onChangeTheme}
+          />
+        </View>
+        <ListGroup>
+          <ListRow title="Sign out" icon={LogOut} color="error" onPress={onSignOut} />
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  )
+}

@@ -1,0 +1,17 @@
+import { useEffect } from 'react'
+
+import { startSendQueue } from '@/features/send-queue/send-queue-processor'
+import { startQueryPersistence } from '@/lib/query/persistence'
+import { useRealtimeEvents } from '@/lib/realtime/events'
+import { useRealtimeConnection } from '@/lib/realtime/use-realtime-connection'
+
+import { applyRealtimeEvent } from './apply-realtime-event'
+
+/** The background work that runs while a member is signed in, on every screen. */
+export function SessionEffects({ token }: { token: string }) {
+  useRealtimeConnection(token)
+  useRealtimeEvents(applyRealtimeEvent)
+  useEffect(() => startQueryPersistence(), [])
+  useEffect(() => startSendQueue(), [])
+  return null
+}

@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+
+/** Connects TanStack Query, which listens only to browser events, to the phone's state. */
+export function observeDeviceState(apiUrl: string): void {
+  // The default reachability address belongs to a third party.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+  })
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+  )
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state !== 'background'),
+    )
+    return () => subscription.remove()
+  })
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline())
+}
+
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused())
+}

@@ -1,0 +1,17 @@
+const LETTER_PATTERN = /\p{L}/u
+
+function listWordsWithLetters(name: string): string[] {
+  return name.split(/\s+/).filter((word) => LETTER_PATTERN.test(word))
+}
+
+/** Returns an empty string for a name without letters, such as a phone number. */
+export function getInitials(name: string): string {
+  const [first, ...others] = listWordsWithLetters(name).map(
+    (word) => LETTER_PATTERN.exec(word)?.[0],
+  )
+  return [first, others.at(-1)].join('').toUpperCase()
+}
+
+export function getFirstName(name: string): string {
+  return listWordsWithLetters(name)[0] ?? name
+}

@@ -1,0 +1,30 @@
+import * as SecureStore from 'expo-secure-store'
+import { Appearance } from 'react-native'
+
+import type { DeviceServices } from './services-context'
+
+// React Native's WebSocket takes a third argument that the DOM type declarations lack.
+type NativeWebSocketConstructor = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket
+
+function openSocket(url: string, token: string): WebSocket {
+  const NativeWebSocket: NativeWebSocketConstructor = WebSocket
+  return new NativeWebSocket(url, undefined, { headers: { Authorization: `Bearer ${token}` } })
+}
+
+export function createDeviceServices(apiUrl: string): DeviceServices {
+  return {
+    apiUrl,
+    secureStorage: {
+      getItem: SecureStore.getItemAsync,
+      setItem: SecureStore.setItemAsync,
+      removeItem: SecureStore.deleteItemAsync,
+    },
+    openSocket,
+    setNativeTheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+  }
+}
