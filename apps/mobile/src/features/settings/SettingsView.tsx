@@ -12,6 +12,8 @@ import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl
 import { TabHeader } from '@/components/ui/TabHeader'
 import type { ThemePreference } from '@/theme/theme-store'
 
+import { WorkspaceGroup } from './WorkspaceGroup'
+
 const THEME_SEGMENTS: Segment<ThemePreference>[] = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
@@ -51,6 +53,7 @@ export function SettingsView({
             onChange={onChangeTheme}
           />
         </View>
+        <WorkspaceGroup />
         <ListGroup>
           <ListRow title="Sign out" icon={LogOut} color="error" onPress={onSignOut} />
         </ListGroup>

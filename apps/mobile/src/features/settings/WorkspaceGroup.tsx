@@ -1,0 +1,9 @@
+import { ListGroup } from '@/components/ui/ListGroup'
+import { useAccount } from '@/features/session/account-context'
+import { TeamRow } from '@/features/team/TeamRow'
+
+export function WorkspaceGroup() {
+  const { member } = useAccount()
+  const isAdmin = member.role === 'admin'
+  return <ListGroup title="Workspace">{isAdmin && <TeamRow />}</ListGroup>
+}
