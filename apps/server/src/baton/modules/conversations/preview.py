@@ -2,6 +2,7 @@ from baton.core.text import truncate_text
 from baton.models.message import Message, MessageType
 
 MAX_PREVIEW_LENGTH = 140
+DELETED_MESSAGE_PREVIEW = "This message was deleted"
 TYPE_LABELS = {
     MessageType.IMAGE: "Photo",
     MessageType.VIDEO: "Video",
@@ -16,5 +17,17 @@ TYPE_LABELS = {
 
 def build_preview(message: Message) -> str:
     """Describe `message` on one line, for the inbox row and for notifications."""
-    parts = [TYPE_LABELS.get(message.type), " ".join(message.body.split())]
+    if message.deleted_at:
+        return DELETED_MESSAGE_PREVIEW
+    text = message.body or describe_media(message)
+    parts = [TYPE_LABELS.get(message.type), " ".join(text.split())]
     return truncate_text(" · ".join(filter(None, parts)), MAX_PREVIEW_LENGTH)
+
+
+def describe_media(message: Message) -> str:
+    if message.type is MessageType.DOCUMENT and message.media:
+        return message.media.file_name
+    if message.type is MessageType.AUDIO and message.media and message.media.duration_s:
+        minutes, seconds = divmod(message.media.duration_s, 60)
+        return f"{minutes}:{seconds:02}"
+    return ""

@@ -1,0 +1,16 @@
+import { Screen } from '@/components/ui/Screen'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { StackHeader } from '@/components/ui/StackHeader'
+
+import { WhatsAppChannelContainer } from './WhatsAppChannelContainer'
+
+export function ChannelsScreen() {
+  return (
+    <Screen>
+      <StackHeader title="Channels" />
+      <ScreenScrollView>
+        <WhatsAppChannelContainer />
+      </ScreenScrollView>
+    </Screen>
+  )
+}
