@@ -5,6 +5,10 @@ export function navigateBack(): void {
   else router.replace('/')
 }
 
-export function openConversation(conversationId: string): void {
-  router.navigate({ pathname: '/conversations/[conversationId]', params: { conversationId } })
+/** With `messageId`, the chat opens at that message and highlights it. */
+export function openConversation(conversationId: string, messageId?: string): void {
+  router.navigate({
+    pathname: '/conversations/[conversationId]',
+    params: { conversationId, messageId },
+  })
 }

@@ -7,7 +7,7 @@ import { useAccount } from '@/features/session/account-context'
 
 import { BubbleFrame, type SenderLabel } from './BubbleFrame'
 import { DeliveryFailureNotice } from './DeliveryFailureNotice'
-import { MessageText } from './MessageText'
+import { MessageContent } from './MessageContent'
 import { getDisplayTimestamp } from './timeline'
 
 function getSenderLabel(message: MessageResponse, memberId: string): SenderLabel | undefined {
@@ -35,7 +35,7 @@ export const MessageBubble = memo(function MessageBubble({
         )
       }
     >
-      <MessageText text={message.body} />
+      <MessageContent message={message} />
     </BubbleFrame>
   )
 })
