@@ -15,6 +15,7 @@ from baton.modules.auth.passwords import password_context
 from baton.modules.workspaces.credentials import set_whatsapp_credentials
 from baton.providers.whatsapp.interface import WhatsAppCredentials
 from dev.server.seed.logins import PASSWORD
+from dev.server.seed.templates import store_sample_templates
 from dev.simulator.whatsapp import account
 
 KNOWLEDGE = (Path(__file__).parent / "knowledge.txt").read_text(encoding="utf-8").strip()
@@ -106,5 +107,6 @@ def create_isolated_workspace(session: Session, settings: Settings) -> IsolatedW
     """Create a team with no conversations, so that an end-to-end test shares no data."""
     phone_number_id = str(uuid4().int)[:15]
     email_domain = f"team{phone_number_id}.example.com"
-    create_team(session, settings, email_domain, phone_number_id)
+    team = create_team(session, settings, email_domain, phone_number_id)
+    store_sample_templates(session, team.workspace)
     return IsolatedWorkspace(phone_number_id, email_domain)

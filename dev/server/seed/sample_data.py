@@ -6,6 +6,7 @@ from baton.models.user import User
 from dev.server.seed.accounts import create_member, create_team, create_user, create_workspace
 from dev.server.seed.conversation_writer import store_sample_conversation
 from dev.server.seed.conversations import build_sample_conversations
+from dev.server.seed.templates import store_sample_templates
 
 
 def seed_database_once(context: AppContext) -> None:
@@ -13,6 +14,7 @@ def seed_database_once(context: AppContext) -> None:
         if session.scalar(select(User.id).where(User.email == "admin@example.com")):
             return
         team = create_team(session, context.settings)
+        store_sample_templates(session, team.workspace)
         for sample in build_sample_conversations(team):
             store_sample_conversation(session, team.workspace, sample)
         empty_workspace = create_workspace(session, "Northside Cycles")

@@ -8,8 +8,11 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Header, Request
 from fastapi.responses import JSONResponse
 
 from dev.simulator.whatsapp.state import AcceptedMessage, FakeWhatsApp, WhatsAppDependency
+from dev.simulator.whatsapp.template_rules import find_template_error_code
 
 MAX_TEXT_LENGTH = 4096
+# Smaller than the sample listing, so that every sync follows a cursor.
+MAX_TEMPLATE_PAGE_SIZE = 5
 STATUS_DELAY_SECONDS = 0.5
 INVALID_PARAMETER_CODE = 100
 INVALID_TOKEN_CODE = 190
@@ -54,6 +57,17 @@ async def send_message(
     return {"messaging_product": "whatsapp", "messages": [{"id": message.id}]}
 
 
+@router.get("/{business_account_id}/message_templates")
+async def list_templates(
+    request: Request, whatsapp: WhatsAppDependency, limit: int = 25, after: int = 0
+) -> dict[str, Any]:
+    end_index = after + min(limit, MAX_TEMPLATE_PAGE_SIZE)
+    paging: dict[str, Any] = {"cursors": {"before": str(after), "after": str(end_index)}}
+    if end_index < len(whatsapp.templates):
+        paging["next"] = str(request.url.include_query_params(after=end_index))
+    return {"data": whatsapp.templates[after:end_index], "paging": paging}
+
+
 def validate_message(whatsapp: FakeWhatsApp, phone_number_id: str, body: dict[str, Any]) -> None:
     if not (body.get("to", "").startswith("+") or body.get("recipient")):
         raise GraphApiError(
@@ -63,6 +77,10 @@ def validate_message(whatsapp: FakeWhatsApp, phone_number_id: str, body: dict[st
         raise GraphApiError(
             INVALID_PARAMETER_CODE, f"text.body must have 1 to {MAX_TEXT_LENGTH} characters"
         )
+    if body["type"] == "template" and (
+        error_code := find_template_error_code(whatsapp.templates, body["template"])
+    ):
+        raise GraphApiError(error_code, "template or its parameters are invalid")
     if body["type"] != "template" and whatsapp.is_window_closed(
         phone_number_id, body.get("to", "")
     ):

@@ -7,6 +7,7 @@ import httpx2
 from fastapi import Depends, Request
 
 from dev.simulator.whatsapp import account, webhooks
+from dev.simulator.whatsapp.sample_templates import build_sample_templates
 
 REPLY_WINDOW_SECONDS = 24 * 60 * 60
 
@@ -38,6 +39,7 @@ class FakeWhatsApp:
     is_auto_status_enabled: bool = True
     # Each send request fails with the first of these codes, which is then removed.
     send_error_codes: list[int] = field(default_factory=list)
+    templates: list[dict[str, Any]] = field(default_factory=build_sample_templates)
     accepted_messages: list[AcceptedMessage] = field(default_factory=list)
     transcript: list[TranscriptEntry] = field(default_factory=list)
     last_inbound_timestamps: dict[tuple[str, str], int] = field(default_factory=dict)

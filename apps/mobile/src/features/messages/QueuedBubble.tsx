@@ -28,7 +28,7 @@ export const QueuedBubble = memo(function QueuedBubble({ entry }: { entry: Queue
         )
       }
     >
-      <MessageText text={request.body} />
+      <MessageText text={request.body ?? ''} />
     </BubbleFrame>
   )
 })

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import UniqueConstraint
@@ -8,6 +9,8 @@ from baton.models.base import Base, PrimaryKey, WorkspaceId
 
 
 class Template(Base):
+    """The row outlives the template's deletion on WhatsApp, because messages reference it."""
+
     __tablename__ = "template"
     __table_args__ = (UniqueConstraint("workspace_id", "external_id"),)
 
@@ -16,8 +19,11 @@ class Template(Base):
     external_id: Mapped[str]
     name: Mapped[str]
     language: Mapped[str]
+    category: Mapped[str]
     body: Mapped[str]
     variable_count: Mapped[int]
     approved: Mapped[bool]
     # The `components` array as the Cloud API lists it.
     components: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # The start time of the listing that last wrote the row. An earlier listing cannot overwrite it.
+    listed_at: Mapped[datetime]

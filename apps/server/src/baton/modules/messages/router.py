@@ -10,6 +10,7 @@ from baton.modules.auth.dependencies import AUTHENTICATED_ROUTE_ERRORS, CurrentM
 from baton.modules.messages import queries, service
 from baton.modules.messages.errors import MessageIdConflictError, WindowClosedError
 from baton.modules.messages.schemas import MessagePage, MessageResponse, SendMessageRequest
+from baton.modules.templates.errors import TEMPLATE_SEND_ERRORS
 
 router = APIRouter(tags=["messages"], responses=AUTHENTICATED_ROUTE_ERRORS)
 
@@ -27,7 +28,7 @@ def list_messages(
 
 @router.post(
     "/conversations/{conversation_id}/messages",
-    responses=describe_errors(MessageIdConflictError, WindowClosedError),
+    responses=describe_errors(MessageIdConflictError, WindowClosedError, *TEMPLATE_SEND_ERRORS),
 )
 def send_message(
     conversation_id: UUID,

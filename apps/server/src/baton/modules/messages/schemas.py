@@ -1,14 +1,15 @@
 from datetime import datetime
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from baton.core.schemas import RequestModel, ResponseModel
 from baton.models.message import DeliveryStatus, MessageSender, MessageType
 from baton.models.message_codes import DeliveryFailure, SystemEventKind
 from baton.modules.conversations.handoff import HandoffReason
 from baton.modules.media.schemas import MediaResponse
+from baton.modules.templates.schemas import VariableValues
 
 MAX_TEXT_LENGTH = 4096
 
@@ -47,5 +48,15 @@ class MessagePage(ResponseModel):
 
 class SendMessageRequest(RequestModel):
     id: UUID = Field(description="Chosen by the client; the idempotency key.")
-    type: Literal["text"]
-    body: str = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
+    type: Literal["text", "template"]
+    body: str = Field(default="", max_length=MAX_TEXT_LENGTH)
+    template_id: UUID | None = Field(default=None, description="Its text replaces `body`.")
+    variables: VariableValues = Field(default_factory=dict)
+
+    @model_validator(mode="after")
+    def require_content(self) -> Self:
+        if self.type == "text" and not self.body:
+            raise ValueError(f"type={self.type} requires a non-empty body")
+        if (self.type == "template") != (self.template_id is not None):
+            raise ValueError("template_id must be set if and only if type=template")
+        return self

@@ -13,6 +13,7 @@ from baton.modules.messages.delivery import restart_delivery
 from baton.modules.messages.errors import MessageIdConflictError, WindowClosedError
 from baton.modules.messages.queries import get_message
 from baton.modules.messages.schemas import MessageResponse, SendMessageRequest
+from baton.modules.templates.rendering import render_template_message
 
 
 def send_message(
@@ -27,7 +28,10 @@ def send_message(
             member_id=member.id,
             type=MessageType(request.type),
             body=request.body,
+            template_id=request.template_id,
         )
+        if message.type is MessageType.TEMPLATE:
+            render_template_message(session, conversation, message, request.variables)
         send_agent_reply(session, conversation, member, message)
     elif (stored_message.conversation_id, stored_message.member_id) != (conversation_id, member.id):
         raise MessageIdConflictError(f"id={request.id} belongs to another conversation or author")

@@ -1,5 +1,8 @@
+from typing import Any
+
 from baton.models.conversation import Conversation
-from baton.models.message import Message
+from baton.models.message import Message, MessageType
+from baton.modules.templates.rendering import TEMPLATE_DETAILS_KEY
 from baton.providers.whatsapp.interface import OutboundMessage
 
 
@@ -9,6 +12,12 @@ def build_outbound_message(conversation: Conversation, message: Message) -> Outb
         callback_data=str(message.id),
         recipient_phone=f"+{contact.whatsapp_id}" if contact.whatsapp_id else contact.phone,
         recipient_user_id=contact.whatsapp_user_id,
-        type="text",
-        content={"body": message.body},
+        type=message.type.value,
+        content=build_content(message),
     )
+
+
+def build_content(message: Message) -> dict[str, Any]:
+    if message.type is MessageType.TEMPLATE and message.details:
+        return dict(message.details[TEMPLATE_DETAILS_KEY])
+    return {"body": message.body}

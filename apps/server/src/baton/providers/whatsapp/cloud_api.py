@@ -11,7 +11,9 @@ from baton.providers.whatsapp.interface import (
     WhatsAppOutcomeUnknownError,
     WhatsAppRejectedError,
 )
+from baton.providers.whatsapp.templates import ListedTemplate, TemplateListingPage
 
+TEMPLATE_PAGE_SIZE = 250
 REQUEST_TIMEOUT = httpx2.Timeout(15, connect=5)
 RETRYABLE_ERROR_CODES = {1, 2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004}
 
@@ -41,6 +43,21 @@ class CloudApiClient:
             return SendResponseBody.model_validate_json(response.content).message_id
         except ValidationError as error:
             raise WhatsAppOutcomeUnknownError("send response has no messages[0].id") from error
+
+    def list_templates(self, credentials: WhatsAppCredentials) -> list[ListedTemplate]:
+        path = f"/{credentials.business_account_id}/message_templates"
+        params = {"limit": str(TEMPLATE_PAGE_SIZE)}
+        templates: list[ListedTemplate] = []
+        while True:
+            response = self._send_request(credentials, "GET", path, params=params)
+            try:
+                page = TemplateListingPage.model_validate_json(response.content)
+            except ValidationError as error:
+                raise WhatsAppError(f"GET {path} returned an invalid listing") from error
+            templates += page.data
+            if page.next_url is None:
+                return templates
+            params["after"] = page.after_cursor
 
     def _send_request(
         self, credentials: WhatsAppCredentials, method: str, path: str, **options: Any

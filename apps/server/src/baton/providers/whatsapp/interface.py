@@ -1,6 +1,8 @@
 from dataclasses import dataclass, field
 from typing import Any, Protocol
 
+from baton.providers.whatsapp.templates import ListedTemplate
+
 
 @dataclass(frozen=True)
 class WhatsAppCredentials:
@@ -42,4 +44,8 @@ class WhatsAppOutcomeUnknownError(WhatsAppError):
 class WhatsAppClient(Protocol):
     def send_message(self, credentials: WhatsAppCredentials, message: OutboundMessage) -> str:
         """Send `message` and return its WhatsApp message id."""
+        ...
+
+    def list_templates(self, credentials: WhatsAppCredentials) -> list[ListedTemplate]:
+        """Return every template of the business account, whatever its status."""
         ...
