@@ -15,27 +15,32 @@ from baton.core.outbox import Outbox
 from baton.core.tasks import load_tasks
 
 POLL_INTERVAL_SECONDS = 0.5
+LEASE_RENEWAL_INTERVAL_SECONDS = 3
 # An assistant job holds its thread for the whole assistant call.
 THREAD_COUNTS = {JobQueue.DEFAULT: 32, JobQueue.ASSISTANT: 100}
 
 logger = structlog.get_logger()
 
 
-def poll_outbox(outbox: Outbox) -> None:
-    while True:
-        try:
-            outbox.publish_due_jobs()
-        except Exception:
-            logger.exception("outbox_poll_failed")
-        time.sleep(POLL_INTERVAL_SECONDS)
+def start_repeating_thread(action: Callable[[], None], interval_seconds: float) -> None:
+    def repeat_action() -> None:
+        while True:
+            try:
+                action()
+            except Exception:
+                logger.exception("repeated_action_failed", action=action.__name__)
+            time.sleep(interval_seconds)
+
+    Thread(target=repeat_action, name=action.__name__, daemon=True).start()
 
 
 def consume_queue(create_context: Callable[[], AppContext], queue: JobQueue) -> None:
     context = create_context()
     outbox = Outbox(context)
+    start_repeating_thread(outbox.renew_leases, LEASE_RENEWAL_INTERVAL_SECONDS)
     if queue is JobQueue.DEFAULT:
         outbox.schedule_periodic_jobs()
-        Thread(target=poll_outbox, args=(outbox,), name="outbox-poller", daemon=True).start()
+        start_repeating_thread(outbox.publish_due_jobs, POLL_INTERVAL_SECONDS)
 
     celery_app = create_celery_app(context.settings)
 

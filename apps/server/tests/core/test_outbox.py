@@ -96,15 +96,31 @@ def test_retried_job_keeps_its_position(database, worker, register_task, clock):
 
 
 def test_interrupted_job_restarts_after_lease_expiry(database, worker, register_task, clock):
-    handler = register_task([SystemExit, None], lease_duration=timedelta(seconds=30))
+    handler = register_task([SystemExit, None])
     enqueue_labels(database, "first")
     with pytest.raises(SystemExit):
         worker.run_jobs()
 
-    clock.shift(30)
+    clock.shift(outbox.LEASE_DURATION)
     worker.run_jobs()
 
     assert list_handled_labels(handler) == ["first", "first"]
+
+
+def test_running_job_with_renewed_lease_is_not_restarted(app, database, register_task, clock):
+    def outlast_first_lease(context, job):
+        clock.shift(outbox.LEASE_DURATION)
+        job_runner.renew_leases()
+        job_runner.run_job(job_id)
+
+    handler = register_task(outlast_first_lease)
+    job_runner = outbox.Outbox(app.state.context)
+    enqueue_labels(database, "first")
+    [job_id] = database.job_publisher.job_ids
+
+    job_runner.run_job(job_id)
+
+    assert list_handled_labels(handler) == ["first"]
 
 
 def test_last_failed_attempt_calls_failure_handler(database, worker, register_task, monkeypatch):

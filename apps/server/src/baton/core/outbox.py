@@ -14,6 +14,8 @@ from baton.core.jobs import REPUBLISH_DELAY, Job
 from baton.core.tasks import RetryJobError, Task, load_tasks
 from baton.models.outbox_job import OutboxJob
 
+# A running job renews its lease, so this is the time to recover from a killed worker.
+LEASE_DURATION = timedelta(seconds=15)
 MAX_ATTEMPT_COUNT = 8
 POLL_BATCH_SIZE = 500
 
@@ -32,6 +34,7 @@ class Outbox:
         self._context = context
         self._database = context.database
         self._tasks = load_tasks()
+        self._running_job_ids: set[int] = set()
 
     def schedule_periodic_jobs(self) -> None:
         now = get_current_time()
@@ -72,6 +75,7 @@ class Outbox:
             return
         task = self._tasks[row.kind]
         job = task.job_class.model_validate(row.payload)
+        self._running_job_ids.add(row.id)
         try:
             task.handle_job(self._context, job)
         except RetryJobError as retry:
@@ -81,6 +85,20 @@ class Outbox:
             self._retry_or_fail_job(row, task, job)
         else:
             self._complete_job(row, task)
+        finally:
+            self._running_job_ids.discard(row.id)
+
+    def renew_leases(self) -> None:
+        job_ids = self._running_job_ids.copy()
+        if not job_ids:
+            return
+        expires_at = get_current_time() + LEASE_DURATION
+        with self._database.begin() as session:
+            session.execute(
+                update(OutboxJob)
+                .where(OutboxJob.id.in_(job_ids), OutboxJob.lease_expires_at.is_not(None))
+                .values(lease_expires_at=expires_at, publish_at=expires_at)
+            )
 
     def _lease_job(self, job_id: int) -> OutboxJob | None:
         now = get_current_time()
@@ -97,7 +115,7 @@ class Outbox:
                 .with_for_update()
             )
             if row is not None:
-                row.lease_expires_at = row.publish_at = now + self._tasks[row.kind].lease_duration
+                row.lease_expires_at = row.publish_at = now + LEASE_DURATION
                 row.attempt_count += 1
             return row
 

@@ -18,8 +18,6 @@ class Task(Generic[JobT]):
     handle_job: Callable[[AppContext, JobT], None]
     # Called when `handle_job` has raised an unexpected exception on its last attempt.
     handle_failure: Callable[[AppContext, JobT], None] | None = None
-    # Must exceed the longest run: another worker restarts the job when the lease expires.
-    lease_duration: timedelta = timedelta(seconds=30)
     # Makes the job periodic. Its payload must have no required field.
     interval: timedelta | None = None
 
