@@ -21,6 +21,6 @@ export function getInboxQuery() {
 
 export function cacheInboxConversation(conversation: ConversationResponse): void {
   updateCachedQuery<InfiniteData<ConversationPage>>(getInboxQuery().queryKey, (data) =>
-    upsertPageItem(data, conversation, (item) => item.last_message_at),
+    upsertPageItem(data, { ...conversation, search_match: null }, (item) => item.last_message_at),
   )
 }

@@ -1,30 +1,65 @@
-from sqlalchemy import tuple_
+from sqlalchemy import select, true
 from sqlalchemy.orm import Session
 
-from baton.core.pagination import PageQuery, decode_cursor, encode_cursor
+from baton.core.pagination import encode_cursor
 from baton.models.conversation import Conversation
 from baton.models.member import Member
+from baton.models.message import Message
+from baton.modules.auth.identity import Identity
 from baton.modules.conversations.queries import CONVERSATION_STATEMENT, Viewer, nest_contact_columns
-from baton.modules.conversations.schemas import ConversationResponse
-from baton.modules.inbox.schemas import ConversationPage
+from baton.modules.inbox.schemas import ConversationPage, InboxQuery
+from baton.modules.inbox.search import (
+    ConversationSearch,
+    build_contact_condition,
+    build_message_condition,
+)
+from baton.modules.inbox.search_term import SearchTerm, parse_search_term
+from baton.modules.inbox.selection import Selection, build_selection
+from baton.modules.inbox.snippets import build_search_match
 
 
-def list_conversations(session: Session, member: Member, query: PageQuery) -> ConversationPage:
+def list_conversations(session: Session, identity: Identity, query: InboxQuery) -> ConversationPage:
+    selection = build_selection(identity, query)
+    if term := parse_search_term(query.search_query):
+        return load_search_page(session, identity.member, selection, term, query.limit)
+    return load_page(session, identity.member, selection, query.limit)
+
+
+def load_page(
+    session: Session, member: Member, selection: Selection, limit: int
+) -> ConversationPage:
     statement = (
-        CONVERSATION_STATEMENT.where(
-            Viewer.id == member.id, Conversation.workspace_id == member.workspace_id
-        )
-        .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
-        .limit(query.limit + 1)
+        CONVERSATION_STATEMENT.add_columns(selection.sort_column.label("sorted_at"))
+        .where(Viewer.id == member.id, *selection.conditions)
+        .order_by(*selection.build_order(selection.sort_column, Conversation.id))
+        .limit(limit + 1)
     )
-    if query.cursor:
-        sort_key = tuple_(Conversation.last_message_at, Conversation.id)
-        statement = statement.where(sort_key < decode_cursor(query.cursor))
     rows = session.execute(statement).mappings().all()
-    items = [
-        ConversationResponse.model_validate(nest_contact_columns(row))
-        for row in rows[: query.limit]
-    ]
-    has_next_page = len(rows) > query.limit
-    next_cursor = encode_cursor(items[-1].last_message_at, items[-1].id) if has_next_page else None
+    items = [nest_contact_columns(row) for row in rows[:limit]]
+    has_next_page = len(rows) > limit
+    next_cursor = encode_cursor(items[-1]["sorted_at"], items[-1]["id"]) if has_next_page else None
     return ConversationPage(items=items, next_cursor=next_cursor)
+
+
+def load_search_page(
+    session: Session, member: Member, selection: Selection, term: SearchTerm, limit: int
+) -> ConversationPage:
+    page = ConversationSearch(session, member.workspace_id, selection, term, limit).find_page()
+    newest_match = (
+        select(Message.id.label("message_id"), Message.body.label("message_body"))
+        .where(Message.conversation_id == Conversation.id, build_message_condition(term))
+        .order_by(Message.created_at.desc())
+        .limit(1)
+        .lateral()
+    )
+    statement = (
+        CONVERSATION_STATEMENT.outerjoin(newest_match, true())
+        .add_columns(newest_match, build_contact_condition(term).label("has_contact_match"))
+        .where(Viewer.id == member.id, Conversation.id.in_(page.conversation_ids))
+        .order_by(*selection.build_order(selection.sort_column, Conversation.id))
+    )
+    items = [
+        nest_contact_columns(row) | {"search_match": build_search_match(row, term)}
+        for row in session.execute(statement).mappings()
+    ]
+    return ConversationPage(items=items, next_cursor=page.next_cursor)
