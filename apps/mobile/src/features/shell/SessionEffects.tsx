@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 
+import { useInboxRefresh } from '@/features/inbox/use-inbox-refresh'
 import { startSendQueue } from '@/features/send-queue/send-queue-processor'
 import { startQueryPersistence } from '@/lib/query/persistence'
 import { useRealtimeEvents } from '@/lib/realtime/events'
@@ -11,6 +12,7 @@ import { applyRealtimeEvent } from './apply-realtime-event'
 export function SessionEffects({ token }: { token: string }) {
   useRealtimeConnection(token)
   useRealtimeEvents(applyRealtimeEvent)
+  useInboxRefresh()
   useEffect(() => startQueryPersistence(), [])
   useEffect(() => startSendQueue(), [])
   return null

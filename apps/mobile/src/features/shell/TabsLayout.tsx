@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '@/components/ui/Icon'
+import { useInboxCounts } from '@/features/inbox/use-inbox-counts'
+import { formatBadgeCount } from '@/lib/format/counts'
 import { useTheme } from '@/theme/theme-context'
 import { fontFamilies, typography } from '@/theme/tokens'
 
@@ -13,6 +15,8 @@ const TAB_BAR_HEIGHT = 58
 export function TabsLayout() {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
+  const unreadCount = useInboxCounts()?.unread_conversation_count
+  const unreadBadge = unreadCount ? formatBadgeCount(unreadCount) : undefined
   return (
     <Tabs
       screenOptions={{
@@ -32,6 +36,12 @@ export function TabsLayout() {
         name="index"
         options={{
           title: 'Inbox',
+          tabBarBadge: unreadBadge,
+          tabBarBadgeStyle: [
+            styles.badge,
+            { backgroundColor: colors.unread, color: colors.textInverse },
+          ],
+          tabBarAccessibilityLabel: unreadBadge && `Inbox, ${unreadBadge} unread`,
           tabBarIcon: ({ focused }) => (
             <Icon icon={Inbox} size={24} color={focused ? 'text' : 'textSecondary'} />
           ),
@@ -52,5 +62,6 @@ export function TabsLayout() {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 0, elevation: 0, paddingTop: 2, paddingHorizontal: 48 },
+  badge: { end: -8, fontSize: 11, fontFamily: fontFamilies.semibold },
   label: { ...typography.caption, fontFamily: fontFamilies.medium },
 })

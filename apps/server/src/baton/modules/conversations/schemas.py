@@ -6,7 +6,12 @@ from pydantic import Field
 from baton.core.schemas import RequestModel, ResponseModel
 from baton.models.conversation import ConversationMode, ConversationSource, ConversationStatus
 from baton.models.message import MessageSender
-from baton.modules.contacts.schemas import ContactSummary
+
+
+class ContactSummary(ResponseModel):
+    id: UUID
+    name: str
+    phone: str | None
 
 
 class ConversationResponse(ResponseModel):
