@@ -73,6 +73,7 @@ class Message(Base):
             postgresql_where=text("external_id IS NOT NULL"),
         ),
         Index(None, "media_id", postgresql_where=text("media_id IS NOT NULL")),
+        Index(None, "quoted_message_id", postgresql_where=text("quoted_message_id IS NOT NULL")),
         Index(
             None,
             "workspace_id",
@@ -100,7 +101,7 @@ class Message(Base):
     # Structured content that depends on `type`; `MessageDetails` is its schema.
     details: Mapped[dict[str, Any] | None]
     event_kind: Mapped[SystemEventKind | None]
-    quoted_message_id: Mapped[UUID | None]
+    quoted_message_id: Mapped[UUID | None] = mapped_column(ForeignKey("message.id"))
     # True when the provider names a quoted message that is not stored.
     is_quote_unavailable: Mapped[bool] = mapped_column(default=False)
     reaction: Mapped[str | None]
@@ -119,3 +120,4 @@ class Message(Base):
     dispatch_attempt_count: Mapped[int] = mapped_column(default=0)
 
     media: Mapped[Media | None] = relationship()
+    quoted_message: Mapped["Message | None"] = relationship(remote_side="Message.id", viewonly=True)

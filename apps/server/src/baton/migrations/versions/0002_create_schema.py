@@ -185,6 +185,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_member_workspace_id"), "member", ["workspace_id"], unique=False)
     op.create_table(
+        "saved_reply",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("shortcut", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_saved_reply_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_reply")),
+        sa.UniqueConstraint(
+            "workspace_id", "shortcut", name=op.f("uq_saved_reply_workspace_id_shortcut")
+        ),
+    )
+    op.create_table(
         "template",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -489,6 +503,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_message_media_id")),
         sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("fk_message_member_id")),
         sa.ForeignKeyConstraint(
+            ["quoted_message_id"], ["message.id"], name=op.f("fk_message_quoted_message_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["template_id"], ["template.id"], name=op.f("fk_message_template_id")
         ),
         sa.ForeignKeyConstraint(
@@ -512,6 +529,13 @@ def upgrade() -> None:
         ["media_id"],
         unique=False,
         postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_message_quoted_message_id"),
+        "message",
+        ["quoted_message_id"],
+        unique=False,
+        postgresql_where=sa.text("quoted_message_id IS NOT NULL"),
     )
     op.create_index(
         "ix_message_unread",

@@ -5,11 +5,20 @@ from fastapi import APIRouter, Query
 
 from baton.core.context import DatabaseDependency
 from baton.core.errors import describe_errors
-from baton.core.pagination import PageQuery
 from baton.modules.auth.dependencies import AUTHENTICATED_ROUTE_ERRORS, CurrentMember
-from baton.modules.messages import queries, service
-from baton.modules.messages.errors import MessageIdConflictError, WindowClosedError
-from baton.modules.messages.schemas import MessagePage, MessageResponse, SendMessageRequest
+from baton.modules.messages import history, queries, service
+from baton.modules.messages.errors import (
+    InvalidQuoteError,
+    MessageIdConflictError,
+    UnseenReplyError,
+    WindowClosedError,
+)
+from baton.modules.messages.schemas import (
+    HistoryQuery,
+    MessagePage,
+    MessageResponse,
+    SendMessageRequest,
+)
 from baton.modules.templates.errors import TEMPLATE_SEND_ERRORS
 
 router = APIRouter(tags=["messages"], responses=AUTHENTICATED_ROUTE_ERRORS)
@@ -18,17 +27,23 @@ router = APIRouter(tags=["messages"], responses=AUTHENTICATED_ROUTE_ERRORS)
 @router.get("/conversations/{conversation_id}/messages")
 def list_messages(
     conversation_id: UUID,
-    query: Annotated[PageQuery, Query()],
+    query: Annotated[HistoryQuery, Query()],
     member: CurrentMember,
     database: DatabaseDependency,
 ) -> MessagePage:
     with database.begin() as session:
-        return queries.list_messages(session, member, conversation_id, query)
+        return history.list_messages(session, member, conversation_id, query)
 
 
 @router.post(
     "/conversations/{conversation_id}/messages",
-    responses=describe_errors(MessageIdConflictError, WindowClosedError, *TEMPLATE_SEND_ERRORS),
+    responses=describe_errors(
+        InvalidQuoteError,
+        MessageIdConflictError,
+        UnseenReplyError,
+        WindowClosedError,
+        *TEMPLATE_SEND_ERRORS,
+    ),
 )
 def send_message(
     conversation_id: UUID,
@@ -38,6 +53,14 @@ def send_message(
 ) -> MessageResponse:
     with database.begin() as session:
         return service.send_message(session, member, conversation_id, body)
+
+
+@router.get("/messages/{message_id}")
+def get_message(
+    message_id: UUID, member: CurrentMember, database: DatabaseDependency
+) -> MessageResponse:
+    with database.begin() as session:
+        return queries.get_message(session, member.workspace_id, message_id)
 
 
 @router.post("/messages/{message_id}/retry", responses=describe_errors(WindowClosedError))

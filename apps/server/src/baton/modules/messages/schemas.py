@@ -2,8 +2,9 @@ from datetime import datetime
 from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AwareDatetime, Field, model_validator
 
+from baton.core.pagination import PageQuery
 from baton.core.schemas import RequestModel, ResponseModel
 from baton.models.message import DeliveryStatus, MessageSender, MessageType
 from baton.models.message_codes import DeliveryFailure, SystemEventKind
@@ -12,10 +13,21 @@ from baton.modules.media.schemas import MediaResponse
 from baton.modules.templates.schemas import VariableValues
 
 MAX_TEXT_LENGTH = 4096
+MAX_MENTION_COUNT = 100
 
 
 class MessageDetails(ResponseModel):
     handoff_reason: HandoffReason | None = None
+
+
+class QuotedMessage(ResponseModel):
+    id: UUID
+    sender: MessageSender
+    member_id: UUID | None
+    member_name: str | None
+    type: MessageType
+    body: str
+    deleted_at: datetime | None
 
 
 class MessageResponse(ResponseModel):
@@ -31,6 +43,9 @@ class MessageResponse(ResponseModel):
     template_id: UUID | None
     details: MessageDetails | None
     event_kind: SystemEventKind | None
+    quoted_message_id: UUID | None
+    quoted_message: QuotedMessage | None = None
+    is_quote_unavailable: bool = Field(description="It quotes a message that is not stored.")
     reaction: str | None
     edited_at: datetime | None
     deleted_at: datetime | None
@@ -41,22 +56,43 @@ class MessageResponse(ResponseModel):
     provider_sent_at: datetime | None = Field(description="The time to display, when present.")
 
 
+class HistoryQuery(PageQuery):
+    newer_cursor: str | None = Field(default=None, max_length=200)
+    around_message_id: UUID | None = Field(default=None, description="Centers the page on it.")
+
+    @model_validator(mode="after")
+    def require_one_position(self) -> Self:
+        if sum(map(bool, [self.cursor, self.newer_cursor, self.around_message_id])) > 1:
+            raise ValueError("cursor, newer_cursor and around_message_id are mutually exclusive")
+        return self
+
+
 class MessagePage(ResponseModel):
     items: list[MessageResponse]
     next_cursor: str | None
+    newer_cursor: str | None = Field(
+        description="Continues an `around_message_id` or `newer_cursor` page towards the latest."
+    )
 
 
 class SendMessageRequest(RequestModel):
     id: UUID = Field(description="Chosen by the client; the idempotency key.")
-    type: Literal["text", "template"]
+    type: Literal["text", "note", "template"]
     body: str = Field(default="", max_length=MAX_TEXT_LENGTH)
     template_id: UUID | None = Field(default=None, description="Its text replaces `body`.")
     variables: VariableValues = Field(default_factory=dict)
+    mentioned_member_ids: list[UUID] = Field(default_factory=list, max_length=MAX_MENTION_COUNT)
+    quoted_message_id: UUID | None = None
+    last_seen_message_at: AwareDatetime | None = Field(
+        default=None, description="A reply is refused if another person has replied since then."
+    )
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
-        if self.type == "text" and not self.body:
+        if self.type in ("text", "note") and not self.body:
             raise ValueError(f"type={self.type} requires a non-empty body")
         if (self.type == "template") != (self.template_id is not None):
             raise ValueError("template_id must be set if and only if type=template")
+        if self.mentioned_member_ids and self.type != "note":
+            raise ValueError(f"mentioned_member_ids requires type=note, but type={self.type}")
         return self

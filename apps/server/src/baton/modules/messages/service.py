@@ -11,7 +11,9 @@ from baton.modules.conversations.locking import lock_conversation, lock_message
 from baton.modules.conversations.outbound import send_reply
 from baton.modules.messages.delivery import restart_delivery
 from baton.modules.messages.errors import MessageIdConflictError, WindowClosedError
+from baton.modules.messages.notes import append_note
 from baton.modules.messages.queries import get_message
+from baton.modules.messages.reply_checks import require_no_unseen_reply, require_quotable_message
 from baton.modules.messages.schemas import MessageResponse, SendMessageRequest
 from baton.modules.templates.rendering import render_template_message
 
@@ -22,20 +24,34 @@ def send_message(
     conversation = lock_conversation(session, member.workspace_id, conversation_id)
     stored_message = session.get(Message, request.id)
     if stored_message is None:
-        message = Message(
-            id=request.id,
-            sender=MessageSender.AGENT,
-            member_id=member.id,
-            type=MessageType(request.type),
-            body=request.body,
-            template_id=request.template_id,
-        )
-        if message.type is MessageType.TEMPLATE:
-            render_template_message(session, conversation, message, request.variables)
-        send_agent_reply(session, conversation, member, message)
+        create_message(session, conversation, member, request)
     elif (stored_message.conversation_id, stored_message.member_id) != (conversation_id, member.id):
         raise MessageIdConflictError(f"id={request.id} belongs to another conversation or author")
     return get_message(session, member.workspace_id, request.id)
+
+
+def create_message(
+    session: Session, conversation: Conversation, member: Member, request: SendMessageRequest
+) -> None:
+    message = Message(
+        id=request.id,
+        sender=MessageSender.AGENT,
+        member_id=member.id,
+        type=MessageType(request.type),
+        body=request.body,
+        template_id=request.template_id,
+        quoted_message_id=request.quoted_message_id,
+    )
+    if request.quoted_message_id:
+        require_quotable_message(session, conversation, request.quoted_message_id)
+    if message.type is MessageType.NOTE:
+        append_note(session, conversation, member, message, request.mentioned_member_ids)
+        return
+    if request.last_seen_message_at:
+        require_no_unseen_reply(session, conversation, member, request.last_seen_message_at)
+    if message.type is MessageType.TEMPLATE:
+        render_template_message(session, conversation, message, request.variables)
+    send_agent_reply(session, conversation, member, message)
 
 
 def send_agent_reply(

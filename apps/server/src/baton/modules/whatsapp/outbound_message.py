@@ -14,6 +14,7 @@ def build_outbound_message(conversation: Conversation, message: Message) -> Outb
         recipient_user_id=contact.whatsapp_user_id,
         type=message.type.value,
         content=build_content(message),
+        quoted_external_id=message.quoted_message.external_id if message.quoted_message else None,
     )
 
 
