@@ -8,6 +8,7 @@ from baton.providers.push.interface import Push
 from baton.providers.registry import Providers
 from baton.providers.whatsapp.cloud_api import CloudApiClient
 from dev.server.fake_assistant import FakeAssistant
+from dev.server.fake_call_provider import FakeCallProvider
 
 
 class RecordingPushSender:
@@ -23,5 +24,6 @@ def create_dev_providers(settings: Settings, simulator_client: httpx2.Client) ->
     return Providers(
         whatsapp=CloudApiClient(simulator_client, settings.whatsapp_api_url),
         assistant=FakeAssistant(simulator_client, BuiltInAssistant()),
+        call_provider=FakeCallProvider(simulator_client),
         push_sender=RecordingPushSender(simulator_client),
     )

@@ -4,7 +4,7 @@ import httpx2
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
-from dev.simulator import assistant, push
+from dev.simulator import assistant, calls, push
 from dev.simulator.whatsapp import controls, graph_api
 from dev.simulator.whatsapp.state import FakeWhatsApp
 
@@ -14,6 +14,7 @@ PAGE_DIRECTORY = Path(__file__).parent / "page"
 def create_simulator_app() -> FastAPI:
     app = FastAPI(title="Baton simulator", docs_url=None, redoc_url=None)
     app.include_router(assistant.router)
+    app.include_router(calls.router)
     app.include_router(controls.router)
     app.include_router(graph_api.router)
     app.include_router(push.router)
@@ -26,4 +27,5 @@ def reset_simulator_state(app: FastAPI, server_client: httpx2.Client) -> None:
     """`server_client` has the Baton API as its base URL."""
     app.state.assistant_behavior = assistant.AssistantBehavior()
     app.state.pushes = []
+    app.state.phone_network = calls.FakePhoneNetwork()
     app.state.whatsapp = FakeWhatsApp(server_client)

@@ -7,6 +7,7 @@
     <link rel="stylesheet" href="styles.css" />
     <script type="module" src="panels/whatsapp.js"></script>
     <script type="module" src="panels/assistant.js"></script>
+    <script type="module" src="panels/calls.js"></script>
     <script type="module" src="panels/pushes.js"></script>
   </head>
   <body>

@@ -13,6 +13,7 @@ from baton.core.context import AppContext
 from baton.core.jobs import JobQueue
 from baton.core.outbox import Outbox
 from baton.core.tasks import load_tasks
+from baton.modules.calls.listener import RECONNECT_DELAY_SECONDS, CallListener
 
 POLL_INTERVAL_SECONDS = 0.5
 LEASE_RENEWAL_INTERVAL_SECONDS = 3
@@ -41,6 +42,9 @@ def consume_queue(create_context: Callable[[], AppContext], queue: JobQueue) -> 
     if queue is JobQueue.DEFAULT:
         outbox.schedule_periodic_jobs()
         start_repeating_thread(outbox.publish_due_jobs, POLL_INTERVAL_SECONDS)
+        if call_provider := context.providers.call_provider:
+            call_listener = CallListener(context, call_provider)
+            start_repeating_thread(call_listener.listen_for_events, RECONNECT_DELAY_SECONDS)
 
     celery_app = create_celery_app(context.settings)
 

@@ -1,7 +1,11 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from baton.core.phones import Phone
+
+REQUIRED_ASTERISK_FIELDS = ("asterisk_password", "asterisk_endpoint_template", "asterisk_caller_id")
 
 
 class Settings(BaseSettings):
@@ -19,6 +23,21 @@ class Settings(BaseSettings):
     whatsapp_app_secret: SecretStr | None = None
     whatsapp_verify_token: SecretStr | None = None
     whatsapp_api_url: str = "https://graph.facebook.com/v26.0"
+
+    asterisk_username: str = Field(default="baton", pattern=r"^[^:]+$")
+    asterisk_password: SecretStr = SecretStr("")
+    asterisk_application: str = "baton"
+    asterisk_endpoint_template: str = Field(default="", pattern=r"^$|\{number\}")
+    asterisk_caller_id: Phone = Field(default="", validate_default=False)
+    asterisk_url: str | None = Field(default=None, pattern=r"^https?://.+/ari/?$")
+
+    @field_validator("asterisk_url")
+    @classmethod
+    def require_asterisk_fields(cls, url: str | None, info: ValidationInfo) -> str | None:
+        names = [name.upper() for name in REQUIRED_ASTERISK_FIELDS if not info.data.get(name)]
+        if url and names:
+            raise ValueError(f"also requires {', '.join(names)}")
+        return url
 
     def build_public_url(self, path: str) -> str:
         return self.public_url.rstrip("/") + path

@@ -5,6 +5,8 @@ import httpx2
 from baton.core.settings import Settings
 from baton.providers.assistant.built_in import BuiltInAssistant
 from baton.providers.assistant.interface import Assistant
+from baton.providers.calls.asterisk import create_call_provider
+from baton.providers.calls.interface import CallProvider
 from baton.providers.push.interface import PushSender
 from baton.providers.whatsapp.cloud_api import REQUEST_TIMEOUT, CloudApiClient
 from baton.providers.whatsapp.interface import WhatsAppClient
@@ -17,10 +19,12 @@ class Providers:
     whatsapp: WhatsAppClient
     assistant: Assistant
     push_sender: PushSender | None = None
+    call_provider: CallProvider | None = None
 
 
 def create_providers(settings: Settings) -> Providers:
     return Providers(
         whatsapp=CloudApiClient(httpx2.Client(timeout=REQUEST_TIMEOUT), settings.whatsapp_api_url),
+        call_provider=create_call_provider(settings),
         assistant=BuiltInAssistant(),
     )

@@ -320,6 +320,72 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "call",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_call_id", sa.Text(), nullable=False),
+        sa.Column("agent_phone", sa.Text(), nullable=False),
+        sa.Column("customer_phone", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "dialing_agent",
+                "agent_answered",
+                "dialing_customer",
+                "connected",
+                "completed",
+                "failed",
+                name="callstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "agent_no_answer",
+                "agent_busy",
+                "agent_unreachable",
+                "customer_no_answer",
+                "customer_busy",
+                "customer_unreachable",
+                "cancelled",
+                "provider_error",
+                name="callfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("state_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("agent_dialed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("customer_dialed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("duration_s", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversation.id"], name=op.f("fk_call_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("fk_call_member_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_call_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call")),
+        sa.UniqueConstraint("provider_call_id", name=op.f("uq_call_provider_call_id")),
+    )
+    op.create_index(op.f("ix_call_conversation_id"), "call", ["conversation_id"], unique=False)
+    op.create_index(
+        op.f("ix_call_member_id"),
+        "call",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "conversation_period",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
