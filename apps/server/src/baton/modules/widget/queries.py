@@ -1,0 +1,157 @@
+"""Everything that a visitor can read. Each query starts from the visitor's own conversation."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, func, select, tuple_
+from sqlalchemy.orm import Session, joinedload
+
+from baton.core.errors import NotFoundError
+from baton.core.pagination import PageQuery, decode_cursor, encode_cursor
+from baton.models.contact import Contact
+from baton.models.conversation import Conversation, ConversationSource, ConversationStatus
+from baton.models.media import Media
+from baton.models.member import Member
+from baton.models.message import INTERNAL_MESSAGE_TYPES, DeliveryStatus, Message, MessageSender
+from baton.modules.conversations.preview import build_preview
+from baton.modules.widget.schemas import (
+    VisitorConversationState,
+    VisitorMessage,
+    VisitorMessagePage,
+    VisitorQuote,
+)
+from baton.modules.widget.tokens import Visitor
+
+IS_UNREAD_REPLY = and_(
+    Message.sender != MessageSender.CUSTOMER, Message.delivery != DeliveryStatus.READ
+)
+
+
+def build_external_id(visitor: Visitor, client_id: str) -> str:
+    """External ids are unique per workspace, so the visitor's id keeps visitors' keys apart."""
+    return f"web:{visitor.id}:{client_id}"
+
+
+def select_conversation_id(visitor: Visitor) -> Select[UUID]:
+    return (
+        select(Conversation.id)
+        .join(Contact)
+        .where(
+            Contact.workspace_id == visitor.workspace_id,
+            Contact.web_visitor_id == visitor.id,
+            Conversation.source == ConversationSource.WEB,
+        )
+        .correlate(None)
+    )
+
+
+def is_visible_to(visitor: Visitor) -> ColumnElement[bool]:
+    return and_(
+        Message.conversation_id == select_conversation_id(visitor).scalar_subquery(),
+        Message.type.not_in(INTERNAL_MESSAGE_TYPES),
+    )
+
+
+def select_messages(visitor: Visitor) -> Select[Message]:
+    return select(Message).options(joinedload(Message.media)).where(is_visible_to(visitor))
+
+
+def get_conversation_id(session: Session, visitor: Visitor) -> UUID:
+    conversation_id = session.scalar(select_conversation_id(visitor))
+    if conversation_id is None:
+        raise NotFoundError(f"visitor_id={visitor.id} has no conversation")
+    return conversation_id
+
+
+def get_media(session: Session, visitor: Visitor, media_id: UUID) -> Media:
+    media = session.scalar(
+        select(Media).join(Message).where(Media.id == media_id, is_visible_to(visitor))
+    )
+    if media is None:
+        raise NotFoundError(f"media_id={media_id} does not exist")
+    return media
+
+
+def load_conversation_state(session: Session, visitor: Visitor) -> VisitorConversationState:
+    message_count = select(func.count()).select_from(Message).where(is_visible_to(visitor))
+    row = session.execute(
+        select(
+            Conversation,
+            message_count.where(IS_UNREAD_REPLY).scalar_subquery(),
+            message_count.where(Message.is_awaiting_assistant).scalar_subquery(),
+        )
+        .options(joinedload(Conversation.workspace), joinedload(Conversation.contact))
+        .where(Conversation.id == select_conversation_id(visitor).scalar_subquery())
+    ).first()
+    if row is None:
+        return VisitorConversationState()
+    conversation, unread_count, question_count = row
+    return VisitorConversationState(
+        last_message_id=conversation.last_message_id,
+        unread_count=unread_count,
+        is_assistant_answering=conversation.is_assistant_active and question_count > 0,
+        is_callback_offered=(
+            not conversation.is_assistant_active
+            and conversation.status is not ConversationStatus.CLOSED
+            and conversation.contact.phone is None
+        ),
+    )
+
+
+def load_agent_first_names(session: Session, messages: Sequence[Message]) -> dict[UUID | None, str]:
+    member_ids = {message.member_id for message in messages if message.member_id}
+    members = session.scalars(select(Member).where(Member.id.in_(member_ids))) if member_ids else []
+    # A member can enter an email address as their display name.
+    return {
+        member.id: member.display_name.partition(" ")[0]
+        for member in members
+        if "@" not in member.display_name
+    }
+
+
+def load_quotes(
+    session: Session, visitor: Visitor, messages: Sequence[Message]
+) -> dict[UUID | None, VisitorQuote]:
+    quoted_ids = {message.quoted_message_id for message in messages if message.quoted_message_id}
+    if not quoted_ids:
+        return {}
+    return {
+        message.id: VisitorQuote(sender=message.sender, preview=build_preview(message))
+        for message in session.scalars(select_messages(visitor).where(Message.id.in_(quoted_ids)))
+    }
+
+
+def build_visitor_messages(
+    session: Session, visitor: Visitor, messages: Sequence[Message]
+) -> list[VisitorMessage]:
+    first_names = load_agent_first_names(session, messages)
+    quotes = load_quotes(session, visitor, messages)
+    return [
+        VisitorMessage(
+            id=message.id,
+            client_id=message.external_id.rpartition(":")[2] if message.external_id else None,
+            sender=message.sender,
+            agent_first_name=first_names.get(message.member_id),
+            type=message.type,
+            body=message.body,
+            media=message.media,
+            quote=quotes.get(message.quoted_message_id),
+            created_at=message.created_at,
+        )
+        for message in messages
+    ]
+
+
+def list_messages(session: Session, visitor: Visitor, query: PageQuery) -> VisitorMessagePage:
+    statement = select_messages(visitor).order_by(Message.created_at.desc(), Message.id.desc())
+    if query.cursor:
+        sort_key = tuple_(Message.created_at, Message.id)
+        statement = statement.where(sort_key < decode_cursor(query.cursor))
+    messages = session.scalars(statement.limit(query.limit + 1)).all()
+    items = build_visitor_messages(session, visitor, messages[: query.limit])
+    has_next_page = len(messages) > query.limit
+    return VisitorMessagePage(
+        items=items,
+        next_cursor=encode_cursor(items[-1].created_at, items[-1].id) if has_next_page else None,
+        state=load_conversation_state(session, visitor),
+    )
