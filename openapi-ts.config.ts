@@ -13,4 +13,10 @@ export default defineConfig([
       '@tanstack/react-query',
     ],
   },
+  {
+    input,
+    output: 'apps/widget/src/api/generated',
+    parser: { filters: { tags: { include: ['widget'] }, orphans: true } },
+    plugins: ['@hey-api/typescript'],
+  },
 ])

@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from baton.core.context import AppContext
 from baton.core.discovery import import_module_files
@@ -10,9 +11,16 @@ from baton.core.error_handlers import register_error_handlers
 from baton.core.errors import InvalidRequestError, describe_errors
 from baton.modules.realtime.listener import run_event_listener
 from baton.modules.realtime.openapi import describe_socket_protocol
+from baton.modules.widget.middleware import WidgetMiddleware
 
 # Routes that accept larger bodies set their own `max_body_size`.
 DEFAULT_MAX_BODY_SIZE_BYTES = 256 * 1024
+
+
+class BatonApp(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # `add_middleware` would leave 413 and 500 responses without CORS headers.
+        return WidgetMiddleware(super().build_middleware_stack())
 
 
 @asynccontextmanager
@@ -23,7 +31,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_app(context: AppContext) -> FastAPI:
-    app = FastAPI(
+    app = BatonApp(
         title="Baton",
         version=version("baton"),
         lifespan=lifespan,

@@ -81,6 +81,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "allowed_origin",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("origin", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_allowed_origin_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_allowed_origin")),
+        sa.UniqueConstraint(
+            "workspace_id", "origin", name=op.f("uq_allowed_origin_workspace_id_origin")
+        ),
+    )
+    op.create_table(
         "contact",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),

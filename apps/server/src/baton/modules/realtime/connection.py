@@ -10,7 +10,10 @@ LISTENER_TIMEOUT_SECONDS = 5
 
 
 async def serve_socket(
-    websocket: WebSocket, subscriber: Subscriber, handle_frame: Callable[[str], Awaitable[None]]
+    websocket: WebSocket,
+    subscriber: Subscriber,
+    handle_frame: Callable[[str], Awaitable[None]],
+    subprotocol: str | None = None,
 ) -> None:
     """Accept `websocket` and exchange frames until either side closes it.
 
@@ -24,7 +27,7 @@ async def serve_socket(
         await websocket.close(CloseCode.TRY_AGAIN_LATER)
         return
     with registry.register_subscriber(subscriber):
-        await websocket.accept()
+        await websocket.accept(subprotocol)
         sender_task = asyncio.create_task(send_queued_frames(websocket, subscriber))
         try:
             while (message := await websocket.receive())["type"] == "websocket.receive":

@@ -59,6 +59,8 @@ async def listen_for_events(context: AppContext, registry: SocketRegistry) -> No
         async for notification in connection.notifies():
             reference = EventReference.model_validate_json(notification.payload)
             await forward_event(context.database, registry, reference)
+            if reference.conversation_id:
+                await update_visitors(registry, reference.conversation_id)
 
 
 async def forward_event(
@@ -75,6 +77,14 @@ async def forward_event(
         for subscriber in subscribers:
             if subscriber.member_id in frames:
                 subscriber.send_frame(frames[subscriber.member_id])
+
+
+async def update_visitors(registry: SocketRegistry, conversation_id: UUID) -> None:
+    """Visitors get their own state instead of the event, so an internal change sends nothing."""
+    if subscribers := registry.list_visitor_subscribers(conversation_id):
+        frame = await asyncio.to_thread(subscribers[0].load_state_frame)
+        for subscriber in subscribers:
+            subscriber.send_state_if_changed(frame)
 
 
 def load_frames(

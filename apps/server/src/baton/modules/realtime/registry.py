@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from enum import IntEnum
@@ -24,6 +24,11 @@ class Subscriber:
     frames: asyncio.Queue[str | CloseCode] = field(default_factory=asyncio.Queue)
     is_closing: bool = False
 
+    @property
+    def scope_id(self) -> UUID:
+        """The workspace or conversation whose events the subscriber receives."""
+        return self.workspace_id
+
     def send_frame(self, frame: str) -> None:
         if self.frames.qsize() >= MAX_QUEUED_FRAME_COUNT:
             self.close_socket(CloseCode.TRY_AGAIN_LATER)
@@ -42,6 +47,23 @@ class MemberSubscriber(Subscriber):
     auth_session_id: UUID
 
 
+@dataclass(eq=False, kw_only=True)
+class VisitorSubscriber(Subscriber):
+    conversation_id: UUID
+    # Queries the part of the conversation's state that its visitor may see. It blocks.
+    load_state_frame: Callable[[], str]
+    last_state_frame: str
+
+    @property
+    def scope_id(self) -> UUID:
+        return self.conversation_id
+
+    def send_state_if_changed(self, frame: str) -> None:
+        if frame != self.last_state_frame:
+            self.last_state_frame = frame
+            self.send_frame(frame)
+
+
 class SocketRegistry:
     def __init__(self) -> None:
         # Set while the process is listening for database events.
@@ -50,15 +72,22 @@ class SocketRegistry:
 
     @contextmanager
     def register_subscriber(self, subscriber: Subscriber) -> Iterator[None]:
-        self._subscribers[subscriber.workspace_id].add(subscriber)
+        subscribers = self._subscribers[subscriber.scope_id]
+        subscribers.add(subscriber)
         try:
             yield
         finally:
-            self._subscribers[subscriber.workspace_id].discard(subscriber)
+            subscribers.discard(subscriber)
+            if not subscribers:
+                del self._subscribers[subscriber.scope_id]
 
     def list_member_subscribers(self, workspace_id: UUID) -> list[MemberSubscriber]:
         subscribers = self._subscribers.get(workspace_id, ())
         return [item for item in subscribers if isinstance(item, MemberSubscriber)]
+
+    def list_visitor_subscribers(self, conversation_id: UUID) -> list[VisitorSubscriber]:
+        subscribers = self._subscribers.get(conversation_id, ())
+        return [item for item in subscribers if isinstance(item, VisitorSubscriber)]
 
     def close_all_sockets(self) -> None:
         for subscribers in self._subscribers.values():
