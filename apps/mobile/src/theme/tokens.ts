@@ -53,6 +53,11 @@ export const fontFamilies = {
   semibold: 'Geist_600SemiBold',
 }
 
+export const italicFontFamilies = {
+  regular: 'Geist_400Regular_Italic',
+  semibold: 'Geist_600SemiBold_Italic',
+}
+
 export const typography = {
   screenTitle: {
     fontSize: 28,

@@ -1,6 +1,8 @@
 import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular'
+import { Geist_400Regular_Italic } from '@expo-google-fonts/geist/400Regular_Italic'
 import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium'
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold'
+import { Geist_600SemiBold_Italic } from '@expo-google-fonts/geist/600SemiBold_Italic'
 import { loadAsync as loadFonts } from 'expo-font'
 
 import { configureApiClient } from '@/api/client'
@@ -9,6 +11,14 @@ import { observeDeviceState } from '@/lib/connectivity'
 import { restorePersistedStores } from '@/lib/persisted-store'
 import { restoreQueries } from '@/lib/query/persistence'
 import type { DeviceServices } from '@/lib/services/services-context'
+
+const FONTS = {
+  Geist_400Regular,
+  Geist_400Regular_Italic,
+  Geist_500Medium,
+  Geist_600SemiBold,
+  Geist_600SemiBold_Italic,
+}
 
 /** Loads what the first screen needs from the phone. It waits for no request. */
 export async function startApp(services: DeviceServices): Promise<void> {
@@ -20,7 +30,7 @@ export async function startApp(services: DeviceServices): Promise<void> {
   observeDeviceState(services.apiUrl)
   // The app works after any of these fails: with system fonts, an empty cache or a new sign-in.
   await Promise.allSettled([
-    loadFonts({ Geist_400Regular, Geist_500Medium, Geist_600SemiBold }),
+    loadFonts(FONTS),
     restoreQueries(),
     restorePersistedStores().then(() => restoreSession(services)),
   ])
