@@ -76,13 +76,13 @@ def store_sample_conversation(
 
     source = ConversationSource.WHATSAPP if sample.phone else ConversationSource.WEB
     conversation = lock_or_create_conversation(session, contact, source)
+    period_update = update(ConversationPeriod).filter_by(conversation_id=conversation.id)
+    session.execute(period_update.values(opened_at=started_at))
     for message in sample.messages:
         store_sample_message(session, conversation, message)
     conversation.status, conversation.mode = sample.status, sample.mode
     conversation.assignee_member_id = sample.assignee.id if sample.assignee else None
 
-    period_update = update(ConversationPeriod).filter_by(conversation_id=conversation.id)
-    session.execute(period_update.values(opened_at=started_at))
     if sample.status is ConversationStatus.CLOSED:
         conversation.awaiting_reply_since = None
         session.execute(

@@ -14,6 +14,8 @@ class ConversationPeriod(Base):
     __table_args__ = (
         Index(None, "conversation_id", "opened_at"),
         Index(None, "workspace_id", "opened_at"),
+        Index(None, "workspace_id", "first_agent_reply_at"),
+        Index(None, "workspace_id", "closed_at"),
         Index(
             "ix_conversation_period_current",
             "conversation_id",
@@ -26,6 +28,8 @@ class ConversationPeriod(Base):
     workspace_id: Mapped[WorkspaceId]
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversation.id"))
     opened_at: Mapped[datetime]
+    # Set by the first agent message, if no customer message precedes it in the period.
+    is_opened_by_business: Mapped[bool] = mapped_column(server_default=text("false"))
     first_assistant_reply_at: Mapped[datetime | None]
     # The first time at which a customer message needed a reply from a member.
     first_agent_needed_at: Mapped[datetime | None]

@@ -94,6 +94,23 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "automation_settings",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("away_message_enabled", sa.Boolean(), nullable=False),
+        sa.Column("away_message", sa.Text(), nullable=False),
+        sa.Column("business_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("assignment_enabled", sa.Boolean(), nullable=False),
+        sa.Column("reminder_enabled", sa.Boolean(), nullable=False),
+        sa.Column("reminder_minutes", sa.Integer(), nullable=False),
+        sa.Column("window_warning_enabled", sa.Boolean(), nullable=False),
+        sa.Column("idle_close_enabled", sa.Boolean(), nullable=False),
+        sa.Column("idle_close_hours", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_automation_settings_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_automation_settings")),
+    )
+    op.create_table(
         "contact",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -333,6 +350,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "automation_run",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "away_message",
+                "assignee_reminder",
+                "admin_reminder",
+                "window_warning",
+                "idle_close",
+                name="automationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("trigger_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("executed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversation.id"], name=op.f("fk_automation_run_conversation_id")
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "kind", name=op.f("pk_automation_run")),
+    )
+    op.create_table(
         "call",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -404,6 +445,9 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "is_opened_by_business", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("first_assistant_reply_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_agent_needed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_agent_reply_at", sa.DateTime(timezone=True), nullable=True),
@@ -442,6 +486,18 @@ def upgrade() -> None:
         ["conversation_id"],
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_conversation_period_workspace_id_closed_at"),
+        "conversation_period",
+        ["workspace_id", "closed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversation_period_workspace_id_first_agent_reply_at"),
+        "conversation_period",
+        ["workspace_id", "first_agent_reply_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_conversation_period_workspace_id_opened_at"),

@@ -7,6 +7,7 @@ from baton.models.message import Message, MessageSender, MessageType
 from baton.models.message_codes import SystemEventKind
 from baton.models.notification import NotificationKind
 from baton.modules.conversations.assignment import set_assignee
+from baton.modules.conversations.automation_requests import request_routing
 from baton.modules.conversations.history import append_message
 from baton.modules.conversations.outbound import send_notice
 from baton.modules.conversations.periods import record_agent_needed
@@ -43,6 +44,7 @@ def hand_off_conversation(
     )
     append_message(session, conversation, event)
     record_agent_needed(session, conversation, event.created_at)
+    request_routing(session, conversation)
 
     customer_message = session.get_one(Message, conversation.last_customer_message_id)
     notify_members(

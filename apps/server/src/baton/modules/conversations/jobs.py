@@ -1,4 +1,4 @@
-"""Jobs that conversation changes enqueue. The `assistant` and `whatsapp` modules handle them."""
+"""Jobs that conversation changes enqueue. Higher-level modules handle them."""
 
 from uuid import UUID
 
@@ -20,3 +20,10 @@ class AnswerMessageJob(MessageJob):
 
 class DispatchMessageJob(MessageJob):
     kind = "dispatch_message"
+
+
+class RouteWaitingConversationJob(Job):
+    kind = "route_waiting_conversation"
+
+    workspace_id: UUID
+    conversation_id: UUID

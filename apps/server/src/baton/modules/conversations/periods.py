@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Update, func, update
+from sqlalchemy import Update, exists, func, update
 from sqlalchemy.orm import Session
 
 from baton.models.conversation import Conversation
@@ -50,7 +50,14 @@ def record_first_reply(session: Session, reply: Message) -> None:
             first_assistant_reply_at=reply.created_at
         )
     else:
+        has_customer_message = exists().where(
+            Message.conversation_id == reply.conversation_id,
+            Message.sender == MessageSender.CUSTOMER,
+            Message.created_at >= ConversationPeriod.opened_at,
+        )
         statement = statement.where(ConversationPeriod.first_agent_reply_at.is_(None)).values(
-            first_agent_reply_at=reply.created_at, first_agent_reply_member_id=reply.member_id
+            first_agent_reply_at=reply.created_at,
+            first_agent_reply_member_id=reply.member_id,
+            is_opened_by_business=~has_customer_message,
         )
     session.execute(statement)

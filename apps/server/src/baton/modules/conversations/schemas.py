@@ -37,12 +37,16 @@ class ConversationResponse(ResponseModel):
     unread_count: int = Field(description="At most 100.")
 
 
-class ConversationUpdate(RequestModel):
+class SeenMessageGuard(RequestModel):
+    expected_last_customer_message_id: UUID | None = Field(
+        default=None,
+        description="When present, closing or snoozing fails if the stored value differs.",
+    )
+
+
+class ConversationUpdate(SeenMessageGuard):
     status: ConversationStatus | None = None
     mode: ConversationMode | None = None
-    expected_last_customer_message_id: UUID | None = Field(
-        default=None, description="When present, closing fails if the stored value differs."
-    )
 
 
 class ClaimRequest(RequestModel):

@@ -14,7 +14,11 @@ from baton.modules.conversations.errors import UnseenMessageError
 from baton.modules.conversations.events import publish_conversation_updated
 from baton.modules.conversations.locking import lock_conversation
 from baton.modules.conversations.queries import get_conversation
-from baton.modules.conversations.schemas import ConversationResponse, ConversationUpdate
+from baton.modules.conversations.schemas import (
+    ConversationResponse,
+    ConversationUpdate,
+    SeenMessageGuard,
+)
 from baton.modules.conversations.state import change_mode, change_status
 from baton.modules.members.service import get_active_member
 
@@ -34,7 +38,7 @@ def update_conversation(
     return get_conversation(session, member, conversation_id)
 
 
-def require_no_unseen_message(conversation: Conversation, update: ConversationUpdate) -> None:
+def require_no_unseen_message(conversation: Conversation, update: SeenMessageGuard) -> None:
     if "expected_last_customer_message_id" not in update.model_fields_set:
         return
     if update.expected_last_customer_message_id != conversation.last_customer_message_id:

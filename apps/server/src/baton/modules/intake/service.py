@@ -9,6 +9,7 @@ from baton.models.conversation import Conversation, ConversationSource, Conversa
 from baton.models.message import Message, MessageSender
 from baton.models.notification import NotificationKind
 from baton.modules.conversations.assistant_requests import request_assistant_reply
+from baton.modules.conversations.automation_requests import request_routing
 from baton.modules.conversations.creation import lock_or_create_conversation
 from baton.modules.conversations.history import append_message
 from baton.modules.conversations.periods import record_agent_needed
@@ -39,6 +40,7 @@ def receive_customer_message(
         request_assistant_reply(session, message)
     else:
         record_agent_needed(session, conversation, message.created_at)
+        request_routing(session, conversation)
     notify_members(
         session,
         list_responsible_members(session, conversation),

@@ -26,6 +26,6 @@ def schedule_template_syncs(context: AppContext, _job: ScheduleTemplateSyncsJob)
 
 
 TASKS = [
-    Task(SyncTemplatesJob, run_template_sync, lease_duration=timedelta(minutes=5)),
+    Task(SyncTemplatesJob, run_template_sync),
     Task(ScheduleTemplateSyncsJob, schedule_template_syncs, interval=timedelta(hours=1)),
 ]
