@@ -1,0 +1,77 @@
+"""Turns text into terms: stems, after synonyms are replaced and typos are corrected."""
+
+from collections.abc import Iterable, Sequence
+
+import Stemmer
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from baton.providers.assistant.common_phrases import remove_courtesy_phrases
+from baton.providers.assistant.language import detect_language
+from baton.providers.assistant.words import compile_phrase_pattern, split_words
+
+MIN_TYPO_WORD_LENGTH = 4
+# In a shorter word, one different letter usually gives another word: "beans" and "jeans".
+MIN_SUBSTITUTION_WORD_LENGTH = 7
+MIN_DOUBLE_TYPO_WORD_LENGTH = 10
+
+
+class Analyzer:
+    """Uses the languages and the vocabulary of `documents`."""
+
+    def __init__(self, documents: Sequence[str]) -> None:
+        word_lists = [split_words(document) for document in documents]
+        all_words = [word for words in word_lists for word in words]
+        self._language = detect_language(all_words)
+        languages = dict.fromkeys(
+            [self._language, *(detect_language(words, self._language) for words in word_lists)]
+        )
+        self._synonyms = {
+            phrase: word for language in languages for phrase, word in language.synonyms.items()
+        }
+        self._synonym_pattern = compile_phrase_pattern(self._synonyms)
+        function_words = {word for language in languages for word in language.function_words}
+        question_words = {word for language in languages for word in language.question_words}
+        problem_words = {word for language in languages for word in language.problem_words}
+        self.function_terms = set(self._stem_words(function_words))
+        self.question_terms = set(self._stem_words(question_words))
+        self.problem_terms = set(self._stem_words(problem_words))
+
+        synonym_words = " ".join(self._synonyms).split()
+        self._words = {*all_words, *synonym_words, *function_words, *question_words, *problem_words}
+        self._words_by_initial: dict[str, list[str]] = {}
+        for word in sorted(self._words):
+            self._words_by_initial.setdefault(word[0], []).append(word)
+
+    def extract_terms(self, text: str) -> list[str]:
+        words = remove_courtesy_phrases(text).split()
+        corrected_text = " ".join(self._correct_typo(word) for word in words)
+        canonical_text = self._synonym_pattern.sub(
+            lambda match: self._synonyms[match[0]], corrected_text
+        )
+        return self._stem_words(canonical_text.split())
+
+    def _stem_words(self, words: Iterable[str]) -> list[str]:
+        if self._language.name not in Stemmer.algorithms():
+            return list(words)
+        # A stemmer is not thread-safe, so each call creates one.
+        return list(Stemmer.Stemmer(self._language.name, 0).stemWords(list(words)))
+
+    def _correct_typo(self, word: str) -> str:
+        if word in self._words or len(word) < MIN_TYPO_WORD_LENGTH or not word.isalpha():
+            return word
+        candidates = process.extract(
+            word,
+            self._words_by_initial.get(word[0], []),
+            scorer=OSA.distance,
+            score_cutoff=2 if len(word) >= MIN_DOUBLE_TYPO_WORD_LENGTH else 1,
+        )
+        return next((match for match, _, _ in candidates if is_likely_typo(word, match)), word)
+
+
+def is_likely_typo(word: str, candidate: str) -> bool:
+    if len(word) >= MIN_SUBSTITUTION_WORD_LENGTH:
+        return True
+    has_omitted_letter = len(word) < len(candidate)
+    has_swapped_or_repeated_letter = set(word) == set(candidate)
+    return has_omitted_letter or has_swapped_or_repeated_letter
