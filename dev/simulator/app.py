@@ -5,7 +5,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from dev.simulator import assistant, calls, push
-from dev.simulator.whatsapp import controls, graph_api
+from dev.simulator.whatsapp import controls, graph_api, media_api, media_controls
 from dev.simulator.whatsapp.state import FakeWhatsApp
 
 PAGE_DIRECTORY = Path(__file__).parent / "page"
@@ -15,6 +15,8 @@ def create_simulator_app() -> FastAPI:
     app = FastAPI(title="Baton simulator", docs_url=None, redoc_url=None)
     app.include_router(assistant.router)
     app.include_router(calls.router)
+    app.include_router(media_api.router)
+    app.include_router(media_controls.router)
     app.include_router(controls.router)
     app.include_router(graph_api.router)
     app.include_router(push.router)

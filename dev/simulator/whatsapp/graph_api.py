@@ -11,6 +11,7 @@ from dev.simulator.whatsapp.state import AcceptedMessage, FakeWhatsApp, WhatsApp
 from dev.simulator.whatsapp.template_rules import find_template_error_code
 
 MAX_TEXT_LENGTH = 4096
+MAX_CAPTION_LENGTH = 1024
 # Smaller than the sample listing, so that every sync follows a cursor.
 MAX_TEMPLATE_PAGE_SIZE = 5
 STATUS_DELAY_SECONDS = 0.5
@@ -77,6 +78,8 @@ def validate_message(whatsapp: FakeWhatsApp, phone_number_id: str, body: dict[st
         raise GraphApiError(
             INVALID_PARAMETER_CODE, f"text.body must have 1 to {MAX_TEXT_LENGTH} characters"
         )
+    if body["type"] in ("image", "video", "document"):
+        validate_media_object(whatsapp, body[body["type"]])
     if body["type"] == "template" and (
         error_code := find_template_error_code(whatsapp.templates, body["template"])
     ):
@@ -85,6 +88,15 @@ def validate_message(whatsapp: FakeWhatsApp, phone_number_id: str, body: dict[st
         phone_number_id, body.get("to", "")
     ):
         raise GraphApiError(WINDOW_CLOSED_CODE, "the customer last wrote over 24 hours ago")
+
+
+def validate_media_object(whatsapp: FakeWhatsApp, media: dict[str, Any]) -> None:
+    if media.get("id") not in whatsapp.media.files:
+        raise GraphApiError(INVALID_PARAMETER_CODE, "id must name an uploaded file")
+    if len(media.get("caption", "")) > MAX_CAPTION_LENGTH:
+        raise GraphApiError(
+            INVALID_PARAMETER_CODE, f"caption must have at most {MAX_CAPTION_LENGTH} characters"
+        )
 
 
 async def post_success_statuses(whatsapp: FakeWhatsApp, message: AcceptedMessage) -> None:

@@ -7,6 +7,7 @@ import httpx2
 from fastapi import Depends, Request
 
 from dev.simulator.whatsapp import account, webhooks
+from dev.simulator.whatsapp.media_store import MediaStore
 from dev.simulator.whatsapp.sample_templates import build_sample_templates
 
 REPLY_WINDOW_SECONDS = 24 * 60 * 60
@@ -41,10 +42,12 @@ class FakeWhatsApp:
     send_error_codes: list[int] = field(default_factory=list)
     templates: list[dict[str, Any]] = field(default_factory=build_sample_templates)
     accepted_messages: list[AcceptedMessage] = field(default_factory=list)
+    media: MediaStore = field(default_factory=MediaStore)
     transcript: list[TranscriptEntry] = field(default_factory=list)
     last_inbound_timestamps: dict[tuple[str, str], int] = field(default_factory=dict)
 
     def post_webhook(self, body: bytes) -> httpx2.Response:
+        self.media.add_sample_files(body)
         headers = webhooks.build_signature_headers(body)
         return self.server_client.post("/webhooks/whatsapp", content=body, headers=headers)
 

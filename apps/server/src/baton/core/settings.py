@@ -23,6 +23,7 @@ class Settings(BaseSettings):
     whatsapp_app_secret: SecretStr | None = None
     whatsapp_verify_token: SecretStr | None = None
     whatsapp_api_url: str = "https://graph.facebook.com/v26.0"
+    whatsapp_media_hosts: list[str] = ["lookaside.fbsbx.com"]
 
     asterisk_username: str = Field(default="baton", pattern=r"^[^:]+$")
     asterisk_password: SecretStr = SecretStr("")

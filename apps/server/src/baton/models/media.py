@@ -19,9 +19,12 @@ class Media(Base):
     # Inbound WhatsApp media is pending until the worker has copied it.
     state: Mapped[MediaState] = mapped_column(default=MediaState.READY)
     storage_key: Mapped[str]
+    # The WhatsApp id of inbound media. None for an upload.
+    provider_media_id: Mapped[str | None]
     mime: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(default=0)
     file_name: Mapped[str]
+    # Set exactly when there is a thumbnail.
     width: Mapped[int | None]
     height: Mapped[int | None]
     duration_s: Mapped[int | None]

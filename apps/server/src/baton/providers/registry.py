@@ -24,7 +24,11 @@ class Providers:
 
 def create_providers(settings: Settings) -> Providers:
     return Providers(
-        whatsapp=CloudApiClient(httpx2.Client(timeout=REQUEST_TIMEOUT), settings.whatsapp_api_url),
+        whatsapp=CloudApiClient(
+            httpx2.Client(timeout=REQUEST_TIMEOUT),
+            settings.whatsapp_api_url,
+            settings.whatsapp_media_hosts,
+        ),
         call_provider=create_call_provider(settings),
         assistant=BuiltInAssistant(),
     )

@@ -162,6 +162,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("provider_media_id", sa.Text(), nullable=True),
         sa.Column("mime", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("file_name", sa.Text(), nullable=False),

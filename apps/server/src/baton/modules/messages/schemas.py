@@ -13,6 +13,7 @@ from baton.modules.media.schemas import MediaResponse
 from baton.modules.templates.schemas import VariableValues
 
 MAX_TEXT_LENGTH = 4096
+MAX_CAPTION_LENGTH = 1024
 MAX_MENTION_COUNT = 100
 
 
@@ -77,8 +78,9 @@ class MessagePage(ResponseModel):
 
 class SendMessageRequest(RequestModel):
     id: UUID = Field(description="Chosen by the client; the idempotency key.")
-    type: Literal["text", "note", "template"]
+    type: Literal["text", "image", "video", "document", "note", "template"]
     body: str = Field(default="", max_length=MAX_TEXT_LENGTH)
+    media_id: UUID | None = Field(default=None, description="An upload; `body` is its caption.")
     template_id: UUID | None = Field(default=None, description="Its text replaces `body`.")
     variables: VariableValues = Field(default_factory=dict)
     mentioned_member_ids: list[UUID] = Field(default_factory=list, max_length=MAX_MENTION_COUNT)
@@ -91,6 +93,10 @@ class SendMessageRequest(RequestModel):
     def require_content(self) -> Self:
         if self.type in ("text", "note") and not self.body:
             raise ValueError(f"type={self.type} requires a non-empty body")
+        if (self.type in ("image", "video", "document")) != (self.media_id is not None):
+            raise ValueError("media_id must be set if and only if type is image, video or document")
+        if self.media_id and len(self.body) > MAX_CAPTION_LENGTH:
+            raise ValueError(f"body of type={self.type} exceeds max_length={MAX_CAPTION_LENGTH}")
         if (self.type == "template") != (self.template_id is not None):
             raise ValueError("template_id must be set if and only if type=template")
         if self.mentioned_member_ids and self.type != "note":

@@ -9,6 +9,7 @@ from baton.modules.conversations.assignment import apply_take_over
 from baton.modules.conversations.assistant_requests import cancel_assistant_replies
 from baton.modules.conversations.locking import lock_conversation, lock_message
 from baton.modules.conversations.outbound import send_reply
+from baton.modules.media.service import attach_upload
 from baton.modules.messages.delivery import restart_delivery
 from baton.modules.messages.errors import MessageIdConflictError, WindowClosedError
 from baton.modules.messages.notes import append_note
@@ -49,6 +50,8 @@ def create_message(
         return
     if request.last_seen_message_at:
         require_no_unseen_reply(session, conversation, member, request.last_seen_message_at)
+    if request.media_id:
+        attach_upload(session, member.workspace_id, message, request.media_id)
     if message.type is MessageType.TEMPLATE:
         render_template_message(session, conversation, message, request.variables)
     send_agent_reply(session, conversation, member, message)

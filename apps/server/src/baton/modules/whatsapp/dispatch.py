@@ -18,6 +18,7 @@ from baton.modules.messages.service import is_blocked_by_window
 from baton.modules.whatsapp.error_codes import get_delivery_failure
 from baton.modules.whatsapp.jobs import ExpireDispatchJob
 from baton.modules.whatsapp.outbound_message import build_outbound_message
+from baton.modules.whatsapp_media.outbound import upload_message_media
 from baton.modules.workspaces.credentials import get_whatsapp_credentials
 from baton.providers.whatsapp.interface import (
     OutboundMessage,
@@ -32,10 +33,11 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (1, 4, 16, 64)]
 
 
 def dispatch_message(context: AppContext, job: DispatchMessageJob) -> None:
-    request = start_dispatch(context, job.message_id)
-    if request is None:
-        return
     try:
+        provider_media_id = upload_message_media(context, job.message_id)
+        request = start_dispatch(context, job.message_id, provider_media_id)
+        if request is None:
+            return
         external_id = context.providers.whatsapp.send_message(*request)
     except WhatsAppRejectedError as error:
         record_rejection(context, job.message_id, error)
@@ -50,7 +52,7 @@ def dispatch_message(context: AppContext, job: DispatchMessageJob) -> None:
 
 
 def start_dispatch(
-    context: AppContext, message_id: UUID
+    context: AppContext, message_id: UUID, provider_media_id: str | None
 ) -> tuple[WhatsAppCredentials, OutboundMessage] | None:
     """Commit the attempt and return its request, or return None if nothing must be sent."""
     with context.database.begin() as session:
@@ -70,7 +72,7 @@ def start_dispatch(
             return None
         message.dispatch_started_at = get_current_time()
         message.dispatch_attempt_count += 1
-        return credentials, build_outbound_message(conversation, message)
+        return credentials, build_outbound_message(conversation, message, provider_media_id)
 
 
 def record_rejection(context: AppContext, message_id: UUID, error: WhatsAppRejectedError) -> None:

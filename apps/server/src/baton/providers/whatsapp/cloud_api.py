@@ -1,5 +1,8 @@
+from collections.abc import Collection
 from http import HTTPStatus
+from pathlib import Path
 from typing import Any
+from urllib.parse import quote
 
 import httpx2
 from pydantic import AliasPath, BaseModel, Field, ValidationError
@@ -10,6 +13,13 @@ from baton.providers.whatsapp.interface import (
     WhatsAppError,
     WhatsAppOutcomeUnknownError,
     WhatsAppRejectedError,
+)
+from baton.providers.whatsapp.media import MediaLocation, OutboundFile, UploadResponseBody
+from baton.providers.whatsapp.media_transfer import (
+    UPLOAD_TIMEOUT,
+    require_trusted_url,
+    treat_unknown_outcome_as_retryable,
+    write_verified_body,
 )
 from baton.providers.whatsapp.templates import ListedTemplate, TemplateListingPage
 
@@ -28,9 +38,12 @@ class SendResponseBody(BaseModel):
 
 
 class CloudApiClient:
-    def __init__(self, http_client: httpx2.Client, api_url: str) -> None:
+    def __init__(
+        self, http_client: httpx2.Client, api_url: str, media_hosts: Collection[str] = ()
+    ) -> None:
         self._http_client = http_client
         self._api_url = api_url.rstrip("/")
+        self._media_hosts = media_hosts
 
     def send_message(self, credentials: WhatsAppCredentials, message: OutboundMessage) -> str:
         response = self._send_request(
@@ -59,10 +72,35 @@ class CloudApiClient:
                 return templates
             params["after"] = page.after_cursor
 
+    def upload_media(self, credentials: WhatsAppCredentials, file: OutboundFile) -> str:
+        with treat_unknown_outcome_as_retryable(), file.path.open("rb") as content:
+            response = self._send_request(
+                credentials,
+                "POST",
+                f"/{credentials.phone_number_id}/media",
+                data={"messaging_product": "whatsapp", "type": file.mime},
+                files={"file": (file.name, content, file.mime)},
+                timeout=UPLOAD_TIMEOUT,
+            )
+            return UploadResponseBody.model_validate_json(response.content).id
+
+    def download_media(
+        self, credentials: WhatsAppCredentials, media_id: str, output_path: Path
+    ) -> None:
+        path = f"/{quote(media_id, safe='')}"
+        params = {"phone_number_id": credentials.phone_number_id}
+        with treat_unknown_outcome_as_retryable():
+            response = self._send_request(credentials, "GET", path, params=params)
+            location = MediaLocation.model_validate_json(response.content)
+            require_trusted_url(location.url, self._api_url, self._media_hosts)
+            headers = build_authorization_headers(credentials)
+            with self._http_client.stream("GET", location.url, headers=headers) as download:
+                write_verified_body(download, location.sha256, output_path)
+
     def _send_request(
         self, credentials: WhatsAppCredentials, method: str, path: str, **options: Any
     ) -> httpx2.Response:
-        headers = {"Authorization": f"Bearer {credentials.access_token}"}
+        headers = build_authorization_headers(credentials)
         try:
             response = self._http_client.request(
                 method, self._api_url + path, headers=headers, **options
@@ -74,6 +112,10 @@ class CloudApiClient:
         if not response.is_success:
             raise classify_error_response(response)
         return response
+
+
+def build_authorization_headers(credentials: WhatsAppCredentials) -> dict[str, str]:
+    return {"Authorization": f"Bearer {credentials.access_token}"}
 
 
 def build_message_body(message: OutboundMessage) -> dict[str, Any]:

@@ -1,6 +1,8 @@
 from dataclasses import dataclass, field
+from pathlib import Path
 from typing import Any, Protocol
 
+from baton.providers.whatsapp.media import OutboundFile
 from baton.providers.whatsapp.templates import ListedTemplate
 
 
@@ -48,4 +50,14 @@ class WhatsAppClient(Protocol):
 
     def list_templates(self, credentials: WhatsAppCredentials) -> list[ListedTemplate]:
         """Return every template of the business account, whatever its status."""
+        ...
+
+    def upload_media(self, credentials: WhatsAppCredentials, file: OutboundFile) -> str:
+        """Upload `file` and return its WhatsApp media id."""
+        ...
+
+    def download_media(
+        self, credentials: WhatsAppCredentials, media_id: str, output_path: Path
+    ) -> None:
+        """Stream a file to `output_path` and verify its checksum."""
         ...
