@@ -1,0 +1,1 @@
+export { AutomationsContainer as default } from '@/features/automations/AutomationsContainer'

@@ -1,0 +1,1 @@
+export { ReportsContainer as default } from '@/features/reports/ReportsContainer'

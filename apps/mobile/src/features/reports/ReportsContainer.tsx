@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import { getReportSummaryOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { QueryFallback } from '@/components/common/QueryFallback'
+import { Screen } from '@/components/ui/Screen'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { SegmentedControl } from '@/components/ui/SegmentedControl'
+import { StackHeader } from '@/components/ui/StackHeader'
+import { getDeviceTimeZone } from '@/lib/time-zone'
+
+import { ReportsSkeleton, ReportsView } from './ReportsView'
+
+const PERIOD_SEGMENTS = [
+  { value: 1, label: 'Today' },
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+]
+
+export function ReportsContainer() {
+  const [periodDays, setPeriodDays] = useState(7)
+  const summaryQuery = useQuery(getReportSummaryOptions({ query: { period_days: periodDays, time_zone: getDeviceTimeZone() } }))
+  return (
+    <Screen>
+      <StackHeader title="Reports" />
+      <ScreenScrollView>
+        <SegmentedControl label="Period" segments={PERIOD_SEGMENTS} value={periodDays} onChange={setPeriodDays} />
+        {summaryQuery.data ? <ReportsView summary={summaryQuery.data} /> : <QueryFallback query={summaryQuery} skeleton={<ReportsSkeleton />} />}
+      </ScreenScrollView>
+    </Screen>
+  )
+}

@@ -1,0 +1,33 @@
+import { addDays } from 'date-fns/addDays'
+import { addHours } from 'date-fns/addHours'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { format } from 'date-fns/format'
+import { nextMonday } from 'date-fns/nextMonday'
+
+export const MORNING_TIME = '09:00'
+
+/** `time` has the form "HH:mm", in the phone's time zone. */
+export function combineDayAndTime(day: Date, time: string): Date {
+  return new Date(`${format(day, 'yyyy-MM-dd')}T${time}`)
+}
+
+export function listSnoozePresets(now: Date): { label: string; until: Date }[] {
+  return [
+    { label: 'In 1 hour', until: addHours(now, 1) },
+    { label: 'In 3 hours', until: addHours(now, 3) },
+    { label: 'Tomorrow', until: combineDayAndTime(addDays(now, 1), MORNING_TIME) },
+    { label: 'Next week', until: combineDayAndTime(nextMonday(now), MORNING_TIME) },
+  ]
+}
+
+export function formatFutureDay(day: Date | string, now: Date): string {
+  const dayCount = differenceInCalendarDays(day, now)
+  if (dayCount <= 0) return 'Today'
+  return dayCount === 1 ? 'Tomorrow' : format(day, 'EEE d MMM')
+}
+
+export function formatSnoozeEnd(until: Date | string, now: Date): string {
+  const dayCount = differenceInCalendarDays(until, now)
+  if (dayCount <= 0) return format(until, 'H:mm')
+  return format(until, dayCount < 7 ? 'EEE H:mm' : 'd MMM H:mm')
+}
