@@ -1,7 +1,10 @@
 import { getConversationRow, takeOverConversation } from './support/app'
 import { expect, test } from './support/fixtures'
 
-test('a handoff is assigned after an admin enables the automation', async ({ openApp, workspace }) => {
+test('a handoff is assigned after an admin enables the automation', async ({
+  openApp,
+  workspace,
+}) => {
   const page = await openApp('admin')
   await page.goto('/settings/automations')
   await page.getByRole('switch', { name: 'Assign handed-off chats' }).click()
@@ -31,7 +34,10 @@ test('a snoozed conversation leaves Waiting', async ({ openApp, workspace, admin
   await expect(getConversationRow(page, 'Ben Ashdown')).toBeVisible()
 })
 
-test('Reports counts a conversation that the assistant answered', async ({ openApp, workspace }) => {
+test('Reports counts a conversation that the assistant answered', async ({
+  openApp,
+  workspace,
+}) => {
   const page = await openApp('admin')
   await workspace.receiveText('When are you open?')
   await expect(getConversationRow(page)).toContainText('Bot: Monday')

@@ -1,6 +1,7 @@
 import httpx2
 
 from baton.core.context import AppContext, create_context
+from baton.core.logs import configure_logging
 from baton.providers.whatsapp.cloud_api import REQUEST_TIMEOUT
 from dev.server.config import SIMULATOR_URL, create_dev_settings, get_database_url
 from dev.server.providers import create_dev_providers
@@ -16,6 +17,7 @@ def create_local_client(base_url: str) -> httpx2.Client:
 
 
 def create_dev_context() -> AppContext:
+    configure_logging("warning")
     settings = create_dev_settings(get_database_url())
     return create_context(
         settings, create_dev_providers(settings, create_local_client(SIMULATOR_URL))

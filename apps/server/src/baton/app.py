@@ -9,6 +9,7 @@ from baton.core.context import AppContext
 from baton.core.discovery import import_module_files
 from baton.core.error_handlers import register_error_handlers
 from baton.core.errors import InvalidRequestError, describe_errors
+from baton.core.request_logging import RequestLoggingMiddleware
 from baton.modules.realtime.listener import run_event_listener
 from baton.modules.realtime.openapi import describe_socket_protocol
 from baton.modules.widget.middleware import WidgetMiddleware
@@ -19,8 +20,8 @@ DEFAULT_MAX_BODY_SIZE_BYTES = 256 * 1024
 
 class BatonApp(FastAPI):
     def build_middleware_stack(self) -> ASGIApp:
-        # `add_middleware` would leave 413 and 500 responses without CORS headers.
-        return WidgetMiddleware(super().build_middleware_stack())
+        # `add_middleware` would leave 413 and 500 responses without CORS and request id headers.
+        return RequestLoggingMiddleware(WidgetMiddleware(super().build_middleware_stack()))
 
 
 @asynccontextmanager

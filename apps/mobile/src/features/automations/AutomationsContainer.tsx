@@ -2,7 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { getErrorMessage } from '@/api/errors'
-import { getAutomationsOptions, updateAutomationsMutation } from '@/api/generated/@tanstack/react-query.gen'
+import {
+  getAutomationsOptions,
+  updateAutomationsMutation,
+} from '@/api/generated/@tanstack/react-query.gen'
 import { DiscardChangesGuard } from '@/components/common/DiscardChangesGuard'
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { Screen } from '@/components/ui/Screen'
@@ -11,7 +14,13 @@ import { StackHeader } from '@/components/ui/StackHeader'
 import { showToast } from '@/components/ui/toast-store'
 import { queryClient } from '@/lib/query/query-client'
 
-import { type AutomationsForm, buildRequestBody, createForm, type FormErrors, validateForm } from './automations-form'
+import {
+  type AutomationsForm,
+  buildRequestBody,
+  createForm,
+  type FormErrors,
+  validateForm,
+} from './automations-form'
 import { AutomationsView } from './AutomationsView'
 
 export function AutomationsContainer() {
@@ -25,7 +34,8 @@ export function AutomationsContainer() {
     if (!editedForm) return
     const formErrors = validateForm(editedForm)
     setErrors(formErrors)
-    if (Object.values(formErrors).some(Boolean)) return showToast('Not saved. Check the fields marked in red.')
+    if (Object.values(formErrors).some(Boolean))
+      return showToast('Not saved. Check the fields marked in red.')
     saveMutation.mutate(
       { body: buildRequestBody(editedForm) },
       {
@@ -42,9 +52,21 @@ export function AutomationsContainer() {
 
   return (
     <Screen>
-      <StackHeader title="Automations" action={{ label: 'Save', onPress: saveForm, isDisabled: !editedForm, isLoading: saveMutation.isPending }} />
+      <StackHeader
+        title="Automations"
+        action={{
+          label: 'Save',
+          onPress: saveForm,
+          isDisabled: !editedForm,
+          isLoading: saveMutation.isPending,
+        }}
+      />
       {form ? (
-        <AutomationsView form={form} errors={errors} onChange={(changes) => setEditedForm({ ...form, ...changes })} />
+        <AutomationsView
+          form={form}
+          errors={errors}
+          onChange={(changes) => setEditedForm({ ...form, ...changes })}
+        />
       ) : (
         <QueryFallback query={automationsQuery} skeleton={<SkeletonRows rowCount={5} />} />
       )}

@@ -33,7 +33,13 @@ export function AutomationsView({ form, errors, onChange }: FormSectionProps) {
           onChange={(isOn) => onChange({ reminder_enabled: isOn })}
         />
         {(form.reminder_enabled || errors.reminder_minutes) && (
-          <FieldRow label="Minutes of waiting" inputMode="numeric" value={form.reminder_minutes} error={errors.reminder_minutes} onChangeText={(text) => onChange({ reminder_minutes: text })} />
+          <FieldRow
+            label="Minutes of waiting"
+            inputMode="numeric"
+            value={form.reminder_minutes}
+            error={errors.reminder_minutes}
+            onChangeText={(text) => onChange({ reminder_minutes: text })}
+          />
         )}
         <SwitchRow
           title="Warn before the window closes"
@@ -52,7 +58,13 @@ export function AutomationsView({ form, errors, onChange }: FormSectionProps) {
           onChange={(isOn) => onChange({ idle_close_enabled: isOn })}
         />
         {(form.idle_close_enabled || errors.idle_close_hours) && (
-          <FieldRow label="Hours without a message" inputMode="numeric" value={form.idle_close_hours} error={errors.idle_close_hours} onChangeText={(text) => onChange({ idle_close_hours: text })} />
+          <FieldRow
+            label="Hours without a message"
+            inputMode="numeric"
+            value={form.idle_close_hours}
+            error={errors.idle_close_hours}
+            onChangeText={(text) => onChange({ idle_close_hours: text })}
+          />
         )}
       </ListGroup>
     </ScreenScrollView>

@@ -43,15 +43,32 @@ function DayRow({ day, onChange }: { day: DayForm; onChange: (day: DayForm) => v
   const closesNextDay = day.isOpen && opensAt !== null && closesAt !== null && closesAt <= opensAt
   return (
     <View style={styles.day}>
-      <Touchable role="checkbox" aria-label={day.name} aria-checked={day.isOpen} onPress={() => onChange({ ...day, isOpen: !day.isOpen })} style={styles.checkbox}>
-        <Icon icon={day.isOpen ? SquareCheck : Square} color={day.isOpen ? 'text' : 'textSecondary'} />
+      <Touchable
+        role="checkbox"
+        aria-label={day.name}
+        aria-checked={day.isOpen}
+        onPress={() => onChange({ ...day, isOpen: !day.isOpen })}
+        style={styles.checkbox}
+      >
+        <Icon
+          icon={day.isOpen ? SquareCheck : Square}
+          color={day.isOpen ? 'text' : 'textSecondary'}
+        />
         <Text>{day.name}</Text>
       </Touchable>
       {day.isOpen ? (
         <View style={styles.times}>
-          <TimeInput label={`${day.name} opens`} value={day.opens_at} onChange={(time) => onChange({ ...day, opens_at: time })} />
+          <TimeInput
+            label={`${day.name} opens`}
+            value={day.opens_at}
+            onChange={(time) => onChange({ ...day, opens_at: time })}
+          />
           <Text color="textSecondary">–</Text>
-          <TimeInput label={`${day.name} closes`} value={day.closes_at} onChange={(time) => onChange({ ...day, closes_at: time })} />
+          <TimeInput
+            label={`${day.name} closes`}
+            value={day.closes_at}
+            onChange={(time) => onChange({ ...day, closes_at: time })}
+          />
         </View>
       ) : (
         <Text color="textSecondary">Closed</Text>
@@ -65,7 +82,15 @@ function DayRow({ day, onChange }: { day: DayForm; onChange: (day: DayForm) => v
   )
 }
 
-function TimeInput({ label, value, onChange }: { label: string; value: string; onChange: (time: string) => void }) {
+function TimeInput({
+  label,
+  value,
+  onChange,
+}: {
+  label: string
+  value: string
+  onChange: (time: string) => void
+}) {
   const { colors, getTint } = useTheme()
   const { fontScale } = useWindowDimensions()
   return (
@@ -76,7 +101,10 @@ function TimeInput({ label, value, onChange }: { label: string; value: string; o
         onChangeText={onChange}
         keyboardType="numbers-and-punctuation"
         selectTextOnFocus
-        style={[styles.timeInput, { backgroundColor: parseTime(value) ? colors.surfaceFill : getTint('error') }]}
+        style={[
+          styles.timeInput,
+          { backgroundColor: parseTime(value) ? colors.surfaceFill : getTint('error') },
+        ]}
       />
     </View>
   )
@@ -85,7 +113,13 @@ function TimeInput({ label, value, onChange }: { label: string; value: string; o
 const styles = StyleSheet.create({
   editor: { gap: spacing.xs, padding: 14 },
   day: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  checkbox: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  checkbox: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   times: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   timeInput: { borderRadius: radius.control, textAlign: 'center' },
   note: { width: '100%', textAlign: 'right' },

@@ -20,12 +20,17 @@ export function formatTimeZone(name: string): string {
 }
 
 function extractLetters(text: string): string {
-  return text.normalize('NFD').toLowerCase().replace(/[^a-z]/g, '')
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
 }
 
 function searchTimeZones(names: string[], query: string): string[] {
   const letters = extractLetters(query)
-  return names.filter((name) => letters && extractLetters(name).includes(letters)).slice(0, MAX_RESULT_COUNT)
+  return names
+    .filter((name) => letters && extractLetters(name).includes(letters))
+    .slice(0, MAX_RESULT_COUNT)
 }
 
 interface TimeZoneSheetProps {
@@ -37,8 +42,14 @@ interface TimeZoneSheetProps {
 
 export function TimeZoneSheet({ isOpen, value, onChange, onClose }: TimeZoneSheetProps) {
   const [query, setQuery] = useState('')
-  const timeZonesQuery = useQuery({ ...listTimeZonesOptions(), enabled: isOpen, staleTime: Infinity })
-  const names = query ? searchTimeZones(timeZonesQuery.data?.items ?? [], query) : [...new Set([value, getDeviceTimeZone()])]
+  const timeZonesQuery = useQuery({
+    ...listTimeZonesOptions(),
+    enabled: isOpen,
+    staleTime: Infinity,
+  })
+  const names = query
+    ? searchTimeZones(timeZonesQuery.data?.items ?? [], query)
+    : [...new Set([value, getDeviceTimeZone()])]
 
   function selectTimeZone(name: string): void {
     onChange(name)
@@ -46,12 +57,31 @@ export function TimeZoneSheet({ isOpen, value, onChange, onClose }: TimeZoneShee
   }
 
   return (
-    <Sheet title="Time zone" header={<SearchField value={query} placeholder="Search for a large city" onChangeText={setQuery} />} isList isOpen={isOpen} onClose={onClose}>
+    <Sheet
+      title="Time zone"
+      header={
+        <SearchField value={query} placeholder="Search for a large city" onChangeText={setQuery} />
+      }
+      isList
+      isOpen={isOpen}
+      onClose={onClose}
+    >
       {names.map((name) => (
-        <ListRow key={name} role="radio" title={formatTimeZone(name)} isChecked={name === value} trailing={name === value && <Icon icon={Check} />} onPress={() => selectTimeZone(name)} />
+        <ListRow
+          key={name}
+          role="radio"
+          title={formatTimeZone(name)}
+          isChecked={name === value}
+          trailing={name === value && <Icon icon={Check} />}
+          onPress={() => selectTimeZone(name)}
+        />
       ))}
-      {!timeZonesQuery.data && <QueryFallback query={timeZonesQuery} skeleton={<SkeletonRows rowCount={1} />} />}
-      {timeZonesQuery.data && names.length === 0 && <EmptyState icon={SearchX} message="No time zone found. Try your capital city." />}
+      {!timeZonesQuery.data && (
+        <QueryFallback query={timeZonesQuery} skeleton={<SkeletonRows rowCount={1} />} />
+      )}
+      {timeZonesQuery.data && names.length === 0 && (
+        <EmptyState icon={SearchX} message="No time zone found. Try your capital city." />
+      )}
     </Sheet>
   )
 }

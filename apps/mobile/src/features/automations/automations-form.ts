@@ -12,7 +12,10 @@ export interface DayForm extends OpeningHours {
 }
 
 /** `Automations` with its numbers and times as typed, and with the closed days listed. */
-export interface AutomationsForm extends Omit<Automations, 'business_hours' | 'reminder_minutes' | 'idle_close_hours'> {
+export interface AutomationsForm extends Omit<
+  Automations,
+  'business_hours' | 'reminder_minutes' | 'idle_close_hours'
+> {
   business_hours: DayForm[]
   reminder_minutes: string
   idle_close_hours: string
@@ -33,19 +36,30 @@ export function createForm(automations: Automations): AutomationsForm {
     idle_close_hours: String(automations.idle_close_hours),
     business_hours: WEEKDAY_NAMES.map((name, weekday) => {
       const hours = automations.business_hours.find((day) => day.weekday === weekday)
-      return { name, weekday, opens_at: '09:00', closes_at: '17:00', ...hours, isOpen: hours !== undefined }
+      return {
+        name,
+        weekday,
+        opens_at: '09:00',
+        closes_at: '17:00',
+        ...hours,
+        isOpen: hours !== undefined,
+      }
     }),
   }
 }
 
 function validateCount(text: string, maxCount: number): string | undefined {
   const count = Number(text)
-  return Number.isInteger(count) && count >= 1 && count <= maxCount ? undefined : `Enter a whole number from 1 to ${maxCount}`
+  return Number.isInteger(count) && count >= 1 && count <= maxCount
+    ? undefined
+    : `Enter a whole number from 1 to ${maxCount}`
 }
 
 function validateAwayMessage(text: string): string | undefined {
   if (text.trim() === '') return 'Enter the message that customers get'
-  return [...text.trim()].length > MAX_AWAY_MESSAGE_LENGTH ? `Use at most ${MAX_AWAY_MESSAGE_LENGTH} characters` : undefined
+  return [...text.trim()].length > MAX_AWAY_MESSAGE_LENGTH
+    ? `Use at most ${MAX_AWAY_MESSAGE_LENGTH} characters`
+    : undefined
 }
 
 function validateBusinessHours(days: DayForm[]): string | undefined {

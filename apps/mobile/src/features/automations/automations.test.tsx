@@ -18,7 +18,10 @@ const automations: Automations = {
 }
 
 async function saveField(label: string, text: string) {
-  const requests = stubApi({ 'GET /automations': () => automations, 'PUT /automations': ({ body }) => body })
+  const requests = stubApi({
+    'GET /automations': () => automations,
+    'PUT /automations': ({ body }) => body,
+  })
   await renderApp('/settings/automations')
   fireEvent.changeText(await screen.findByLabelText(label), text)
   fireEvent.press(screen.getByRole('button', { name: 'Save' }))

@@ -22,10 +22,16 @@ export function DailyChart({ days }: { days: DayReport[] }) {
   const describedDay = days.find((day) => day.date === selectedDate) ?? days.at(-1)
   const maxCount = Math.max(1, ...days.map((day) => day.assistant_count + day.team_count))
   const isDense = days.length > MAX_LABELED_DAY_COUNT
-  const labeledDays = isDense ? days.filter((_, index) => index === 0 || index === days.length - 1) : days
+  const labeledDays = isDense
+    ? days.filter((_, index) => index === 0 || index === days.length - 1)
+    : days
 
   return (
-    <ListGroup title="Per day" titleAccessory={<Legend />} footer={describedDay && describeDay(describedDay)}>
+    <ListGroup
+      title="Per day"
+      titleAccessory={<Legend />}
+      footer={describedDay && describeDay(describedDay)}
+    >
       <View style={styles.chart}>
         <View style={styles.columns}>
           {days.map((day) => (
@@ -34,7 +40,11 @@ export function DailyChart({ days }: { days: DayReport[] }) {
               role="button"
               aria-label={describeDay(day)}
               onPress={() => setSelectedDate(day.date === selectedDate ? null : day.date)}
-              style={[styles.column, isDense && styles.denseColumn, selectedDate !== null && day.date !== selectedDate && styles.dimmed]}
+              style={[
+                styles.column,
+                isDense && styles.denseColumn,
+                selectedDate !== null && day.date !== selectedDate && styles.dimmed,
+              ]}
             >
               <Bar color="text" share={day.team_count / maxCount} />
               <Bar color="assistant" share={day.assistant_count / maxCount} />
@@ -43,7 +53,14 @@ export function DailyChart({ days }: { days: DayReport[] }) {
         </View>
         <View aria-hidden style={styles.labels}>
           {labeledDays.map((day) => (
-            <Text key={day.date} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} isCentered style={!isDense && styles.dayLabel}>
+            <Text
+              key={day.date}
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+              isCentered
+              style={!isDense && styles.dayLabel}
+            >
               {format(parseISO(day.date), isDense ? 'd MMM' : 'EEE')}
             </Text>
           ))}
@@ -56,16 +73,22 @@ export function DailyChart({ days }: { days: DayReport[] }) {
 function Bar({ color, share }: { color: ColorName; share: number }) {
   const { colors } = useTheme()
   if (share === 0) return null
-  return <View style={[styles.bar, { height: share * CHART_HEIGHT, backgroundColor: colors[color] }]} />
+  return (
+    <View style={[styles.bar, { height: share * CHART_HEIGHT, backgroundColor: colors[color] }]} />
+  )
 }
 
 function Legend() {
   return (
     <>
       <Dot color="assistant" />
-      <Text variant="caption" color="textSecondary">Assistant</Text>
+      <Text variant="caption" color="textSecondary">
+        Assistant
+      </Text>
       <Dot color="text" />
-      <Text variant="caption" color="textSecondary">Team</Text>
+      <Text variant="caption" color="textSecondary">
+        Team
+      </Text>
     </>
   )
 }

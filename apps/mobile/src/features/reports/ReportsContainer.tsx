@@ -19,13 +19,24 @@ const PERIOD_SEGMENTS = [
 
 export function ReportsContainer() {
   const [periodDays, setPeriodDays] = useState(7)
-  const summaryQuery = useQuery(getReportSummaryOptions({ query: { period_days: periodDays, time_zone: getDeviceTimeZone() } }))
+  const summaryQuery = useQuery(
+    getReportSummaryOptions({ query: { period_days: periodDays, time_zone: getDeviceTimeZone() } }),
+  )
   return (
     <Screen>
       <StackHeader title="Reports" />
       <ScreenScrollView>
-        <SegmentedControl label="Period" segments={PERIOD_SEGMENTS} value={periodDays} onChange={setPeriodDays} />
-        {summaryQuery.data ? <ReportsView summary={summaryQuery.data} /> : <QueryFallback query={summaryQuery} skeleton={<ReportsSkeleton />} />}
+        <SegmentedControl
+          label="Period"
+          segments={PERIOD_SEGMENTS}
+          value={periodDays}
+          onChange={setPeriodDays}
+        />
+        {summaryQuery.data ? (
+          <ReportsView summary={summaryQuery.data} />
+        ) : (
+          <QueryFallback query={summaryQuery} skeleton={<ReportsSkeleton />} />
+        )}
       </ScreenScrollView>
     </Screen>
   )

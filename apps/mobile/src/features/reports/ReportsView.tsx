@@ -14,22 +14,41 @@ import { DailyChart } from './DailyChart'
 import { formatMedian, formatShare } from './report-format'
 
 export function ReportsView({ summary }: { summary: ReportSummary }) {
-  const figures = [summary.assistant_share, summary.median_first_reply_seconds, summary.median_time_to_close_seconds]
+  const figures = [
+    summary.assistant_share,
+    summary.median_first_reply_seconds,
+    summary.median_time_to_close_seconds,
+  ]
   if (figures.every((figure) => figure === null)) {
-    return <EmptyState icon={ChartColumn} message="No conversations in this period. Figures appear when customers write." />
+    return (
+      <EmptyState
+        icon={ChartColumn}
+        message="No conversations in this period. Figures appear when customers write."
+      />
+    )
   }
   return (
     <>
       <View style={styles.figures}>
         <FigureCard label="Conversations" value={summary.conversation_count.toLocaleString('en')} />
         <FigureCard label="Handled by assistant" value={formatShare(summary.assistant_share)} />
-        <FigureCard label="First reply, median" value={formatMedian(summary.median_first_reply_seconds)} />
-        <FigureCard label="Time to close, median" value={formatMedian(summary.median_time_to_close_seconds)} />
+        <FigureCard
+          label="First reply, median"
+          value={formatMedian(summary.median_first_reply_seconds)}
+        />
+        <FigureCard
+          label="Time to close, median"
+          value={formatMedian(summary.median_time_to_close_seconds)}
+        />
       </View>
       <DailyChart key={summary.days.length} days={summary.days} />
       <ListGroup title="Team" footer="Chats closed, and median first reply.">
         {summary.members.map((member) => (
-          <ListRow key={member.member_id} title={member.display_name} value={`${member.closed_count} closed · ${formatMedian(member.median_first_reply_seconds)}`} />
+          <ListRow
+            key={member.member_id}
+            title={member.display_name}
+            value={`${member.closed_count} closed · ${formatMedian(member.median_first_reply_seconds)}`}
+          />
         ))}
       </ListGroup>
     </>
@@ -39,7 +58,11 @@ export function ReportsView({ summary }: { summary: ReportSummary }) {
 function FigureCard({ label, value }: { label: string; value: string }) {
   const { colors } = useTheme()
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.separator }]}>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+    >
       <Text variant="label" weight="regular" color="textSecondary">
         {label}
       </Text>
@@ -62,6 +85,14 @@ export function ReportsSkeleton() {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: -spacing.sm },
-  card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', paddingHorizontal: 14, paddingVertical: spacing.md, borderWidth: 1, borderRadius: radius.group },
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.group,
+  },
   skeleton: { gap: spacing.lg },
 })

@@ -31,12 +31,31 @@ export function CustomTimeForm({ now, isSaving, onSubmit }: CustomTimeFormProps)
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.days}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.days}
+      >
         {DAY_OFFSETS.map((offset) => (
-          <Chip key={offset} label={formatFutureDay(addDays(now, offset), now)} isSelected={offset === selectedOffset} onPress={() => setSelectedOffset(offset)} />
+          <Chip
+            key={offset}
+            label={formatFutureDay(addDays(now, offset), now)}
+            isSelected={offset === selectedOffset}
+            onPress={() => setSelectedOffset(offset)}
+          />
         ))}
       </ScrollView>
-      <TextField label="Time" value={timeText} error={error} onChangeText={setTimeText} keyboardType="numbers-and-punctuation" selectTextOnFocus returnKeyType="done" onSubmitEditing={submitForm} />
+      <TextField
+        label="Time"
+        value={timeText}
+        error={error}
+        onChangeText={setTimeText}
+        keyboardType="numbers-and-punctuation"
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
       <Button label="Snooze" isLoading={isSaving} onPress={submitForm} />
     </>
   )

@@ -11,5 +11,12 @@ export function SnoozeBanner({ conversation }: { conversation: ConversationRespo
   const until = conversation.snoozed_until
   const endText = useClockValue((now) => until && formatSnoozeEnd(until, now))
   if (!endText) return null
-  return <Banner icon={AlarmClock} color="unread" message={`Snoozed until ${endText}`} onPress={() => openSnoozeSheet(conversation.id)} />
+  return (
+    <Banner
+      icon={AlarmClock}
+      color="unread"
+      message={`Snoozed until ${endText}`}
+      onPress={() => openSnoozeSheet(conversation.id)}
+    />
+  )
 }

@@ -34,7 +34,10 @@ export function SnoozeContainer({ conversationId }: { conversationId: string }) 
   function snoozeUntil(until: Date | null): void {
     snoozeMutation.mutate({
       path: { conversation_id: conversationId },
-      body: { until: until?.toISOString() ?? null, expected_last_customer_message_id: seenMessageId },
+      body: {
+        until: until?.toISOString() ?? null,
+        expected_last_customer_message_id: seenMessageId,
+      },
     })
   }
 

@@ -19,7 +19,14 @@ interface SnoozeViewProps {
   onClose: () => void
 }
 
-export function SnoozeView({ now, isSnoozed, isSaving, error, onSnooze, onClose }: SnoozeViewProps) {
+export function SnoozeView({
+  now,
+  isSnoozed,
+  isSaving,
+  error,
+  onSnooze,
+  onClose,
+}: SnoozeViewProps) {
   const [isCustom, setIsCustom] = useState(false)
   return (
     <SheetFrame title="Snooze this chat" onClose={onClose}>
@@ -29,12 +36,25 @@ export function SnoozeView({ now, isSnoozed, isSaving, error, onSnooze, onClose 
       ) : (
         <ListGroup footer="The chat leaves Waiting. It returns with a notification at this time, or when the customer writes.">
           {listSnoozePresets(now).map(({ label, until }) => (
-            <ListRow key={label} title={label} value={formatSnoozeEnd(until, now)} isDisabled={isSaving} onPress={() => onSnooze(until)} />
+            <ListRow
+              key={label}
+              title={label}
+              value={formatSnoozeEnd(until, now)}
+              isDisabled={isSaving}
+              onPress={() => onSnooze(until)}
+            />
           ))}
           <ListRow title="Choose a time" hasChevron onPress={() => setIsCustom(true)} />
         </ListGroup>
       )}
-      {isSnoozed && <Button label="End snooze" variant="secondary" isDisabled={isSaving} onPress={() => onSnooze(null)} />}
+      {isSnoozed && (
+        <Button
+          label="End snooze"
+          variant="secondary"
+          isDisabled={isSaving}
+          onPress={() => onSnooze(null)}
+        />
+      )}
     </SheetFrame>
   )
 }

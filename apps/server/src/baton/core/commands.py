@@ -6,6 +6,7 @@ import typer
 from pydantic import ValidationError
 
 from baton.core.context import AppContext, create_context
+from baton.core.logs import configure_logging
 from baton.core.settings import Settings
 from baton.providers.registry import create_providers
 
@@ -29,4 +30,5 @@ def load_settings() -> Settings:
 
 def load_context() -> AppContext:
     settings = load_settings()
+    configure_logging("info")
     return create_context(settings, create_providers(settings))

@@ -15,7 +15,7 @@ def serve_app(app: ASGIApp | str, host: str, port: int, process_count: int = 1) 
         workers=process_count,
         # The access log would contain search queries and one-time link tokens.
         access_log=False,
-        log_level="warning",
+        log_config=None,
         ws_max_size=MAX_SOCKET_FRAME_SIZE_BYTES,
         # Compression doubles the CPU time per frame and the memory per socket.
         ws_per_message_deflate=False,

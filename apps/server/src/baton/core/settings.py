@@ -19,6 +19,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://")
     media_directory: Path
+    metrics_token: SecretStr | None = None
 
     whatsapp_app_secret: SecretStr | None = None
     whatsapp_verify_token: SecretStr | None = None

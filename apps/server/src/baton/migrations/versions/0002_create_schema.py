@@ -10,6 +10,14 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "metric_total",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("observation_count", sa.BigInteger(), nullable=False),
+        sa.Column("value_sum", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("name", "label", name=op.f("pk_metric_total")),
+    )
+    op.create_table(
         "outbox_job",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),

@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from baton.core.context import AppContext
+from baton.core.metrics import measure_assistant_latency
 from baton.models.conversation import Conversation
 from baton.models.message import Message, MessageSender, MessageType
 from baton.models.notification import NotificationKind
@@ -45,7 +46,9 @@ def answer_message(context: AppContext, job: AnswerMessageJob) -> None:
         request = AssistantRequest(
             conversation.workspace.assistant_knowledge, load_chat_turns(session, question)
         )
-    store_outcome(context, job, call_assistant(context.providers.assistant, request))
+    with measure_assistant_latency(context.database):
+        outcome = call_assistant(context.providers.assistant, request)
+    store_outcome(context, job, outcome)
 
 
 def hand_off_unanswered_message(context: AppContext, job: AnswerMessageJob) -> None:

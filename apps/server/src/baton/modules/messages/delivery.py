@@ -2,6 +2,7 @@
 
 from sqlalchemy.orm import Session
 
+from baton.core.metrics import record_delivery_failure
 from baton.models.conversation import Conversation, ConversationMode, ConversationStatus
 from baton.models.message import DeliveryStatus, Message, MessageSender
 from baton.models.message_codes import DeliveryFailure
@@ -40,6 +41,7 @@ def fail_delivery(
     set_delivery(session, conversation, message, DeliveryStatus.FAILED, failure)
     if message.sender is not MessageSender.SYSTEM:
         escalate_failed_reply(session, conversation, message)
+    record_delivery_failure(session, failure)
 
 
 def restart_delivery(session: Session, conversation: Conversation, message: Message) -> None:

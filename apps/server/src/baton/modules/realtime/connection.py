@@ -6,8 +6,6 @@ from fastapi import WebSocket, WebSocketDisconnect
 
 from baton.modules.realtime.registry import CloseCode, SocketRegistry, Subscriber
 
-LISTENER_TIMEOUT_SECONDS = 5
-
 
 async def serve_socket(
     websocket: WebSocket,
@@ -21,9 +19,7 @@ async def serve_socket(
     its socket opens misses no change.
     """
     registry: SocketRegistry = websocket.app.state.socket_registry
-    try:
-        await asyncio.wait_for(registry.listening.wait(), LISTENER_TIMEOUT_SECONDS)
-    except TimeoutError:
+    if not await registry.wait_until_listening():
         await websocket.close(CloseCode.TRY_AGAIN_LATER)
         return
     with registry.register_subscriber(subscriber):

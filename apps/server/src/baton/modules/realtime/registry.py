@@ -9,6 +9,7 @@ from enum import IntEnum
 from uuid import UUID
 
 MAX_QUEUED_FRAME_COUNT = 1000
+LISTENER_TIMEOUT_SECONDS = 5
 
 
 class CloseCode(IntEnum):
@@ -69,6 +70,12 @@ class SocketRegistry:
         # Set while the process is listening for database events.
         self.listening = asyncio.Event()
         self._subscribers: defaultdict[UUID, set[Subscriber]] = defaultdict(set)
+
+    async def wait_until_listening(self) -> bool:
+        try:
+            return await asyncio.wait_for(self.listening.wait(), LISTENER_TIMEOUT_SECONDS)
+        except TimeoutError:
+            return False
 
     @contextmanager
     def register_subscriber(self, subscriber: Subscriber) -> Iterator[None]:

@@ -1,0 +1,42 @@
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
+from math import inf
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from baton.core.database import Database
+from baton.models.metric_total import MetricTotal
+
+DELIVERY_FAILURES = "baton_delivery_failures"
+ASSISTANT_LATENCY = "baton_assistant_latency_seconds"
+LATENCY_BUCKET_BOUNDS = [0.1, 0.5, 1.0, 2.5, 5.0, 10.0, 15.0, inf]
+
+
+def record_observation(session: Session, name: str, label: str, value: float) -> None:
+    session.execute(
+        insert(MetricTotal)
+        .values(name=name, label=label, observation_count=1, value_sum=value)
+        .on_conflict_do_update(
+            index_elements=[MetricTotal.name, MetricTotal.label],
+            set_={
+                "observation_count": MetricTotal.observation_count + 1,
+                "value_sum": MetricTotal.value_sum + value,
+            },
+        )
+    )
+
+
+def record_delivery_failure(session: Session, reason: str) -> None:
+    record_observation(session, DELIVERY_FAILURES, reason, 1)
+
+
+@contextmanager
+def measure_assistant_latency(database: Database) -> Iterator[None]:
+    started_at = time.perf_counter()
+    yield
+    duration_seconds = time.perf_counter() - started_at
+    upper_bound = min(bound for bound in LATENCY_BUCKET_BOUNDS if duration_seconds <= bound)
+    with database.begin() as session:
+        record_observation(session, ASSISTANT_LATENCY, str(upper_bound), duration_seconds)
