@@ -29,6 +29,7 @@ def create_dev_settings(database_url: str, simulator_url: str = SIMULATOR_URL) -
         secret_key="dev-secret-key-that-protects-no-real-data",
         public_url=os.environ.get("PUBLIC_URL", API_URL),
         media_directory=REPOSITORY_DIRECTORY / ".data" / f"{make_url(database_url).database}-media",
+        push_gateway_url=f"{simulator_url}/gorush",
         whatsapp_app_secret=account.APP_SECRET,
         whatsapp_verify_token=account.VERIFY_TOKEN,
         whatsapp_api_url=f"{simulator_url}/graph",

@@ -4,7 +4,7 @@ import httpx2
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
-from dev.simulator import assistant, calls, push
+from dev.simulator import assistant, calls, mail, push
 from dev.simulator.whatsapp import controls, graph_api, media_api, media_controls
 from dev.simulator.whatsapp.state import FakeWhatsApp
 
@@ -19,6 +19,7 @@ def create_simulator_app() -> FastAPI:
     app.include_router(media_controls.router)
     app.include_router(controls.router)
     app.include_router(graph_api.router)
+    app.include_router(mail.router)
     app.include_router(push.router)
     app.exception_handler(graph_api.GraphApiError)(graph_api.handle_graph_api_error)
     app.router.default = StaticFiles(directory=PAGE_DIRECTORY, html=True)
@@ -28,6 +29,7 @@ def create_simulator_app() -> FastAPI:
 def reset_simulator_state(app: FastAPI, server_client: httpx2.Client) -> None:
     """`server_client` has the Baton API as its base URL."""
     app.state.assistant_behavior = assistant.AssistantBehavior()
-    app.state.pushes = []
+    app.state.mail = []
+    app.state.push_gateway = push.FakePushGateway()
     app.state.phone_network = calls.FakePhoneNetwork()
     app.state.whatsapp = FakeWhatsApp(server_client)

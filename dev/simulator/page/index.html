@@ -9,6 +9,7 @@
     <script type="module" src="panels/assistant.js"></script>
     <script type="module" src="panels/calls.js"></script>
     <script type="module" src="panels/pushes.js"></script>
+    <script type="module" src="panels/mail.js"></script>
   </head>
   <body>
     <header>

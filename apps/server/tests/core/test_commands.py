@@ -55,3 +55,24 @@ def test_command_refuses_to_start_without_secret_key(run_command, command):
 
     assert result.exit_code == 1
     assert "SECRET_KEY" in result.output
+
+
+def test_reset_password_sets_password(run_command, submit_credentials):
+    run_command(["reset-password", "--email=Agent@Example.com"], NEW_PASSWORD="a new password")
+
+    assert submit_credentials("agent@example.com", "a new password").status_code == 200
+
+
+def test_reset_password_revokes_sessions(run_command, agent_api):
+    run_command(["reset-password", "--email=agent@example.com"], NEW_PASSWORD="a new password")
+
+    assert agent_api.get("/me").status_code == 401
+
+
+def test_reset_password_names_unknown_email(run_command):
+    result = run_command(
+        ["reset-password", "--email=nobody@example.com"], NEW_PASSWORD="a new password"
+    )
+
+    assert result.exit_code == 1
+    assert "email=nobody@example.com" in result.output

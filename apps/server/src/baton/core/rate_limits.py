@@ -1,13 +1,17 @@
 """Fixed-window rate limits, counted in PostgreSQL so that all processes share them."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from hashlib import sha256
 from http import HTTPStatus
 from math import ceil
+from typing import Annotated
 
-from sqlalchemy import case
+from fastapi import Depends
+from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import insert
+from starlette.requests import HTTPConnection
 
 from baton.core.clock import get_current_time
 from baton.core.database import Database
@@ -32,6 +36,14 @@ class RateLimit:
         # Hashed, so that the table holds no email or network address.
         return f"{self.name}:{sha256(subject.encode()).hexdigest()}"
 
+    def build_error(self, expires_at: datetime) -> RateLimitedError:
+        return RateLimitedError(
+            f"limit={self.name} allows max_request_count={self.max_request_count} "
+            f"per interval={self.interval}",
+            limit_name=self.name,
+            retry_after_seconds=ceil((expires_at - get_current_time()).total_seconds()),
+        )
+
 
 def enforce_rate_limit(database: Database, limit: RateLimit, subject: str) -> None:
     """Count a request by `subject` in its own transaction, so that a failed request counts too."""
@@ -54,9 +66,32 @@ def enforce_rate_limit(database: Database, limit: RateLimit, subject: str) -> No
     with database.begin() as session:
         request_count, expires_at = session.execute(statement).one()
     if request_count > limit.max_request_count:
-        raise RateLimitedError(
-            f"limit={limit.name} allows max_request_count={limit.max_request_count} "
-            f"per interval={limit.interval}",
-            limit_name=limit.name,
-            retry_after_seconds=ceil((expires_at - now).total_seconds()),
-        )
+        raise limit.build_error(expires_at)
+
+
+def require_rate_limit_capacity(
+    database: Database, subjects_by_limit: Mapping[RateLimit, str]
+) -> None:
+    """Raise if any limit is used up, without counting a request. For limits on failures only."""
+    limits_by_key = {
+        limit.build_key(subject): limit for limit, subject in subjects_by_limit.items()
+    }
+    with database.begin() as session:
+        counters = session.scalars(
+            select(RateLimitCounter).where(
+                RateLimitCounter.key.in_(list(limits_by_key)),
+                RateLimitCounter.expires_at > get_current_time(),
+            )
+        ).all()
+    for counter in counters:
+        limit = limits_by_key[counter.key]
+        if counter.request_count >= limit.max_request_count:
+            raise limit.build_error(counter.expires_at)
+
+
+async def get_client_address(connection: HTTPConnection) -> str:
+    """Uvicorn takes the address from `X-Forwarded-For` for proxies in `FORWARDED_ALLOW_IPS`."""
+    return connection.client.host if connection.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

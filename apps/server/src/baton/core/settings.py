@@ -1,6 +1,7 @@
 from pathlib import Path
+from typing import Literal
 
-from pydantic import Field, SecretStr, ValidationInfo, field_validator
+from pydantic import EmailStr, Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from baton.core.phones import Phone
@@ -21,6 +22,18 @@ class Settings(BaseSettings):
     media_directory: Path
     metrics_token: SecretStr | None = None
 
+    push_gateway_url: str | None = Field(default=None, pattern=r"^https?://")
+    push_gateway_token: SecretStr | None = None
+    push_ios_bundle_id: str = "app.baton.inbox"
+
+    smtp_host: str | None = None
+    # The default depends on `smtp_security`: 587, 465 or 25.
+    smtp_port: int | None = Field(default=None, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_from_address: EmailStr | None = None
+
     whatsapp_app_secret: SecretStr | None = None
     whatsapp_verify_token: SecretStr | None = None
     whatsapp_api_url: str = "https://graph.facebook.com/v26.0"
@@ -40,6 +53,13 @@ class Settings(BaseSettings):
         if url and names:
             raise ValueError(f"also requires {', '.join(names)}")
         return url
+
+    @field_validator("smtp_from_address")
+    @classmethod
+    def require_smtp_from_address(cls, address: str | None, info: ValidationInfo) -> str | None:
+        if address is None and info.data.get("smtp_host"):
+            raise ValueError("required when SMTP_HOST is set")
+        return address
 
     def build_public_url(self, path: str) -> str:
         return self.public_url.rstrip("/") + path

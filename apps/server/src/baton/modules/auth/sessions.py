@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from baton.core.clock import get_current_time
@@ -59,8 +59,11 @@ def load_identity(session: Session, auth_session_id: UUID) -> Identity:
 def revoke_sessions(session: Session, member: Member, auth_session_ids: list[UUID]) -> None:
     """Revoke the sessions' tokens, close their sockets and stop pushes to the member."""
     session.execute(delete(AuthSession).where(AuthSession.id.in_(auth_session_ids)))
-    stored_member = session.get_one(Member, member.id)
-    stored_member.push_token = stored_member.push_platform = stored_member.last_active_at = None
+    session.execute(
+        update(Member)
+        .where(Member.id == member.id)
+        .values(push_token=None, push_platform=None, last_active_at=None)
+    )
     for auth_session_id in auth_session_ids:
         reference = EventReference(
             type=SESSION_REVOKED_EVENT_TYPE,
@@ -68,3 +71,15 @@ def revoke_sessions(session: Session, member: Member, auth_session_ids: list[UUI
             entity_id=auth_session_id,
         )
         publish_event(session, reference)
+
+
+def revoke_member_sessions(
+    session: Session, member: Member, kept_auth_session_id: UUID | None = None
+) -> None:
+    auth_session_ids = session.scalars(
+        select(AuthSession.id).where(
+            AuthSession.member_id == member.id,
+            AuthSession.id.is_distinct_from(kept_auth_session_id),
+        )
+    )
+    revoke_sessions(session, member, list(auth_session_ids))

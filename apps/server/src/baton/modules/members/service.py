@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from baton.core.advisory_locks import acquire_advisory_lock
 from baton.core.errors import NotFoundError
 from baton.models.conversation import Conversation, ConversationStatus
 from baton.models.member import Member
@@ -17,6 +18,12 @@ def list_active_members(session: Session, workspace_id: UUID) -> list[Member]:
             .order_by(Member.display_name, Member.id)
         )
     )
+
+
+def lock_team(session: Session, workspace_id: UUID) -> list[Member]:
+    """Serialize changes to the workspace's roles and invitations, and return its members."""
+    acquire_advisory_lock(session, f"team:{workspace_id}")
+    return list_active_members(session, workspace_id)
 
 
 def get_active_member(session: Session, workspace_id: UUID, member_id: UUID) -> Member:

@@ -1,11 +1,13 @@
 from typing import Literal
 from uuid import UUID
 
+from pydantic import computed_field
 from sqlalchemy.orm import Session
 
 from baton.core.events import EventDefinition, EventReference, publish_event
 from baton.core.schemas import ResponseModel
 from baton.models.notification import Notification, NotificationKind
+from baton.modules.notifications.channels import NotificationChannel, get_notification_channel
 
 
 class NotificationEvent(ResponseModel):
@@ -16,6 +18,10 @@ class NotificationEvent(ResponseModel):
     message_id: UUID | None
     title: str
     body: str
+
+    @computed_field
+    def android_channel(self) -> NotificationChannel:
+        return get_notification_channel(self.kind)
 
 
 def publish_notification(session: Session, notification: Notification) -> None:

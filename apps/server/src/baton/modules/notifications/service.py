@@ -7,14 +7,16 @@ from baton.models.conversation import Conversation
 from baton.models.member import Member
 from baton.models.notification import Notification, NotificationKind
 from baton.modules.members.service import list_active_members
+from baton.modules.notifications.channels import NotificationChannel, get_notification_channel
 from baton.modules.notifications.events import publish_notification
 from baton.modules.notifications.jobs import SendPushJob
 
 
 def is_notification_enabled(member: Member, kind: NotificationKind) -> bool:
-    if kind is NotificationKind.ASSIGNMENT:
+    channel = get_notification_channel(kind)
+    if channel is NotificationChannel.ASSIGNMENTS:
         return member.notify_assignments
-    if kind in (NotificationKind.MESSAGE, NotificationKind.HANDOFF):
+    if channel is NotificationChannel.MESSAGES:
         return member.notify_messages
     return True
 
@@ -22,7 +24,10 @@ def is_notification_enabled(member: Member, kind: NotificationKind) -> bool:
 def list_responsible_members(session: Session, conversation: Conversation) -> list[Member]:
     """Return the assignee or, in an unassigned conversation that needs a person, every member."""
     if conversation.assignee_member_id:
-        return [session.get_one(Member, conversation.assignee_member_id)]
+        assignee = session.get_one(Member, conversation.assignee_member_id)
+        # An assignment that commits during the assignee's removal is not released by it.
+        if assignee.removed_at is None:
+            return [assignee]
     if conversation.is_assistant_active:
         return []
     return list_active_members(session, conversation.workspace_id)
@@ -39,8 +44,13 @@ def send_notification(session: Session, members: list[Member], notification: Not
     notification.recipient_member_ids = [member.id for member in recipients]
     session.add(notification)
     publish_notification(session, notification)
-    if any(member.push_token for member in recipients):
-        enqueue_job(session, SendPushJob(notification_id=notification.id))
+    collapse_key = notification.conversation_id or notification.id
+    for member in recipients:
+        if member.push_token:
+            job = SendPushJob(
+                notification_id=notification.id, member_id=member.id, collapse_key=collapse_key
+            )
+            enqueue_job(session, job)
 
 
 def notify_members(
