@@ -6,6 +6,7 @@ import { SOURCE_APPEARANCES } from '@/components/common/conversation-appearance'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
+import { ContactLink } from '@/features/contact/ContactLink'
 import { useClockValue } from '@/lib/clock'
 import { navigateBack } from '@/lib/navigation'
 import { spacing } from '@/theme/tokens'
@@ -18,7 +19,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
-      <View style={styles.titles}>
+      <ContactLink contactId={conversation.contact_id} style={styles.titles}>
         <Text
           role="heading"
           variant="rowTitle"
@@ -34,7 +35,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
             {[source.label, windowStatus].filter(Boolean).join(' · ')}
           </Text>
         </View>
-      </View>
+      </ContactLink>
     </View>
   )
 }

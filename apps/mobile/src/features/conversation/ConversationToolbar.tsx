@@ -12,6 +12,7 @@ import { Chip } from '@/components/ui/Chip'
 import { Dot } from '@/components/ui/Dot'
 import { MenuSheet } from '@/components/ui/MenuSheet'
 import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl'
+import { AssigneeChip } from '@/features/assign/AssigneeChip'
 import { spacing } from '@/theme/tokens'
 
 const STATUSES: ConversationStatus[] = ['open', 'in_progress', 'closed']
@@ -43,6 +44,7 @@ export function ConversationToolbar({ conversation, onUpdate }: ConversationTool
         hasMenu
         onPress={() => setIsStatusMenuOpen(true)}
       />
+      <AssigneeChip conversation={conversation} />
       <MenuSheet
         title="Status"
         isOpen={isStatusMenuOpen}

@@ -1,49 +1,48 @@
 import { FlashList } from '@shopify/flash-list'
-import Inbox from 'lucide-react-native/icons/inbox'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-import type { ConversationResponse } from '@/api/generated'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { SkeletonRows } from '@/components/ui/Skeleton'
+import type { InboxConversation } from '@/api/generated'
 
-import { ConversationRow } from './ConversationRow'
+import { ConversationRowContainer } from './ConversationRowContainer'
+import type { RowActions } from './use-row-actions'
 
-interface ConversationListProps {
-  conversations: ConversationResponse[]
+interface ConversationListProps extends RowActions {
+  conversations: InboxConversation[]
   memberId: string
-  hasMore: boolean
+  isWaitTimeShown: boolean
+  emptyState: ReactElement | null
+  footer: ReactElement | null
   isRefreshing: boolean
   onRefresh: () => void
-  onLoadMore: () => void
-  onOpen: (conversationId: string) => void
+  onEndReached: () => void
 }
 
 export function ConversationList({
   conversations,
-  memberId,
-  hasMore,
+  emptyState,
+  footer,
   isRefreshing,
   onRefresh,
-  onLoadMore,
-  onOpen,
+  onEndReached,
+  ...rowProps
 }: ConversationListProps) {
   return (
     <FlashList
+      testID="conversation-list"
       data={conversations}
       keyExtractor={(conversation) => conversation.id}
-      renderItem={({ item }) => (
-        <ConversationRow conversation={item} memberId={memberId} onOpen={onOpen} />
-      )}
+      renderItem={({ item }) => <ConversationRowContainer conversation={item} {...rowProps} />}
       // Keeping the scroll anchor would insert a new conversation above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      onEndReached={hasMore ? onLoadMore : undefined}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        <EmptyState icon={Inbox} message="No conversations yet — messages will appear here." />
-      }
-      ListFooterComponent={hasMore ? <SkeletonRows rowCount={1} /> : null}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
     />
   )
 }

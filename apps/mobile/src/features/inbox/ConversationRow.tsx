@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
-import { memo } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
-import type { ConversationResponse } from '@/api/generated'
+import type { InboxConversation } from '@/api/generated'
 import {
   MODE_APPEARANCES,
   SOURCE_APPEARANCES,
@@ -20,30 +19,46 @@ import { formatActivityTime } from '@/lib/format/dates'
 import { useTheme } from '@/theme/theme-context'
 import { spacing } from '@/theme/tokens'
 
-import { describeConversation, formatPreview } from './conversation-summary'
+import { describeConversation, formatPreview, formatWaitTime } from './conversation-summary'
+import { HighlightedSnippet } from './HighlightedSnippet'
+import type { SwipeAction } from './SwipeableRow'
 
 interface ConversationRowProps {
-  conversation: ConversationResponse
+  conversation: InboxConversation
   memberId: string
-  onOpen: (conversationId: string) => void
+  isWaitTimeShown: boolean
+  /** The swipe actions, which screen readers offer by name. */
+  actions: SwipeAction[]
+  onPress: () => void
 }
 
-export const ConversationRow = memo(function ConversationRow({
+export function ConversationRow({
   conversation,
   memberId,
-  onOpen,
+  isWaitTimeShown,
+  actions,
+  onPress,
 }: ConversationRowProps) {
   const { colors } = useTheme()
-  const time = useClockValue((now) => formatActivityTime(conversation.last_message_at, now))
+  const time = useClockValue((now) =>
+    isWaitTimeShown && conversation.awaiting_reply_since
+      ? formatWaitTime(conversation.awaiting_reply_since, now)
+      : formatActivityTime(conversation.last_message_at, now),
+  )
   const windowWarning = useClockValue((now) => formatWindowWarning(conversation, now))
   const source = SOURCE_APPEARANCES[conversation.source]
   const isUnread = conversation.unread_count > 0
+  const match = conversation.search_match
 
   return (
     <Pressable
       role="button"
       aria-label={describeConversation(conversation, memberId, time)}
-      onPress={() => onOpen(conversation.id)}
+      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ label }) => label === nativeEvent.actionName)?.onTrigger()
+      }
+      onPress={onPress}
       style={({ pressed }) => [
         styles.row,
         { backgroundColor: pressed ? colors.background : colors.surface },
@@ -61,7 +76,11 @@ export const ConversationRow = memo(function ConversationRow({
             numberOfLines={1}
             style={styles.text}
           >
-            {conversation.contact.name}
+            {match?.field === 'name' ? (
+              <HighlightedSnippet {...match} />
+            ) : (
+              conversation.contact.name
+            )}
           </Text>
           <Text
             variant="caption"
@@ -74,7 +93,11 @@ export const ConversationRow = memo(function ConversationRow({
         </View>
         <View style={styles.line}>
           <Text color={isUnread ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.text}>
-            {formatPreview(conversation, memberId)}
+            {match && match.field !== 'name' ? (
+              <HighlightedSnippet {...match} />
+            ) : (
+              formatPreview(conversation, memberId)
+            )}
           </Text>
           <CountBadge count={conversation.unread_count} />
         </View>
@@ -100,7 +123,7 @@ export const ConversationRow = memo(function ConversationRow({
       </View>
     </Pressable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,42 +1,45 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 
-import { QueryFallback } from '@/components/common/QueryFallback'
-import { SkeletonRows } from '@/components/ui/Skeleton'
+import { ClaimConflictSheet } from '@/features/conversation/ClaimConflictSheet'
 import { useAccount } from '@/features/session/account-context'
+import { useIsOnline } from '@/lib/connectivity'
 import { openConversation } from '@/lib/navigation'
-import { listPageItems } from '@/lib/query/pagination'
+import { useDebouncedValue } from '@/lib/use-debounced-value'
 
-import { ConversationList } from './ConversationList'
-import { getInboxQuery } from './inbox-cache'
+import { ConversationListContainer } from './ConversationListContainer'
+import { FilterBar } from './FilterBar'
+import type { InboxFilters } from './inbox-filters'
+import { InboxSearchField } from './InboxSearchField'
 import { InboxView } from './InboxView'
+import { useUndoableClaim, useUndoableClose } from './use-row-actions'
+
+const SEARCH_DEBOUNCE_MS = 300
 
 export function InboxContainer() {
-  const { member, workspace } = useAccount()
-  const inboxQuery = useInfiniteQuery(getInboxQuery())
-  const [isRefreshRequested, setIsRefreshRequested] = useState(false)
-
-  async function refreshInbox(): Promise<void> {
-    setIsRefreshRequested(true)
-    await inboxQuery.refetch()
-    setIsRefreshRequested(false)
-  }
+  const { workspace } = useAccount()
+  const isOnline = useIsOnline()
+  const [filters, setFilters] = useState<InboxFilters>({})
+  const [searchText, setSearchText] = useState('')
+  const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS)
+  const claim = useUndoableClaim()
+  const closeConversation = useUndoableClose()
 
   return (
-    <InboxView workspaceName={workspace.name}>
-      {inboxQuery.data ? (
-        <ConversationList
-          conversations={listPageItems(inboxQuery.data.pages)}
-          memberId={member.id}
-          hasMore={inboxQuery.hasNextPage}
-          isRefreshing={isRefreshRequested && inboxQuery.isFetching}
-          onRefresh={refreshInbox}
-          onLoadMore={() => inboxQuery.fetchNextPage({ cancelRefetch: false })}
-          onOpen={openConversation}
-        />
-      ) : (
-        <QueryFallback query={inboxQuery} skeleton={<SkeletonRows rowCount={9} />} />
-      )}
+    <InboxView
+      workspaceName={workspace.name}
+      searchField={
+        <InboxSearchField value={searchText} isOnline={isOnline} onChangeText={setSearchText} />
+      }
+      filterBar={<FilterBar filters={filters} onChange={setFilters} />}
+    >
+      <ConversationListContainer
+        filters={isOnline && searchQuery ? { ...filters, search_query: searchQuery } : filters}
+        onClearFilters={() => setFilters({})}
+        onOpen={openConversation}
+        onClaim={claim.requestClaim}
+        onClose={closeConversation}
+      />
+      <ClaimConflictSheet claim={claim} />
     </InboxView>
   )
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 
 import { ConnectionBanner } from '@/components/common/ConnectionBanner'
 import { ContentSurface } from '@/components/ui/ContentSurface'
@@ -6,10 +6,13 @@ import { Screen } from '@/components/ui/Screen'
 import { TabHeader } from '@/components/ui/TabHeader'
 import { Text } from '@/components/ui/Text'
 
-export function InboxView({
-  workspaceName,
-  children,
-}: PropsWithChildren<{ workspaceName: string }>) {
+interface InboxViewProps extends PropsWithChildren {
+  workspaceName: string
+  searchField: ReactNode
+  filterBar: ReactNode
+}
+
+export function InboxView({ workspaceName, searchField, filterBar, children }: InboxViewProps) {
   return (
     <Screen>
       <TabHeader title="Inbox">
@@ -17,6 +20,8 @@ export function InboxView({
           {workspaceName}
         </Text>
       </TabHeader>
+      {searchField}
+      {filterBar}
       <ContentSurface>
         <ConnectionBanner offlineMessage="You’re offline. Showing saved chats." />
         {children}

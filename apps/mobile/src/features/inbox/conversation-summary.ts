@@ -1,4 +1,6 @@
-import type { ConversationResponse } from '@/api/generated'
+import { differenceInMinutes } from 'date-fns/differenceInMinutes'
+
+import type { InboxConversation } from '@/api/generated'
 import {
   MODE_APPEARANCES,
   SOURCE_APPEARANCES,
@@ -6,8 +8,17 @@ import {
 } from '@/components/common/conversation-appearance'
 import { formatBadgeCount } from '@/lib/format/counts'
 
-export function formatPreview(conversation: ConversationResponse, memberId: string): string {
-  const { last_message_sender: sender, last_preview: preview } = conversation
+export function formatWaitTime(awaitingReplySince: string, now: Date): string {
+  const minutes = Math.max(1, differenceInMinutes(now, awaitingReplySince))
+  if (minutes < 60) return `Waiting ${minutes} min`
+  const hours = Math.floor(minutes / 60)
+  return hours < 48 ? `Waiting ${hours} h` : `Waiting ${Math.floor(hours / 24)} days`
+}
+
+export function formatPreview(conversation: InboxConversation, memberId: string): string {
+  const { last_message_sender: sender, last_preview: preview, search_match: match } = conversation
+  if (match && match.field !== 'name')
+    return match.snippet.prefix + match.snippet.match + match.snippet.suffix
   if (sender === 'bot') return `Bot: ${preview}`
   if (sender === 'agent')
     return `${conversation.last_message_member_id === memberId ? 'You' : 'Team'}: ${preview}`
@@ -16,7 +27,7 @@ export function formatPreview(conversation: ConversationResponse, memberId: stri
 
 /** The row's content as one sentence, for screen readers. */
 export function describeConversation(
-  conversation: ConversationResponse,
+  conversation: InboxConversation,
   memberId: string,
   time: string,
 ): string {

@@ -1,26 +1,44 @@
-import type { InfiniteData } from '@tanstack/react-query'
-
 import {
-  type ConversationPage,
   type ConversationResponse,
+  type InboxConversation,
   listConversations,
 } from '@/api/generated'
 import { listConversationsInfiniteQueryKey } from '@/api/generated/@tanstack/react-query.gen'
+import { getAccountQuery } from '@/features/session/account-context'
 import { updateCachedQuery } from '@/lib/query/cache-updates'
-import { createPagedQuery, upsertPageItem } from '@/lib/query/pagination'
+import { createPagedQuery, listPageItems } from '@/lib/query/pagination'
 import { persistQuery } from '@/lib/query/persistence'
+import { queryClient } from '@/lib/query/query-client'
 
-export function getInboxQuery() {
+import { hasActiveFilter, type InboxFilters } from './inbox-filters'
+import { applyConversation, type InboxList } from './inbox-list'
+
+type InboxQueryKey = ReturnType<typeof listConversationsInfiniteQueryKey>
+
+export function getInboxQuery(filters: InboxFilters = {}) {
   return {
-    ...createPagedQuery(listConversationsInfiniteQueryKey(), (cursor) =>
-      listConversations({ query: { cursor } }),
+    ...createPagedQuery(listConversationsInfiniteQueryKey({ query: filters }), (cursor) =>
+      listConversations({ query: { ...filters, cursor } }),
     ),
-    ...persistQuery('always'),
+    ...(!hasActiveFilter(filters) && persistQuery('always')),
   }
 }
 
+/** Returns the loaded rows of the unfiltered inbox, which are also available offline. */
+export function listCachedConversations(): InboxConversation[] {
+  return listPageItems(queryClient.getQueryData<InboxList>(getInboxQuery().queryKey)?.pages ?? [])
+}
+
 export function cacheInboxConversation(conversation: ConversationResponse): void {
-  updateCachedQuery<InfiniteData<ConversationPage>>(getInboxQuery().queryKey, (data) =>
-    upsertPageItem(data, { ...conversation, search_match: null }, (item) => item.last_message_at),
-  )
+  const account = queryClient.getQueryData(getAccountQuery().queryKey)
+  if (!account) return
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: listConversationsInfiniteQueryKey() })
+  for (const { queryKey } of queries) {
+    const [{ query: filters = {} }] = queryKey as InboxQueryKey
+    updateCachedQuery<InboxList>(queryKey, (list) =>
+      applyConversation(list, conversation, filters, account),
+    )
+  }
 }

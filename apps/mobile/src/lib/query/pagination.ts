@@ -28,6 +28,34 @@ export function hasPageItem(list: PagedList, itemId: string): boolean {
   return list.pages.some((page) => page.items.some((item) => item.id === itemId))
 }
 
+export function removePageItem<Item extends Identified>(
+  list: PagedList<Item>,
+  itemId: string,
+): PagedList<Item> {
+  const pages = list.pages.map((page) => ({
+    ...page,
+    items: page.items.filter(({ id }) => id !== itemId),
+  }))
+  return { ...list, pages }
+}
+
+/** Puts `item` after the items for which `isPreceding` holds, unless that page is not loaded. */
+export function insertPageItem<Item extends Identified>(
+  list: PagedList<Item>,
+  item: Item,
+  isPreceding: (other: Item) => boolean,
+): PagedList<Item> {
+  const targetPage = list.pages.find(
+    (page) => page.next_cursor === null || !page.items.every(isPreceding),
+  )
+  const pages = list.pages.map((page) => {
+    const items = page.items.filter(({ id }) => id !== item.id)
+    if (page === targetPage) items.splice(items.filter(isPreceding).length, 0, item)
+    return { ...page, items }
+  })
+  return { ...list, pages }
+}
+
 /**
  * Inserts, moves or replaces `item` in a list that is ordered newest first by `getTimestamp`.
  * It is ignored if the cached copy is newer, or if it belongs to a page that is not loaded.
@@ -40,16 +68,7 @@ export function upsertPageItem<Item extends Identified>(
   const isNewer = (other: Item) => compareTimestamps(getTimestamp(other), getTimestamp(item)) > 0
   const cachedItem = listPageItems(list.pages).find(({ id }) => id === item.id)
   if (cachedItem && isNewer(cachedItem)) return list
-
-  const targetPage = list.pages.find(
-    (page) => page.next_cursor === null || !page.items.every(isNewer),
-  )
-  const pages = list.pages.map((page) => {
-    const items = page.items.filter(({ id }) => id !== item.id)
-    if (page === targetPage) items.splice(items.filter(isNewer).length, 0, item)
-    return { ...page, items }
-  })
-  return { ...list, pages }
+  return insertPageItem(list, item, isNewer)
 }
 
 /** Reuses unchanged items by id. The default matches by index, so an insertion copies every row. */

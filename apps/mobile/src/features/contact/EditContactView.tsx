@@ -1,0 +1,68 @@
+import { PhoneField } from '@/components/common/PhoneField'
+import { ErrorText } from '@/components/ui/ErrorText'
+import { Screen } from '@/components/ui/Screen'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { StackHeader } from '@/components/ui/StackHeader'
+import { TextField } from '@/components/ui/TextField'
+
+import type { ContactEdits, ContactErrors } from './contact-form'
+
+interface EditContactViewProps {
+  values: Required<ContactEdits>
+  errors: ContactErrors
+  isPhoneEditable: boolean
+  hasChanges: boolean
+  isSaving: boolean
+  onChange: (edits: ContactEdits) => void
+  onSave: () => void
+}
+
+export function EditContactView({
+  values,
+  errors,
+  isPhoneEditable,
+  hasChanges,
+  isSaving,
+  onChange,
+  onSave,
+}: EditContactViewProps) {
+  return (
+    <Screen>
+      <StackHeader
+        title="Edit contact"
+        action={{ label: 'Save', isDisabled: !hasChanges, isLoading: isSaving, onPress: onSave }}
+      />
+      <ScreenScrollView>
+        <ErrorText message={errors.form} />
+        <TextField
+          label="Name"
+          value={values.name}
+          error={errors.name}
+          onChangeText={(name) => onChange({ name })}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        {isPhoneEditable && (
+          <PhoneField
+            label="Phone"
+            value={values.phone}
+            error={errors.phone}
+            hint="Add a number to call this visitor from the chat."
+            onChangeText={(phone) => onChange({ phone })}
+            autoComplete="off"
+          />
+        )}
+        <TextField
+          label="Notes"
+          value={values.notes}
+          error={errors.notes}
+          hint="Only your team can see notes."
+          onChangeText={(notes) => onChange({ notes })}
+          multiline
+        />
+      </ScreenScrollView>
+    </Screen>
+  )
+}
