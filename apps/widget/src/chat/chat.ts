@@ -1,0 +1,135 @@
+import { computed, effect, type Signal, signal } from '@preact/signals'
+
+import { WidgetApi } from '../api/client'
+import { isOutage } from '../api/errors'
+import type { WidgetConfig } from '../api/generated'
+import { isOnline, isPageVisible } from '../lib/browser-state'
+import { createStoredSignal } from '../lib/stored-signal'
+import { maintainConnection } from './connection'
+import { MessageHistory } from './message-history'
+import { type QueuedMessage, SendQueue } from './send-queue'
+
+/** The widget's state, and the effects that keep it in step with the server and other tabs. */
+export class Chat {
+  readonly api: WidgetApi
+  readonly history: MessageHistory
+  readonly queue: SendQueue
+  readonly config = signal<WidgetConfig | null>(null)
+  readonly isConfigUnreachable = signal(false)
+  readonly isScrolledToEnd = signal(true)
+  /** Null until the visitor sends a message. */
+  readonly token: Signal<string | null>
+  readonly isCallbackDismissed: Signal<boolean>
+  readonly isOpen: Signal<boolean>
+  readonly draft: Signal<string>
+
+  constructor(serverUrl: URL, workspaceId: string) {
+    const prefix = `baton:${workspaceId}`
+    this.token = createStoredSignal<string | null>('localStorage', `${prefix}:token`, null)
+    this.isCallbackDismissed = createStoredSignal('localStorage', `${prefix}:callback`, false)
+    this.isOpen = createStoredSignal('sessionStorage', `${prefix}:open`, false)
+    this.draft = createStoredSignal('sessionStorage', `${prefix}:draft`, '')
+    const texts = createStoredSignal<QueuedMessage[]>('localStorage', `${prefix}:queue`, [])
+
+    this.api = new WidgetApi(serverUrl, workspaceId, this.token)
+    this.history = new MessageHistory(this.api)
+    this.queue = new SendQueue(this.api, texts, (message) => this.history.addMessages([message]))
+  }
+
+  start(): void {
+    // `subscribe` also calls its listener at once.
+    this.token.subscribe((token) => (token ? this.refreshHistory() : this.history.clear()))
+    this.synchronize()
+    window.addEventListener('online', () => this.synchronize())
+    document.addEventListener('visibilitychange', () => {
+      if (!document.hidden) this.synchronize()
+    })
+    // This tab has no socket yet when another tab sends the first message.
+    this.queue.messages.subscribe(() => {
+      if (this.history.state.value?.last_message_id === null) this.refreshHistory()
+    })
+
+    const hasConversation = computed(() => this.history.messages.value.length > 0)
+    effect(() => {
+      const token = this.token.value
+      return token && hasConversation.value && isOnline.value ? this.connect(token) : undefined
+    })
+    effect(() => this.removeStoredMessagesFromQueue())
+    effect(() => this.sendReceipt())
+    window.addEventListener('beforeunload', (event) => {
+      if (this.queue.attachments.value.some(({ failure }) => failure?.kind !== 'permanent')) {
+        event.preventDefault()
+      }
+    })
+  }
+
+  /** Loads and sends whatever an interruption may have held up. */
+  synchronize(): void {
+    if (!this.config.value) void this.loadConfig()
+    this.refreshHistory()
+    void this.queue.resumeSending()
+  }
+
+  setIsOpen(isOpen: boolean): void {
+    this.isOpen.value = isOpen
+    this.isScrolledToEnd.value = true
+  }
+
+  setIsScrolledToEnd(isScrolledToEnd: boolean): void {
+    this.isScrolledToEnd.value = isScrolledToEnd
+  }
+
+  setDraft(draft: string): void {
+    this.draft.value = draft
+  }
+
+  dismissCallbackOffer(): void {
+    this.isCallbackDismissed.value = true
+  }
+
+  private async loadConfig(): Promise<void> {
+    try {
+      this.config.value = await this.api.getConfig()
+    } catch (error) {
+      this.isConfigUnreachable.value = isOutage(error)
+      console.error('Baton widget: cannot load its configuration', error)
+    }
+  }
+
+  private refreshHistory(): void {
+    if (this.token.value) void this.history.refresh()
+  }
+
+  private connect(token: string): () => void {
+    return maintainConnection({
+      openSocket: () => this.api.openSocket(token),
+      onOpen: () => this.synchronize(),
+      // Where a proxy blocks sockets, this refresh still delivers replies.
+      onClose: () => this.refreshHistory(),
+      onStateChange: () => this.refreshHistory(),
+      // No frame follows a failed refresh, or an admin turning the assistant off.
+      onHeartbeat: () => {
+        const { refreshFailure, state } = this.history
+        if (refreshFailure.value || state.value?.is_assistant_answering) this.refreshHistory()
+      },
+    })
+  }
+
+  /** A send whose response was lost appears in the history while it is still queued. */
+  private removeStoredMessagesFromQueue(): void {
+    const storedClientIds = new Set(this.history.messages.value.map(({ client_id }) => client_id))
+    for (const { clientId } of this.queue.messages.value) {
+      if (storedClientIds.has(clientId)) this.queue.removeMessage(clientId)
+    }
+  }
+
+  private sendReceipt(): void {
+    const lastMessage = this.history.messages.value.at(-1)
+    if (!lastMessage || !this.history.state.value?.unread_count) return
+    const isRead = this.isOpen.value && isPageVisible.value && this.isScrolledToEnd.value
+    this.api
+      .sendReceipt({ message_id: lastMessage.id, status: isRead ? 'read' : 'delivered' })
+      // The next refresh repeats the receipt, because the count is still above zero.
+      .catch((error) => console.warn('Baton widget: cannot send a receipt', error))
+  }
+}
