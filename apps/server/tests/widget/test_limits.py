@@ -76,3 +76,21 @@ def test_visitor_limit_does_not_affect_other_address(app, team, exhaust_limit, a
 )
 def test_host_maps_to_client_network(host, expected_network):
     assert limits.get_client_network(host) == expected_network
+
+
+def test_upload_over_visitor_limit_is_not_stored(visitor_api, visitor_id, exhaust_limit, settings):
+    exhaust_limit(limits.UPLOAD_RATE_LIMIT, visitor_id)
+
+    response = visitor_api.send_file(b"Hello", "notes.txt")
+
+    assert (response.status_code, settings.media_directory.exists()) == (429, False)
+
+
+def test_new_token_does_not_reset_upload_limit_of_address(
+    create_visitor, exhaust_limit, address_subject
+):
+    exhaust_limit(limits.ADDRESS_UPLOAD_RATE_LIMIT, address_subject)
+
+    response = create_visitor().send_file(b"Hello", "notes.txt")
+
+    assert response.json()["details"]["limit_name"] == "widget_address_upload"

@@ -7,14 +7,17 @@ from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
 from baton.core.context import AppContext, ContextDependency, DatabaseDependency
-from baton.core.errors import NotFoundError
+from baton.core.errors import NotFoundError, UnauthenticatedError, describe_errors
 from baton.core.rate_limits import enforce_rate_limit
 from baton.models.workspace import Workspace
 from baton.modules.widget import limits
+from baton.modules.widget.errors import OriginNotAllowedError
 from baton.modules.widget.origins import require_allowed_origin
 from baton.modules.widget.tokens import Visitor, decode_visitor_token
 
 visitor_scheme = HTTPBearer(scheme_name="VisitorToken", auto_error=False)
+
+VISITOR_ROUTE_ERRORS = describe_errors(UnauthenticatedError, OriginNotAllowedError, NotFoundError)
 
 
 def get_request_origin(connection: HTTPConnection) -> str:

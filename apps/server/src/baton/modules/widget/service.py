@@ -7,12 +7,14 @@ from sqlalchemy.orm import Session
 from baton.core.errors import NotFoundError
 from baton.models.contact import Contact
 from baton.models.conversation import Conversation, ConversationSource
+from baton.models.media import Media
 from baton.models.message import DeliveryStatus, Message, MessageType
 from baton.models.message_codes import SystemEventKind
 from baton.modules.contacts.search_text import update_search_text
 from baton.modules.conversations.history import append_system_event
 from baton.modules.conversations.locking import lock_conversation
 from baton.modules.intake.service import receive_customer_message
+from baton.modules.media.service import get_message_type
 from baton.modules.messages.delivery import advance_delivery
 from baton.modules.widget import queries
 from baton.modules.widget.schemas import (
@@ -47,6 +49,18 @@ def receive_text(session: Session, visitor: Visitor, request: VisitorTextRequest
         external_id=queries.build_external_id(visitor, request.client_id),
         type=MessageType.TEXT,
         body=request.body,
+    )
+    return receive_message(session, visitor, message)
+
+
+def receive_attachment(
+    session: Session, visitor: Visitor, client_id: str, upload: Media
+) -> VisitorMessage:
+    """A repeated `client_id` leaves `upload` without a message, so the cleanup job deletes it."""
+    message = Message(
+        external_id=queries.build_external_id(visitor, client_id),
+        type=get_message_type(upload),
+        media_id=upload.id,
     )
     return receive_message(session, visitor, message)
 

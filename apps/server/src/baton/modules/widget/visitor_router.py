@@ -4,17 +4,17 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Request
 
 from baton.core.context import ContextDependency, DatabaseDependency
-from baton.core.errors import NotFoundError, UnauthenticatedError, describe_errors
+from baton.core.errors import describe_errors
 from baton.core.pagination import PageQuery
 from baton.core.rate_limits import RateLimitedError, enforce_rate_limit
 from baton.modules.widget import queries, service
 from baton.modules.widget.dependencies import (
+    VISITOR_ROUTE_ERRORS,
     CurrentVisitor,
     EmbeddingWorkspace,
     build_address_subject,
     enforce_message_limits,
 )
-from baton.modules.widget.errors import OriginNotAllowedError
 from baton.modules.widget.limits import VISITOR_RATE_LIMIT
 from baton.modules.widget.schemas import (
     VisitorContactUpdate,
@@ -27,11 +27,7 @@ from baton.modules.widget.schemas import (
 )
 from baton.modules.widget.tokens import create_visitor_token
 
-router = APIRouter(
-    prefix="/widget",
-    tags=["widget"],
-    responses=describe_errors(UnauthenticatedError, OriginNotAllowedError, NotFoundError),
-)
+router = APIRouter(prefix="/widget", tags=["widget"], responses=VISITOR_ROUTE_ERRORS)
 
 
 @router.get("/workspaces/{workspace_id}")
