@@ -3,7 +3,14 @@ import expoConfig from 'eslint-config-expo/flat.js'
 import simpleImportSort from 'eslint-plugin-simple-import-sort'
 
 export default defineConfig([
-  globalIgnores(['**/generated/', '**/dist/', '**/.expo/', '**/.venv/', '**/expo-env.d.ts']),
+  globalIgnores([
+    '**/generated/',
+    '**/dist/',
+    'apps/server/',
+    '**/.expo/',
+    '**/.venv/',
+    '**/expo-env.d.ts',
+  ]),
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },

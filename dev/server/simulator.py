@@ -8,6 +8,7 @@ from fastapi import FastAPI, Response
 from baton.core.server import serve_app
 from dev.server.config import API_URL, SIMULATOR_PORT
 from dev.server.context import create_dev_context, create_local_client
+from dev.server.sample_shop import create_shop_router
 from dev.server.seed.accounts import IsolatedWorkspace, create_isolated_workspace
 from dev.simulator.app import create_simulator_app, reset_simulator_state
 
@@ -17,6 +18,7 @@ def create_dev_simulator_app() -> FastAPI:
     app = create_simulator_app()
     server_client = create_local_client(API_URL)
     reset_simulator_state(app, server_client)
+    app.include_router(create_shop_router(context))
 
     @app.get("/api-health")
     def get_api_health() -> Response:

@@ -28,7 +28,9 @@ function mountWidget(serverUrl: URL, workspaceId: string): void {
   if (document.querySelector(HOST_TAG_NAME)) return
   // Browsers ignore @font-face in a shadow root. The file is requested when the panel opens.
   const fontSource = `url("${new URL('widget/geist.woff2', serverUrl)}")`
-  document.fonts.add(new FontFace('Baton Geist', fontSource, { weight: '100 900', display: 'swap' }))
+  document.fonts.add(
+    new FontFace('Baton Geist', fontSource, { weight: '100 900', display: 'swap' }),
+  )
 
   const chat = new Chat(serverUrl, workspaceId)
   chat.start()
