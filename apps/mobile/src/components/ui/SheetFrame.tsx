@@ -20,11 +20,20 @@ export interface SheetFrameProps extends PropsWithChildren {
   header?: ReactNode
   /** Removes the side padding, for `ListRow` children. */
   isList?: boolean
+  /** Fills the screen and does not scroll, for children that include a virtualized list. */
+  isFullHeight?: boolean
   onClose: () => void
 }
 
 /** A bottom sheet and its backdrop. A `sheets/` route renders it directly; `Sheet` in a modal. */
-export function SheetFrame({ title, header, isList, onClose, children }: SheetFrameProps) {
+export function SheetFrame({
+  title,
+  header,
+  isList,
+  isFullHeight,
+  onClose,
+  children,
+}: SheetFrameProps) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const offset = useSharedValue(useWindowDimensions().height)
@@ -57,7 +66,12 @@ export function SheetFrame({ title, header, isList, onClose, children }: SheetFr
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, { backgroundColor: colors.surface }, offsetStyle]}
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          { backgroundColor: colors.surface },
+          offsetStyle,
+        ]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
@@ -70,16 +84,20 @@ export function SheetFrame({ title, header, isList, onClose, children }: SheetFr
             {header}
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={[
-            isList ? styles.list : styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
-        >
-          {children}
-        </ScrollView>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[
+              isList ? styles.list : styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   )
@@ -88,6 +106,7 @@ export function SheetFrame({ title, header, isList, onClose, children }: SheetFr
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  fullHeight: { flex: 1 },
   header: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

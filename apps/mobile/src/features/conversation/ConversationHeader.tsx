@@ -6,6 +6,7 @@ import { SOURCE_APPEARANCES } from '@/components/common/conversation-appearance'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
+import { CallContainer } from '@/features/calls/CallContainer'
 import { ContactLink } from '@/features/contact/ContactLink'
 import { useClockValue } from '@/lib/clock'
 import { navigateBack } from '@/lib/navigation'
@@ -36,6 +37,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
           </Text>
         </View>
       </ContactLink>
+      <CallContainer conversation={conversation} />
     </View>
   )
 }

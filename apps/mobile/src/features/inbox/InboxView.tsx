@@ -5,6 +5,7 @@ import { ContentSurface } from '@/components/ui/ContentSurface'
 import { Screen } from '@/components/ui/Screen'
 import { TabHeader } from '@/components/ui/TabHeader'
 import { Text } from '@/components/ui/Text'
+import { NewChatButton } from '@/features/new-chat/NewChatButton'
 
 interface InboxViewProps extends PropsWithChildren {
   workspaceName: string
@@ -19,6 +20,7 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
         <Text variant="label" weight="regular" color="textSecondary" numberOfLines={1}>
           {workspaceName}
         </Text>
+        <NewChatButton />
       </TabHeader>
       {searchField}
       {filterBar}

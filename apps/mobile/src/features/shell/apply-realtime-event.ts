@@ -1,5 +1,6 @@
 import type { RealtimeEvent } from '@/api/generated'
 import { getAccountQueryKey, listMembersQueryKey } from '@/api/generated/@tanstack/react-query.gen'
+import { cacheCall } from '@/features/calls/call-cache'
 import { cacheConversation } from '@/features/conversation/conversation-cache'
 import { cacheNewMessage, replaceCachedMessage } from '@/features/messages/message-cache'
 import { queryClient } from '@/lib/query/query-client'
@@ -15,6 +16,9 @@ export function applyRealtimeEvent(event: RealtimeEvent): void {
       break
     case 'conversation.updated':
       cacheConversation(event.conversation)
+      break
+    case 'call.state':
+      cacheCall(event.call)
       break
     case 'assignment':
       void queryClient.invalidateQueries({ queryKey: listMembersQueryKey() })

@@ -1,0 +1,1 @@
+export { NewChatContainer as default } from '@/features/new-chat/NewChatContainer'

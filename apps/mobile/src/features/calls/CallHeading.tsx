@@ -1,0 +1,33 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+
+import type { ContactSummary } from '@/api/generated'
+import { Avatar } from '@/components/ui/Avatar'
+import { Text } from '@/components/ui/Text'
+import { formatPhone } from '@/lib/format/phones'
+import { spacing } from '@/theme/tokens'
+
+export function CallHeading({ contact, title }: { contact: ContactSummary; title: string }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title)
+  }, [title])
+
+  return (
+    <View style={styles.heading}>
+      <Avatar name={contact.name} size={72} />
+      <Text role="heading" variant="sheetTitle" isCentered style={styles.title}>
+        {title}
+      </Text>
+      {contact.phone && (
+        <Text color="textSecondary" isCentered>
+          {formatPhone(contact.phone)}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', paddingVertical: spacing.sm },
+  title: { marginTop: spacing.md },
+})

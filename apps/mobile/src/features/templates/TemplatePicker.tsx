@@ -1,0 +1,117 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { useState } from 'react'
+
+import { getErrorMessage } from '@/api/errors'
+import { syncTemplatesMutation } from '@/api/generated/@tanstack/react-query.gen'
+import { QueryFallback } from '@/components/common/QueryFallback'
+import { Banner } from '@/components/ui/Banner'
+import { IconButton } from '@/components/ui/IconButton'
+import { SheetFrame } from '@/components/ui/SheetFrame'
+import { Tag } from '@/components/ui/Tag'
+import { playLightHaptic } from '@/lib/haptics'
+import { navigateBack } from '@/lib/navigation'
+import { queryClient } from '@/lib/query/query-client'
+
+import { PickerHeader } from './PickerHeader'
+import { listLanguages, type TemplateFilter } from './template-filter'
+import { formatIdentifier, formatLanguage } from './template-labels'
+import { buildTemplateMessage, type TemplateMessage } from './template-rendering'
+import { TemplateFilterBar } from './TemplateFilterBar'
+import { TemplateForm, type TemplateFormProps } from './TemplateForm'
+import { TemplateList } from './TemplateList'
+import { TemplateListSkeleton } from './TemplateListSkeleton'
+import { getTemplatesQuery } from './templates-query'
+import type { TemplateDraft } from './use-template-draft'
+
+const SYNC_ERROR_MESSAGES = {
+  template_sync_failed: 'Couldn’t get templates from WhatsApp. Try again shortly.',
+}
+
+interface TemplatePickerProps extends Pick<
+  TemplateFormProps,
+  'previewLabel' | 'isSending' | 'error'
+> {
+  draft: TemplateDraft
+  /** Leaves the list for an earlier step. */
+  onBack?: () => void
+  onSend: (message: TemplateMessage) => void
+}
+
+/** The two steps of a `sheets/` route that sends a template: the list, then the form. */
+export function TemplatePicker({ draft, onBack, onSend, ...formProps }: TemplatePickerProps) {
+  const [filter, setFilter] = useState<TemplateFilter>({ searchQuery: '', language: null })
+  const templatesQuery = useQuery(getTemplatesQuery())
+  const syncMutation = useMutation({
+    ...syncTemplatesMutation(),
+    onSuccess: (page) => queryClient.setQueryData(getTemplatesQuery().queryKey, page),
+  })
+  const templates = templatesQuery.data?.items
+  const { template, values } = draft
+
+  if (template) {
+    const header = (
+      <PickerHeader
+        title={formatIdentifier(template.name)}
+        onBack={() => draft.selectTemplate(null)}
+      >
+        <Tag label={formatLanguage(template.language)} />
+      </PickerHeader>
+    )
+    return (
+      <SheetFrame header={header} onClose={navigateBack}>
+        <TemplateForm
+          {...formProps}
+          template={template}
+          values={values}
+          onChangeValue={draft.setValue}
+          onSend={() => {
+            playLightHaptic()
+            onSend(buildTemplateMessage(template, values))
+          }}
+        />
+      </SheetFrame>
+    )
+  }
+
+  const header = (
+    <PickerHeader title="Choose a template" onBack={onBack}>
+      <IconButton
+        icon={RefreshCw}
+        label="Refresh templates"
+        color="textSecondary"
+        isDisabled={syncMutation.isPending}
+        onPress={() => syncMutation.mutate({})}
+      />
+    </PickerHeader>
+  )
+  return (
+    <SheetFrame header={header} isFullHeight onClose={navigateBack}>
+      {templates && templates.length > 0 && (
+        <TemplateFilterBar
+          filter={filter}
+          languages={listLanguages(templates)}
+          onChange={setFilter}
+        />
+      )}
+      {syncMutation.error && (
+        <Banner
+          icon={CircleAlert}
+          message={getErrorMessage(syncMutation.error, SYNC_ERROR_MESSAGES)}
+        />
+      )}
+      {templates ? (
+        <TemplateList
+          templates={templates}
+          filter={filter}
+          isRefreshing={syncMutation.isPending}
+          onRefresh={() => syncMutation.mutate({})}
+          onSelect={draft.selectTemplate}
+        />
+      ) : (
+        <QueryFallback query={templatesQuery} skeleton={<TemplateListSkeleton />} />
+      )}
+    </SheetFrame>
+  )
+}

@@ -1,0 +1,32 @@
+import type { TemplateResponse } from '@/api/generated'
+
+export interface TemplateFilter {
+  searchQuery: string
+  /** Null matches every language. */
+  language: string | null
+}
+
+function foldSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+}
+
+/** Matches each word of the query against the name and the text, ignoring case and accents. */
+export function filterTemplates(
+  templates: TemplateResponse[],
+  { searchQuery, language }: TemplateFilter,
+): TemplateResponse[] {
+  const words = foldSearchText(searchQuery).split(/\s+/)
+  return templates
+    .filter((template) => language === null || template.language === language)
+    .filter(({ name, sections }) => {
+      const searchText = foldSearchText([name, ...sections.map(({ text }) => text)].join(' '))
+      return words.every((word) => searchText.includes(word))
+    })
+}
+
+export function listLanguages(templates: TemplateResponse[]): string[] {
+  return [...new Set(templates.map((template) => template.language))].sort()
+}
