@@ -1,6 +1,7 @@
 import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { StackHeader } from '@/components/ui/StackHeader'
+import { WebChannelContainer } from '@/features/web-channel/WebChannelContainer'
 
 import { WhatsAppChannelContainer } from './WhatsAppChannelContainer'
 
@@ -10,6 +11,7 @@ export function ChannelsScreen() {
       <StackHeader title="Channels" />
       <ScreenScrollView>
         <WhatsAppChannelContainer />
+        <WebChannelContainer />
       </ScreenScrollView>
     </Screen>
   )

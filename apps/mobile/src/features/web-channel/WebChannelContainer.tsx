@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query'
+import { setStringAsync } from 'expo-clipboard'
+import { useState } from 'react'
+
+import type { AllowedOriginResponse } from '@/api/generated'
+import { getWebChannelOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { QueryFallback } from '@/components/common/QueryFallback'
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { showToast } from '@/components/ui/toast-store'
+import { radius } from '@/theme/tokens'
+
+import { AddOriginSheet } from './AddOriginSheet'
+import { RemoveOriginSheet } from './RemoveOriginSheet'
+import { WebChannelView } from './WebChannelView'
+
+async function copyScriptTag(scriptTag: string): Promise<void> {
+  await setStringAsync(scriptTag)
+  showToast('Script tag copied')
+}
+
+export function WebChannelContainer() {
+  const channelQuery = useQuery(getWebChannelOptions())
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false)
+  const [originToRemove, setOriginToRemove] = useState<AllowedOriginResponse | null>(null)
+
+  if (!channelQuery.data) {
+    const skeleton = (
+      <Skeleton>
+        <SkeletonBlock height={240} borderRadius={radius.group} />
+      </Skeleton>
+    )
+    return <QueryFallback query={channelQuery} skeleton={skeleton} />
+  }
+  const originCount = channelQuery.data.allowed_origins.length
+  return (
+    <>
+      <WebChannelView
+        channel={channelQuery.data}
+        onCopyScriptTag={copyScriptTag}
+        onAddOrigin={() => setIsAddSheetOpen(true)}
+        onRemoveOrigin={setOriginToRemove}
+      />
+      {isAddSheetOpen && (
+        <AddOriginSheet isFirst={originCount === 0} onClose={() => setIsAddSheetOpen(false)} />
+      )}
+      {originToRemove && (
+        <RemoveOriginSheet
+          allowedOrigin={originToRemove}
+          isLast={originCount === 1}
+          onClose={() => setOriginToRemove(null)}
+        />
+      )}
+    </>
+  )
+}
