@@ -31,7 +31,9 @@ def create_dev_simulator_app() -> FastAPI:
     @app.post("/workspaces")
     def create_workspace() -> IsolatedWorkspace:
         with context.database.begin() as session:
-            return create_isolated_workspace(session, context.settings)
+            workspace = create_isolated_workspace(session, context.settings)
+        app.state.whatsapp.phone_number_ids.add(workspace.phone_number_id)
+        return workspace
 
     return app
 

@@ -5,7 +5,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from dev.simulator import assistant, calls, mail, push
-from dev.simulator.whatsapp import controls, graph_api, media_api, media_controls
+from dev.simulator.whatsapp import account_api, controls, graph_api, media_api, media_controls
 from dev.simulator.whatsapp.state import FakeWhatsApp
 
 PAGE_DIRECTORY = Path(__file__).parent / "page"
@@ -13,6 +13,7 @@ PAGE_DIRECTORY = Path(__file__).parent / "page"
 
 def create_simulator_app() -> FastAPI:
     app = FastAPI(title="Baton simulator", docs_url=None, redoc_url=None)
+    app.include_router(account_api.router)
     app.include_router(assistant.router)
     app.include_router(calls.router)
     app.include_router(media_api.router)

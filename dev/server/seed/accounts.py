@@ -92,6 +92,8 @@ def create_team(
         phone_number_id, account.BUSINESS_ACCOUNT_ID, account.ACCESS_TOKEN
     )
     set_whatsapp_credentials(settings, workspace, credentials)
+    workspace.whatsapp_display_phone_number = account.FORMATTED_PHONE_NUMBER
+    workspace.whatsapp_verified_name = account.VERIFIED_NAME
     admin, agent, second_agent = (
         create_member(session, workspace, f"{login}@{email_domain}", name, role, phone)
         for login, name, role, phone in [

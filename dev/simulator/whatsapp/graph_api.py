@@ -49,6 +49,9 @@ async def send_message(
     whatsapp: WhatsAppDependency,
     background_tasks: BackgroundTasks,
 ) -> dict[str, Any]:
+    if body.get("status") == "read":
+        whatsapp.read_message_ids.append(body["message_id"])
+        return {"success": True}
     if whatsapp.send_error_codes:
         raise GraphApiError(whatsapp.send_error_codes.pop(0), "simulated error")
     validate_message(whatsapp, phone_number_id, body)

@@ -41,6 +41,11 @@ class FakeWhatsApp:
     # Each send request fails with the first of these codes, which is then removed.
     send_error_codes: list[int] = field(default_factory=list)
     templates: list[dict[str, Any]] = field(default_factory=build_sample_templates)
+    phone_number_ids: set[str] = field(
+        default_factory=lambda: {account.PHONE_NUMBER_ID, account.UNCONNECTED_PHONE_NUMBER_ID}
+    )
+    subscribed_account_ids: set[str] = field(default_factory=set)
+    read_message_ids: list[str] = field(default_factory=list)
     accepted_messages: list[AcceptedMessage] = field(default_factory=list)
     media: MediaStore = field(default_factory=MediaStore)
     transcript: list[TranscriptEntry] = field(default_factory=list)

@@ -1,12 +1,64 @@
-import { ListGroup } from '@/components/ui/ListGroup'
-import { ListRow } from '@/components/ui/ListRow'
-import { useAccount } from '@/features/session/account-context'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { setStringAsync } from 'expo-clipboard'
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import {
+  checkWhatsappConnectionMutation,
+  getWhatsappChannelOptions,
+} from '@/api/generated/@tanstack/react-query.gen'
+import { QueryFallback } from '@/components/common/QueryFallback'
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { showToast } from '@/components/ui/toast-store'
+import { useRealtimeEvents } from '@/lib/realtime/events'
+import { radius } from '@/theme/tokens'
+
+import { cacheWhatsAppChannel } from './channel-cache'
+import { CHANNEL_FAILURE_TEXTS } from './channel-failures'
+import { describeVerificationError } from './connection-errors'
+import { DisconnectSheet } from './DisconnectSheet'
+import { WhatsAppChannelView } from './WhatsAppChannelView'
+
+async function copyWebhookUrl(url: string): Promise<void> {
+  await setStringAsync(url)
+  showToast('Webhook address copied')
+}
 
 export function WhatsAppChannelContainer() {
-  const { workspace } = useAccount()
+  const channelQuery = useQuery(getWhatsappChannelOptions())
+  const [isDisconnectOpen, setIsDisconnectOpen] = useState(false)
+  const checkMutation = useMutation({
+    ...checkWhatsappConnectionMutation(),
+    onSuccess: (channel) => {
+      cacheWhatsAppChannel(channel)
+      const failure = channel.connection?.failure
+      showToast(failure ? CHANNEL_FAILURE_TEXTS[failure].problem : 'WhatsApp is connected')
+    },
+    onError: (error) => showToast(describeVerificationError(error)),
+  })
+  useRealtimeEvents((event) => {
+    if (event.type === 'workspace.updated') void channelQuery.refetch()
+  })
+
+  if (!channelQuery.data) {
+    const skeleton = (
+      <Skeleton>
+        <SkeletonBlock height={320} borderRadius={radius.group} />
+      </Skeleton>
+    )
+    return <QueryFallback query={channelQuery} skeleton={skeleton} />
+  }
   return (
-    <ListGroup title="WhatsApp">
-      <ListRow title={workspace.whatsapp_phone_number_id ? 'Connected' : 'Not connected'} />
-    </ListGroup>
+    <>
+      <WhatsAppChannelView
+        channel={channelQuery.data}
+        isChecking={checkMutation.isPending}
+        onCheck={() => checkMutation.mutate({})}
+        onEdit={() => router.navigate('/settings/whatsapp')}
+        onCopyWebhookUrl={copyWebhookUrl}
+        onDisconnect={() => setIsDisconnectOpen(true)}
+      />
+      <DisconnectSheet isOpen={isDisconnectOpen} onClose={() => setIsDisconnectOpen(false)} />
+    </>
   )
 }

@@ -77,6 +77,22 @@ def upgrade() -> None:
         sa.Column("whatsapp_phone_number_id", sa.Text(), nullable=True),
         sa.Column("whatsapp_business_account_id", sa.Text(), nullable=True),
         sa.Column("whatsapp_encrypted_access_token", sa.Text(), nullable=True),
+        sa.Column("whatsapp_display_phone_number", sa.Text(), nullable=True),
+        sa.Column("whatsapp_verified_name", sa.Text(), nullable=True),
+        sa.Column(
+            "whatsapp_failure",
+            sa.Enum(
+                "channel_disconnected",
+                "number_not_registered",
+                "account_restricted",
+                "billing_problem",
+                name="channelfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("whatsapp_failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspace")),
         sa.UniqueConstraint(
             "whatsapp_phone_number_id", name=op.f("uq_workspace_whatsapp_phone_number_id")
@@ -282,6 +298,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_session_member_id"), "auth_session", ["member_id"], unique=False)
     op.create_table(
+        "contact_alias",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contact.id"],
+            name=op.f("fk_contact_alias_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_contact_alias_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "identifier", name=op.f("pk_contact_alias")),
+    )
+    op.create_index(
+        op.f("ix_contact_alias_contact_id"), "contact_alias", ["contact_id"], unique=False
+    )
+    op.create_table(
         "conversation",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -393,6 +428,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_invitation_token_hash")),
         sa.UniqueConstraint("workspace_id", "email", name=op.f("uq_invitation_workspace_id_email")),
+    )
+    op.create_table(
+        "message_revision",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("target_external_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reaction", "edit", "deletion", name="revisionkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_echo", sa.Boolean(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("provider_sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contact.id"],
+            name=op.f("fk_message_revision_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_message_revision_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "external_id", name=op.f("pk_message_revision")),
+    )
+    op.create_index(
+        op.f("ix_message_revision_contact_id_target_external_id"),
+        "message_revision",
+        ["contact_id", "target_external_id"],
+        unique=False,
     )
     op.create_table(
         "automation_run",

@@ -12,6 +12,7 @@ from baton.models.notification import NotificationKind
 from baton.modules.conversations.errors import AlreadyClaimedError
 from baton.modules.conversations.events import publish_conversation_event
 from baton.modules.conversations.history import append_system_event
+from baton.modules.conversations.read_receipts import request_read_receipt
 from baton.modules.conversations.state import set_mode, set_status
 from baton.modules.notifications.service import notify_members
 
@@ -64,6 +65,7 @@ def apply_take_over(session: Session, conversation: Conversation, member: Member
     set_status(session, conversation, ConversationStatus.IN_PROGRESS, member)
     body = f"{member.display_name} took over"
     append_system_event(session, conversation, SystemEventKind.TAKE_OVER, body, member)
+    request_read_receipt(session, conversation, member)
 
 
 def apply_assignment(

@@ -14,6 +14,7 @@ from baton.modules.conversations.errors import UnseenMessageError
 from baton.modules.conversations.events import publish_conversation_updated
 from baton.modules.conversations.locking import lock_conversation
 from baton.modules.conversations.queries import get_conversation
+from baton.modules.conversations.read_receipts import request_read_receipt
 from baton.modules.conversations.schemas import (
     ConversationResponse,
     ConversationUpdate,
@@ -96,5 +97,6 @@ def mark_conversation_read(
             set_={"last_read_at": func.greatest(ReadMark.last_read_at, message.created_at)},
         )
     )
+    request_read_receipt(session, conversation, member)
     publish_conversation_updated(session, conversation, recipient_member_id=member.id)
     return get_conversation(session, member, conversation_id)

@@ -29,7 +29,12 @@ def receive_customer_message(
     )
     if duplicate:
         return duplicate
+    append_customer_message(session, conversation, message)
+    return message
 
+
+def append_customer_message(session: Session, conversation: Conversation, message: Message) -> None:
+    """The caller holds the conversation lock and has checked that `message` is not stored."""
     if conversation.status is ConversationStatus.CLOSED:
         reopen_conversation(session, conversation)
     message.sender = MessageSender.CUSTOMER
@@ -49,7 +54,6 @@ def receive_customer_message(
         conversation.last_preview,
         message.id,
     )
-    return message
 
 
 def record_customer_activity(conversation: Conversation, message: Message) -> None:

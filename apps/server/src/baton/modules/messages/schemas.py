@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import AwareDatetime, ConfigDict, Field, model_validator
 
 from baton.core.pagination import PageQuery
 from baton.core.schemas import RequestModel, ResponseModel
@@ -10,6 +10,7 @@ from baton.models.message import DeliveryStatus, MessageSender, MessageType
 from baton.models.message_codes import DeliveryFailure, SystemEventKind
 from baton.modules.conversations.handoff import HandoffReason
 from baton.modules.media.schemas import MediaResponse
+from baton.modules.messages.rich_content import ContactCard, OrderItem, SharedLocation
 from baton.modules.templates.schemas import VariableValues
 
 MAX_TEXT_LENGTH = 4096
@@ -18,7 +19,18 @@ MAX_MENTION_COUNT = 100
 
 
 class MessageDetails(ResponseModel):
+    """A message has only the fields that apply to its type."""
+
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     handoff_reason: HandoffReason | None = None
+    location: SharedLocation | None = None
+    contact_cards: list[ContactCard] | None = None
+    order_items: list[OrderItem] | None = None
+    order_note: str | None = None
+    ad_headline: str | None = None
+    is_button_reply: bool = False
+    is_forwarded: bool = False
 
 
 class QuotedMessage(ResponseModel):

@@ -15,7 +15,8 @@ from baton.modules.conversations.jobs import DispatchMessageJob
 from baton.modules.conversations.locking import lock_message
 from baton.modules.messages.delivery import advance_delivery, fail_delivery
 from baton.modules.messages.service import is_blocked_by_window
-from baton.modules.whatsapp.error_codes import get_delivery_failure
+from baton.modules.whatsapp.error_codes import get_rejection_failure
+from baton.modules.whatsapp.health import record_accepted_request, record_channel_failure
 from baton.modules.whatsapp.jobs import ExpireDispatchJob
 from baton.modules.whatsapp.outbound_message import build_outbound_message
 from baton.modules.whatsapp_media.outbound import upload_message_media
@@ -45,10 +46,7 @@ def dispatch_message(context: AppContext, job: DispatchMessageJob) -> None:
         with context.database.begin() as session:
             schedule_dispatch_expiry(session, session.get_one(Message, job.message_id))
     else:
-        with context.database.begin() as session:
-            conversation, message = lock_message(session, job.message_id)
-            message.external_id = external_id
-            advance_delivery(session, conversation, message, DeliveryStatus.SENT)
+        record_acceptance(context, job.message_id, external_id)
 
 
 def start_dispatch(
@@ -75,13 +73,25 @@ def start_dispatch(
         return credentials, build_outbound_message(conversation, message, provider_media_id)
 
 
+def record_acceptance(context: AppContext, message_id: UUID, external_id: str) -> None:
+    with context.database.begin() as session:
+        conversation, message = lock_message(session, message_id)
+        if external_id in (message.previous_external_ids or []):
+            # A status webhook failed this attempt during the call, and a member has retried it.
+            return
+        message.external_id = external_id
+        advance_delivery(session, conversation, message, DeliveryStatus.SENT)
+        record_accepted_request(session, conversation.workspace)
+
+
 def record_rejection(context: AppContext, message_id: UUID, error: WhatsAppRejectedError) -> None:
     with context.database.begin() as session:
         conversation, message = lock_message(session, message_id)
         message.dispatch_started_at = None
         if not error.is_retryable or message.dispatch_attempt_count > len(RETRY_DELAYS):
-            failure = get_delivery_failure(error.code)
+            failure = get_rejection_failure(error)
             fail_delivery(session, conversation, message, failure, error.code)
+            record_channel_failure(session, conversation.workspace_id, failure)
             return
     raise RetryJobError(RETRY_DELAYS[message.dispatch_attempt_count - 1])
 

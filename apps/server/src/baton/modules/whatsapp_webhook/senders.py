@@ -1,46 +1,95 @@
+"""Finds the contact that a webhook message belongs to."""
+
+from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import select
+from phonenumbers import normalize_digits_only
+from pydantic import ValidationError
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from baton.models.contact import Contact
-from baton.modules.contacts.search_text import update_search_text
+from baton.models.contact_alias import ContactAlias
+from baton.modules.whatsapp_webhook.content_schemas import CARD_LIST_ADAPTER
+from baton.modules.whatsapp_webhook.identity import get_fallback_name, list_wa_id_phones
 from baton.modules.whatsapp_webhook.schemas import WebhookContact, WebhookMessage
 
-
-def identify_sender(message: WebhookMessage, contacts: list[WebhookContact]) -> WebhookContact:
-    """Match by identifier: `contacts` and `messages` are not in the same order."""
-    identifiers = {message.from_user_id, message.from_wa_id} - {None}
-    for contact in contacts:
-        if identifiers & {contact.user_id, contact.wa_id}:
-            return contact
-    return WebhookContact(wa_id=message.from_wa_id, user_id=message.from_user_id)
-
-
-def find_contact(
-    session: Session, workspace_id: UUID, user_id: str | None, phone: str | None
-) -> Contact | None:
-    statement = select(Contact).where(
-        Contact.workspace_id == workspace_id, Contact.web_visitor_id.is_(None)
+HAS_USER_ID = Contact.whatsapp_user_id == bindparam("user_id")
+HAS_PHONE = Contact.phone.in_(bindparam("phones", expanding=True))
+HAS_ALIAS = Contact.id == (
+    select(ContactAlias.contact_id)
+    .where(
+        ContactAlias.workspace_id == bindparam("workspace_id"),
+        ContactAlias.identifier == bindparam("alias"),
     )
-    if user_id and (contact := session.scalar(statement.filter_by(whatsapp_user_id=user_id))):
-        return contact
-    return session.scalar(statement.filter_by(phone=phone)) if phone else None
+    .scalar_subquery()
+)
+LOCK_CONTACT_STATEMENT = (
+    select(Contact)
+    .where(
+        Contact.workspace_id == bindparam("workspace_id"),
+        Contact.web_visitor_id.is_(None),
+        or_(HAS_USER_ID, HAS_ALIAS, HAS_PHONE),
+    )
+    .order_by(
+        HAS_USER_ID.is_(True).desc(),
+        HAS_ALIAS.is_(True).desc(),
+        Contact.whatsapp_id.is_(None),
+        Contact.created_at,
+    )
+    .limit(1)
+    .with_for_update(of=Contact, key_share=True)
+)
 
 
-def resolve_contact(session: Session, workspace_id: UUID, sender: WebhookContact) -> Contact:
-    phone = f"+{sender.wa_id}" if sender.wa_id else None
-    while (contact := find_contact(session, workspace_id, sender.user_id, phone)) is None:
+def identify_customer(item: WebhookMessage, profiles: list[WebhookContact]) -> WebhookContact:
+    """Match by identifier: `contacts` and `messages` are not in the same order."""
+    identifiers = {item.customer_user_id, item.customer_wa_id} - {None}
+    matches = (profile for profile in profiles if identifiers & {profile.user_id, profile.wa_id})
+    profile = next(matches, None) or WebhookContact()
+    return profile.model_copy(
+        update={
+            "user_id": item.customer_user_id or profile.user_id,
+            "wa_id": profile.wa_id or item.customer_wa_id or find_requested_wa_id(item),
+        }
+    )
+
+
+def find_requested_wa_id(item: WebhookMessage) -> str | None:
+    """Return the sender's own number, if `item` answers a request for it."""
+    if item.type != "contacts":
+        return None
+    with suppress(ValidationError):
+        for card in CARD_LIST_ADAPTER.validate_python(item.content):
+            if "contact_request" in (card.origin, item.origin) and card.phones:
+                digits = card.phones[0].wa_id or normalize_digits_only(card.phones[0].phone or "")
+                return WebhookContact(wa_id=digits).wa_id
+    return None
+
+
+def lock_contact(session: Session, workspace_id: UUID, customer: WebhookContact) -> Contact | None:
+    """Match by user id, then by alias, then by phone."""
+    parameters = {
+        "workspace_id": workspace_id,
+        "user_id": customer.user_id,
+        # A previous number can have a new owner, so it counts only when there is no user id.
+        "alias": customer.user_id or customer.wa_id,
+        "phones": list_wa_id_phones(customer.wa_id),
+    }
+    return session.scalar(LOCK_CONTACT_STATEMENT, parameters)
+
+
+def lock_or_create_contact(
+    session: Session, workspace_id: UUID, customer: WebhookContact
+) -> Contact:
+    """The lock serializes one customer's webhooks, also before their conversation exists."""
+    while (contact := lock_contact(session, workspace_id, customer)) is None:
+        phone = next(iter(list_wa_id_phones(customer.wa_id)), None)
         session.execute(
             insert(Contact)
-            .values(workspace_id=workspace_id, phone=phone, whatsapp_user_id=sender.user_id)
-            .values(name=sender.username or phone or "WhatsApp user")
+            .values(workspace_id=workspace_id, phone=phone, whatsapp_user_id=customer.user_id)
+            .values(whatsapp_id=customer.wa_id, name=get_fallback_name(None, phone))
             .on_conflict_do_nothing()
         )
-    contact.whatsapp_id = sender.wa_id or contact.whatsapp_id
-    contact.whatsapp_username = sender.username or contact.whatsapp_username
-    if sender.name and not contact.is_name_edited:
-        contact.name = sender.name
-    update_search_text(contact)
     return contact

@@ -8,6 +8,8 @@ from baton.models.message import DeliveryStatus, Message, MessageSender
 from baton.modules.conversations.locking import lock_message
 from baton.modules.messages.delivery import advance_delivery, fail_delivery
 from baton.modules.whatsapp.error_codes import get_delivery_failure
+from baton.modules.whatsapp.health import record_channel_failure, record_confirmed_send
+from baton.modules.whatsapp_webhook.revisions import revise_stored_message
 from baton.modules.whatsapp_webhook.schemas import WebhookStatus
 
 SUCCESS_STATUSES = {
@@ -37,13 +39,17 @@ def apply_status(session: Session, workspace_id: UUID, status: WebhookStatus) ->
     if message_id is None:
         return
     conversation, message = lock_message(session, message_id)
-    if status.id not in (message.previous_external_ids or []):
-        message.external_id = status.id
-    elif status.status in ("sent", "failed"):
+    is_previous_attempt = status.id in (message.previous_external_ids or [])
+    if is_previous_attempt and status.status in ("sent", "failed"):
         # These describe the attempt before an explicit retry, not the retry.
         return
+    if not is_previous_attempt and message.external_id is None:
+        message.external_id = status.id
+        revise_stored_message(session, conversation, message)
     if status.status in SUCCESS_STATUSES:
         advance_delivery(session, conversation, message, SUCCESS_STATUSES[status.status])
-    elif status.status == "failed":
+        record_confirmed_send(session, conversation, message)
+    elif status.status == "failed" and message.delivery is not DeliveryStatus.FAILED:
         failure = get_delivery_failure(status.error_code)
         fail_delivery(session, conversation, message, failure, status.error_code)
+        record_channel_failure(session, workspace_id, failure)

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from baton.core.schemas import Email, Name, RequestModel, ResponseModel
+from baton.models.workspace import ChannelFailure
 from baton.modules.auth.passwords import NewPassword
 
 MAX_KNOWLEDGE_LENGTH = 20_000
@@ -14,6 +15,7 @@ class WorkspaceSummary(ResponseModel):
     id: UUID
     name: str
     whatsapp_phone_number_id: str | None
+    whatsapp_failure: ChannelFailure | None
     assistant_enabled: bool
     created_at: datetime
 

@@ -7,7 +7,9 @@ from urllib.parse import quote
 import httpx2
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
+from baton.providers.whatsapp.error_codes import CAUSES_BY_ERROR_CODE, RETRYABLE_CAUSES
 from baton.providers.whatsapp.interface import (
+    BusinessPhoneNumber,
     OutboundMessage,
     WhatsAppCredentials,
     WhatsAppError,
@@ -25,16 +27,20 @@ from baton.providers.whatsapp.templates import ListedTemplate, TemplateListingPa
 
 TEMPLATE_PAGE_SIZE = 250
 REQUEST_TIMEOUT = httpx2.Timeout(15, connect=5)
-RETRYABLE_ERROR_CODES = {1, 2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004}
+MAX_PHONE_NUMBER_COUNT = 250
 
 
 class GraphErrorBody(BaseModel):
-    code: int = Field(validation_alias=AliasPath("error", "code"))
+    code: int | None = Field(default=None, validation_alias=AliasPath("error", "code"))
     is_transient: bool = Field(default=False, validation_alias=AliasPath("error", "is_transient"))
 
 
 class SendResponseBody(BaseModel):
     message_id: str = Field(validation_alias=AliasPath("messages", 0, "id"))
+
+
+class PhoneNumberListing(BaseModel):
+    data: list[BusinessPhoneNumber]
 
 
 class CloudApiClient:
@@ -97,6 +103,26 @@ class CloudApiClient:
             with self._http_client.stream("GET", location.url, headers=headers) as download:
                 write_verified_body(download, location.sha256, output_path)
 
+    def mark_message_read(self, credentials: WhatsAppCredentials, external_id: str) -> None:
+        body = {"messaging_product": "whatsapp", "status": "read", "message_id": external_id}
+        self._send_request(
+            credentials, "POST", f"/{credentials.phone_number_id}/messages", json=body
+        )
+
+    def find_phone_number(self, credentials: WhatsAppCredentials) -> BusinessPhoneNumber | None:
+        path = f"/{credentials.business_account_id}/phone_numbers"
+        params = {"fields": "display_phone_number,verified_name", "limit": MAX_PHONE_NUMBER_COUNT}
+        response = self._send_request(credentials, "GET", path, params=params)
+        try:
+            numbers = PhoneNumberListing.model_validate_json(response.content).data
+        except ValidationError as error:
+            raise WhatsAppError(f"GET {path} returned an invalid listing") from error
+        return {number.id: number for number in numbers}.get(credentials.phone_number_id)
+
+    def subscribe_app(self, credentials: WhatsAppCredentials) -> None:
+        path = f"/{credentials.business_account_id}/subscribed_apps"
+        self._send_request(credentials, "POST", path)
+
     def _send_request(
         self, credentials: WhatsAppCredentials, method: str, path: str, **options: Any
     ) -> httpx2.Response:
@@ -136,13 +162,16 @@ def build_message_body(message: OutboundMessage) -> dict[str, Any]:
 
 
 def classify_error_response(response: httpx2.Response) -> WhatsAppError:
-    is_rate_limited = response.status_code == HTTPStatus.TOO_MANY_REQUESTS
-    unknown_outcome = WhatsAppOutcomeUnknownError(f"status_code={response.status_code}")
+    """A documented code decides, whatever the HTTP status: rate limits use 400, for example."""
     try:
         body = GraphErrorBody.model_validate_json(response.content)
     except ValidationError:
-        if response.is_server_error:
-            return unknown_outcome
-        return WhatsAppRejectedError(None, is_retryable=is_rate_limited)
-    is_retryable = body.code in RETRYABLE_ERROR_CODES or body.is_transient or is_rate_limited
-    return WhatsAppRejectedError(body.code, is_retryable=is_retryable)
+        body = GraphErrorBody()
+    if body.code in CAUSES_BY_ERROR_CODE:
+        is_retryable = CAUSES_BY_ERROR_CODE[body.code] in RETRYABLE_CAUSES
+        return WhatsAppRejectedError(body.code, is_retryable=is_retryable)
+    if body.is_transient or response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+        return WhatsAppRejectedError(body.code, is_retryable=True)
+    if response.is_server_error:
+        return WhatsAppOutcomeUnknownError(f"status_code={response.status_code}, code={body.code}")
+    return WhatsAppRejectedError(body.code, is_retryable=False)

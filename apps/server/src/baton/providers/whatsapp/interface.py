@@ -26,6 +26,13 @@ class OutboundMessage:
     quoted_external_id: str | None = None
 
 
+@dataclass(frozen=True)
+class BusinessPhoneNumber:
+    id: str
+    display_phone_number: str | None = None
+    verified_name: str | None = None
+
+
 class WhatsAppError(Exception):
     """A Cloud API call failed."""
 
@@ -60,4 +67,16 @@ class WhatsAppClient(Protocol):
         self, credentials: WhatsAppCredentials, media_id: str, output_path: Path
     ) -> None:
         """Stream a file to `output_path` and verify its checksum."""
+        ...
+
+    def mark_message_read(self, credentials: WhatsAppCredentials, external_id: str) -> None:
+        """Mark a customer's message, and all earlier ones, as read."""
+        ...
+
+    def find_phone_number(self, credentials: WhatsAppCredentials) -> BusinessPhoneNumber | None:
+        """Return None when the business account has no number with `phone_number_id`."""
+        ...
+
+    def subscribe_app(self, credentials: WhatsAppCredentials) -> None:
+        """Have the business account send webhooks to the app that issued the access token."""
         ...

@@ -1,0 +1,1 @@
+export { ConnectionFormContainer as default } from '@/features/channels/ConnectionFormContainer'

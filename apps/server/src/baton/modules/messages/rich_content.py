@@ -1,0 +1,24 @@
+"""The structured content that `MessageDetails` holds for WhatsApp's message types."""
+
+from baton.core.schemas import ResponseModel
+
+
+class SharedLocation(ResponseModel):
+    latitude: float
+    longitude: float
+    name: str | None
+    address: str | None
+
+
+class ContactCard(ResponseModel):
+    name: str | None
+    organization: str | None
+    phones: list[str]
+    emails: list[str]
+
+
+class OrderItem(ResponseModel):
+    product_id: str
+    quantity: int
+    unit_price: float
+    currency: str

@@ -1,0 +1,49 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from baton.models.conversation import Conversation
+from baton.models.message import Message, MessageSender, MessageType
+from baton.models.message_codes import SystemEventKind
+from baton.modules.conversations.history import append_message
+from baton.modules.conversations.locking import LOCK_STATEMENT
+from baton.modules.whatsapp_webhook.content_schemas import SystemContent
+from baton.modules.whatsapp_webhook.identity import update_identity
+from baton.modules.whatsapp_webhook.queries import find_message
+from baton.modules.whatsapp_webhook.schemas import WebhookContact, WebhookMessage
+from baton.modules.whatsapp_webhook.senders import lock_contact
+
+
+def apply_number_change(
+    session: Session, workspace_id: UUID, item: WebhookMessage, change: SystemContent
+) -> None:
+    if not (change.wa_id or change.user_id):
+        return
+    previous_identity = WebhookContact(
+        wa_id=item.customer_wa_id, user_id=change.previous_user_id or item.customer_user_id
+    )
+    contact = lock_contact(session, workspace_id, previous_identity)
+    if contact is None or find_message(session, workspace_id, item.id):
+        return
+    if change.wa_id is None and change.user_id != contact.whatsapp_user_id:
+        # The new number is hidden, and a reply to the previous one could reach another person.
+        contact.phone = contact.whatsapp_id = None
+    update_identity(session, contact, WebhookContact(wa_id=change.wa_id, user_id=change.user_id))
+
+    conversation = session.scalar(LOCK_STATEMENT.where(Conversation.contact_id == contact.id))
+    if conversation is None:
+        return
+    event = Message(
+        sender=MessageSender.SYSTEM,
+        type=MessageType.EVENT,
+        event_kind=SystemEventKind.CONTACT_CHANGE,
+        external_id=item.id,
+        body=describe_number_change(change),
+    )
+    append_message(session, conversation, event)
+
+
+def describe_number_change(change: SystemContent) -> str:
+    if change.wa_id:
+        return f"The customer changed their number to +{change.wa_id}"
+    return "The customer changed their number"
