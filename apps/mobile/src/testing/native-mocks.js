@@ -40,3 +40,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal }
 })
+
+// Jest resolves the CommonJS build, whose callbacks the worklets plugin does not recognize.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }) => children,
+}))
