@@ -5,6 +5,7 @@ import { ContentSurface } from '@/components/ui/ContentSurface'
 import { Screen } from '@/components/ui/Screen'
 import { TabHeader } from '@/components/ui/TabHeader'
 import { Text } from '@/components/ui/Text'
+import { ChannelFailureBanner } from '@/features/channels/ChannelFailureBanner'
 import { NewChatButton } from '@/features/new-chat/NewChatButton'
 
 interface InboxViewProps extends PropsWithChildren {
@@ -26,6 +27,7 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
       {filterBar}
       <ContentSurface>
         <ConnectionBanner offlineMessage="You’re offline. Showing saved chats." />
+        <ChannelFailureBanner />
         {children}
       </ContentSurface>
     </Screen>
