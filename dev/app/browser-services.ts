@@ -1,5 +1,7 @@
 import type { DeviceServices } from '@/lib/services/services-context'
 
+import { browserFileServices } from './browser-file-services'
+
 export function createBrowserServices(apiUrl: string): DeviceServices {
   return {
     apiUrl,
@@ -8,6 +10,7 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async (key) => localStorage.removeItem(key),
     },
+    files: browserFileServices,
     // A browser cannot set the header; the dev API converts these subprotocols to it.
     openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
     setNativeTheme: (preference) => {

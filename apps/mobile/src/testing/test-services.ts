@@ -2,6 +2,7 @@ import { createDeviceServices } from '@/lib/services/device-services'
 import type { DeviceServices } from '@/lib/services/services-context'
 
 import { STUB_API_URL } from './stub-api'
+import { createTestFileServices } from './test-file-services'
 
 export function createIdleSocket(): WebSocket {
   return { send: jest.fn(), close: jest.fn() } as unknown as WebSocket
@@ -16,6 +17,7 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}): Dev
       setItem: async (key, value) => void secrets.set(key, value),
       removeItem: async (key) => void secrets.delete(key),
     },
+    files: createTestFileServices(),
     openSocket: createIdleSocket,
     setNativeTheme: jest.fn(),
     ...overrides,

@@ -1,10 +1,17 @@
 import type { MessageResponse } from '@/api/generated'
+import { MediaContent } from '@/features/media/MediaContent'
 
 import { MessageText } from './MessageText'
 
 /** The part of a bubble that depends on the message's type. */
 export function MessageContent({ message }: { message: MessageResponse }) {
   switch (message.type) {
+    case 'image':
+    case 'video':
+    case 'document':
+    case 'audio':
+    case 'sticker':
+      return <MediaContent message={message} />
     default:
       return <MessageText text={message.body} />
   }

@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store'
 import { Appearance } from 'react-native'
 
+import { deviceFileServices } from './device-file-services'
 import type { DeviceServices } from './services-context'
 
 // React Native's WebSocket takes a third argument that the DOM type declarations lack.
@@ -23,6 +24,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
       setItem: SecureStore.setItemAsync,
       removeItem: SecureStore.deleteItemAsync,
     },
+    files: deviceFileServices,
     openSocket,
     setNativeTheme: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),

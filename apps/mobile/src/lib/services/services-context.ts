@@ -2,6 +2,8 @@ import { createContext, use } from 'react'
 
 import type { ThemePreference } from '@/theme/theme-store'
 
+import type { FileServices } from './file-services'
+
 /** The capabilities that a phone has and a browser or a test lacks. The entry point supplies them. */
 export interface DeviceServices {
   apiUrl: string
@@ -10,6 +12,7 @@ export interface DeviceServices {
     setItem: (key: string, value: string) => Promise<void>
     removeItem: (key: string) => Promise<void>
   }
+  files: FileServices
   openSocket: (url: string, token: string) => WebSocket
   /** Applies the theme to native interface elements, such as the keyboard. */
   setNativeTheme: (preference: ThemePreference) => void

@@ -1,0 +1,1 @@
+export { MediaViewerContainer as default } from '@/features/media/MediaViewerContainer'

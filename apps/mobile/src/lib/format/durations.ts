@@ -1,0 +1,4 @@
+export function formatMinutesAndSeconds(totalSeconds: number): string {
+  const seconds = String(Math.floor(totalSeconds % 60)).padStart(2, '0')
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`
+}
