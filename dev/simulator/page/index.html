@@ -6,6 +6,7 @@
     <title>Baton simulator</title>
     <link rel="stylesheet" href="styles.css" />
     <script type="module" src="panels/whatsapp.js"></script>
+    <script type="module" src="panels/whatsapp-samples.js"></script>
     <script type="module" src="panels/widget.js"></script>
     <script type="module" src="panels/assistant.js"></script>
     <script type="module" src="panels/calls.js"></script>

@@ -1,5 +1,6 @@
 """The routes through which a person or a test acts as a WhatsApp customer."""
 
+from http import HTTPStatus
 from typing import Any
 
 from fastapi import APIRouter, Request, Response
@@ -7,17 +8,25 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import BaseModel
 
 from dev.simulator.whatsapp import account
+from dev.simulator.whatsapp.sample_messages import SampleKind, build_sample_content
 from dev.simulator.whatsapp.state import TranscriptEntry, WhatsAppDependency, convert_phone_to_wa_id
 
 router = APIRouter(prefix="/whatsapp")
 
 
-class InboundText(BaseModel):
+class InboundMessage(BaseModel):
     phone: str
     name: str
+    phone_number_id: str = account.PHONE_NUMBER_ID
+
+
+class InboundText(InboundMessage):
     text: str
     age_seconds: float = 0
-    phone_number_id: str = account.PHONE_NUMBER_ID
+
+
+class InboundSample(InboundMessage):
+    kind: SampleKind
 
 
 @router.post("/inbound")
@@ -25,6 +34,17 @@ def post_inbound_text(message: InboundText, whatsapp: WhatsAppDependency) -> Res
     content = {"type": "text", "text": {"body": message.text}}
     response = whatsapp.post_customer_message(
         message.phone_number_id, message.phone, message.name, content, message.age_seconds
+    )
+    return Response(status_code=response.status_code)
+
+
+@router.post("/inbound-sample")
+def post_inbound_sample(message: InboundSample, whatsapp: WhatsAppDependency) -> Response:
+    content = build_sample_content(message.kind, get_transcript(message.phone, whatsapp))
+    if content is None:
+        return Response(status_code=HTTPStatus.CONFLICT)
+    response = whatsapp.post_customer_message(
+        message.phone_number_id, message.phone, message.name, content
     )
     return Response(status_code=response.status_code)
 
@@ -47,7 +67,7 @@ async def list_outbound_messages(
 
 
 @router.get("/transcript")
-async def get_transcript(phone: str, whatsapp: WhatsAppDependency) -> list[TranscriptEntry]:
+def get_transcript(phone: str, whatsapp: WhatsAppDependency) -> list[TranscriptEntry]:
     return [entry for entry in whatsapp.transcript if entry.wa_id == convert_phone_to_wa_id(phone)]
 
 

@@ -22,6 +22,7 @@ class AcceptedMessage:
 
 @dataclass(frozen=True)
 class TranscriptEntry:
+    message_id: str
     wa_id: str
     is_inbound: bool
     content: dict[str, Any]
@@ -68,9 +69,12 @@ class FakeWhatsApp:
         timestamp = int(time.time() - age_seconds)
         key = (phone_number_id, wa_id)
         self.last_inbound_timestamps[key] = max(timestamp, self.last_inbound_timestamps.get(key, 0))
-        self.transcript.append(TranscriptEntry(wa_id, is_inbound=True, content=content))
+        message = {"id": webhooks.generate_message_id(), **content}
+        self.transcript.append(
+            TranscriptEntry(message["id"], wa_id, is_inbound=True, content=content)
+        )
         return self.post_webhook(
-            webhooks.build_message_webhook(phone_number_id, wa_id, name, timestamp, content)
+            webhooks.build_message_webhook(phone_number_id, wa_id, name, timestamp, message)
         )
 
     def post_status(
@@ -87,7 +91,7 @@ class FakeWhatsApp:
         message = AcceptedMessage(webhooks.generate_message_id(), phone_number_id, body)
         self.accepted_messages.append(message)
         wa_id = convert_phone_to_wa_id(body.get("to", ""))
-        self.transcript.append(TranscriptEntry(wa_id, is_inbound=False, content=body))
+        self.transcript.append(TranscriptEntry(message.id, wa_id, is_inbound=False, content=body))
         return message
 
     def is_window_closed(self, phone_number_id: str, phone: str) -> bool:

@@ -5,6 +5,8 @@ from unittest.mock import Mock
 import pytest
 
 from baton.providers.whatsapp.interface import WhatsAppOutcomeUnknownError
+from dev.simulator.whatsapp.account import PHONE_NUMBER_ID
+from dev.simulator.whatsapp.webhooks import build_status_webhook
 
 
 @pytest.fixture
@@ -133,3 +135,50 @@ def test_interrupted_dispatch_is_not_sent_again(reply, worker, replace_providers
     worker.run_jobs()
 
     assert send_message.call_count == 1
+
+
+def test_statuses_before_send_response_end_as_read(
+    app, whatsapp, worker, replace_providers, get_delivery
+):
+    client = app.state.context.providers.whatsapp
+
+    def send_message(credentials, message):
+        external_id = client.send_message(credentials, message)
+        whatsapp.post_status(whatsapp.accepted_messages[0], "read")
+        whatsapp.post_status(whatsapp.accepted_messages[0], "delivered")
+        whatsapp.post_status(whatsapp.accepted_messages[0], "sent")
+        return external_id
+
+    replace_providers(whatsapp=Mock(send_message=send_message))
+    worker.run_jobs()
+
+    assert get_delivery() == ("read", None)
+
+
+def test_status_confirms_unknown_outcome(
+    reply, whatsapp, worker, replace_providers, clock, get_delivery
+):
+    replace_providers(whatsapp=Mock(send_message=Mock(side_effect=WhatsAppOutcomeUnknownError)))
+    worker.run_jobs()
+
+    whatsapp.post_webhook(build_status_webhook(PHONE_NUMBER_ID, "wamid.1", "sent", reply["id"]))
+    clock.shift(60)
+    worker.run_jobs()
+
+    assert get_delivery() == ("sent", None)
+
+
+def test_fifth_temporary_rejection_fails_message(worker, whatsapp, clock, get_delivery):
+    def run_jobs_after(delay_seconds):
+        clock.shift(delay_seconds)
+        worker.run_jobs()
+
+    whatsapp.send_error_codes = [130429] * 5
+
+    run_jobs_after(0)
+    run_jobs_after(1)
+    run_jobs_after(4)
+    run_jobs_after(16)
+    run_jobs_after(64)
+
+    assert get_delivery() == ("failed", "rate_limited")

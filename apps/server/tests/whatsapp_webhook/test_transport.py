@@ -2,7 +2,9 @@ import time
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from fastapi.testclient import TestClient
 
+from baton.app import create_app
 from dev.simulator.whatsapp.account import PHONE_NUMBER_ID, VERIFY_TOKEN
 from dev.simulator.whatsapp.webhooks import build_message_webhook
 
@@ -46,3 +48,19 @@ def test_concurrent_duplicate_webhooks_give_one_message_and_one_reply(
     senders = [message["sender"] for message in agent_api.list_messages(conversation["id"])]
     assert [response.status_code for response in responses] == [200] * 4
     assert senders == ["customer", "bot"]
+
+
+def test_duplicate_webhook_after_restart_gets_no_second_reply(app, whatsapp, worker, webhook_body):
+    whatsapp.post_webhook(webhook_body)
+    worker.run_jobs()
+    whatsapp.server_client = TestClient(create_app(app.state.context))
+
+    response = whatsapp.post_webhook(webhook_body)
+    worker.run_jobs()
+
+    assert (response.status_code, len(whatsapp.accepted_messages)) == (200, 1)
+
+
+@pytest.mark.parametrize("body", [b"", b"[]", b"\xff", b"[" * 5000], ids=len)
+def test_signed_body_that_is_not_json_object_is_refused(whatsapp, body):
+    assert whatsapp.post_webhook(body).status_code == 422

@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 
 from baton.models.media import MediaState
 from baton.models.message import Message
-from baton.modules.conversations.events import publish_conversation_event
 from baton.modules.conversations.locking import lock_message
+from baton.modules.conversations.message_updates import propagate_message_update
 from baton.modules.media.inbound import request_media_copy
 from baton.modules.media.schemas import MediaResponse
 from baton.modules.media.service import get_media
@@ -21,8 +21,7 @@ def find_media_message(session: Session, media_id: UUID) -> Message | None:
 
 def publish_media_change(session: Session, media_id: UUID) -> None:
     if message := find_media_message(session, media_id):
-        conversation, _ = lock_message(session, message.id)
-        publish_conversation_event(session, conversation, "message.updated", message.id)
+        propagate_message_update(session, *lock_message(session, message.id))
 
 
 def retry_media_copy(session: Session, workspace_id: UUID, media_id: UUID) -> MediaResponse:

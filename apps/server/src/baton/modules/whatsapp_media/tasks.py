@@ -49,9 +49,9 @@ def copy_inbound_media(context: AppContext, job: CopyInboundMediaJob) -> None:
         retry_or_fail_media_copy(context, job, error)
         return
     with context.database.begin() as session:
-        publish_media_change(session, media.id)
         media.state = MediaState.READY
         session.add(media)
+        publish_media_change(session, media.id)
 
 
 def process_downloaded_file(media: Media, files: MediaFiles, message_type: MessageType) -> None:
