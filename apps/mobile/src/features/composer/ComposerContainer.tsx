@@ -1,13 +1,34 @@
+import { useEffect, useRef } from 'react'
+import type { TextInput } from 'react-native'
+
 import type { ConversationResponse } from '@/api/generated'
+import { DraftQuote } from '@/features/quotes/DraftQuote'
+import { popDraftQuote, useDraftQuote } from '@/features/quotes/quote-store'
+import { SavedReplySuggestions } from '@/features/saved-replies/SavedReplySuggestions'
 import { enqueueMessage } from '@/features/send-queue/send-queue-store'
+import { useTypingReport } from '@/features/typing/use-typing-report'
 import { getFirstName } from '@/lib/format/names'
 import { playLightHaptic } from '@/lib/haptics'
 
 import { ComposerView } from './ComposerView'
 import { setDraft, useDraft } from './draft-store'
+import { useAutocomplete } from './use-autocomplete'
 
 export function ComposerContainer({ conversation }: { conversation: ConversationResponse }) {
   const draft = useDraft(conversation.id)
+  const quotedMessage = useDraftQuote(conversation.id)
+  const reportTyping = useTypingReport(conversation.id)
+  const inputRef = useRef<TextInput>(null)
+  const contactName = conversation.contact.name
+
+  useEffect(() => {
+    if (quotedMessage) inputRef.current?.focus()
+  }, [quotedMessage])
+
+  function changeDraft(text: string): void {
+    setDraft(conversation.id, text)
+    reportTyping()
+  }
 
   function sendDraft(): void {
     enqueueMessage(conversation.id, { type: 'text', body: draft.trim() })
@@ -15,12 +36,33 @@ export function ComposerContainer({ conversation }: { conversation: Conversation
     playLightHaptic()
   }
 
+  const { searchQuery, replaceToken, setCursorIndex } = useAutocomplete('/', draft, changeDraft)
   return (
-    <ComposerView
-      text={draft}
-      placeholder={`Reply to ${getFirstName(conversation.contact.name)}`}
-      onChangeText={(text) => setDraft(conversation.id, text)}
-      onSend={sendDraft}
-    />
+    <>
+      {searchQuery !== null && (
+        <SavedReplySuggestions
+          searchQuery={searchQuery}
+          contactName={contactName}
+          onSelect={replaceToken}
+        />
+      )}
+      <ComposerView
+        text={draft}
+        placeholder={`Reply to ${getFirstName(contactName)}`}
+        inputRef={inputRef}
+        header={
+          quotedMessage && (
+            <DraftQuote
+              message={quotedMessage}
+              contactName={contactName}
+              onRemove={() => popDraftQuote(conversation.id)}
+            />
+          )
+        }
+        onChangeText={changeDraft}
+        onMoveCursor={setCursorIndex}
+        onSend={sendDraft}
+      />
+    </>
   )
 }

@@ -1,36 +1,59 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import Lock from 'lucide-react-native/icons/lock'
+import type { ReactNode, Ref } from 'react'
+import { StyleSheet, type TextInput, View } from 'react-native'
 
 import { ErrorText } from '@/components/ui/ErrorText'
 import { GrowingTextInput } from '@/components/ui/GrowingTextInput'
 import { IconButton } from '@/components/ui/IconButton'
 import { formatCount } from '@/lib/format/counts'
+import { getDirectionStyle } from '@/lib/format/text-direction'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-const MAX_TEXT_LENGTH = 4096
+import { countExcessCharacters } from './text-limit'
+
+const COMPOSER_APPEARANCES = {
+  reply: { inputLabel: 'Message', sendButton: { icon: ArrowUp, label: 'Send', fill: 'text' } },
+  note: {
+    inputLabel: 'Private note',
+    sendButton: { icon: Lock, label: 'Add note', fill: 'warning' },
+  },
+} as const
 
 interface ComposerViewProps {
+  variant?: keyof typeof COMPOSER_APPEARANCES
   text: string
   placeholder: string
+  inputRef?: Ref<TextInput>
+  /** Rendered inside the frame, above the input. */
+  header?: ReactNode
   leadingActions?: ReactNode
   trailingActions?: ReactNode
   onChangeText: (text: string) => void
+  onMoveCursor: (cursorIndex: number) => void
   onSend: () => void
 }
 
 export function ComposerView({
+  variant = 'reply',
   text,
   placeholder,
+  inputRef,
+  header,
   leadingActions,
   trailingActions,
   onChangeText,
+  onMoveCursor,
   onSend,
 }: ComposerViewProps) {
-  const { colors } = useTheme()
-  const textLength = [...text.trim()].length
-  const excessLength = textLength - MAX_TEXT_LENGTH
+  const { colors, getTint } = useTheme()
+  const { inputLabel, sendButton } = COMPOSER_APPEARANCES[variant]
+  const excessLength = countExcessCharacters(text)
+  const frameColors =
+    variant === 'note'
+      ? { backgroundColor: getTint('warning'), borderColor: colors.warning }
+      : { backgroundColor: colors.surface, borderColor: colors.separator }
   return (
     <>
       {excessLength > 0 && (
@@ -38,40 +61,35 @@ export function ComposerView({
           message={`Too long to send. Remove ${formatCount(excessLength, 'character')}.`}
         />
       )}
-      <View
-        style={[
-          styles.composer,
-          { backgroundColor: colors.surface, borderColor: colors.separator },
-        ]}
-      >
-        <View style={styles.leadingActions}>{leadingActions}</View>
-        <GrowingTextInput
-          aria-label="Message"
-          value={text}
-          placeholder={placeholder}
-          onChangeText={onChangeText}
-        />
-        {trailingActions}
-        <IconButton
-          icon={ArrowUp}
-          label="Send"
-          color="textInverse"
-          fill="text"
-          isDisabled={textLength === 0 || excessLength > 0}
-          onPress={onSend}
-        />
+      <View style={[styles.composer, frameColors]}>
+        {header}
+        <View style={styles.inputRow}>
+          <View style={styles.leadingActions}>{leadingActions}</View>
+          <GrowingTextInput
+            ref={inputRef}
+            aria-label={inputLabel}
+            value={text}
+            placeholder={placeholder}
+            autoFocus={variant === 'note'}
+            textAlign={getDirectionStyle(text)?.textAlign}
+            onChangeText={onChangeText}
+            onSelectionChange={({ nativeEvent }) => onMoveCursor(nativeEvent.selection.end)}
+          />
+          {trailingActions}
+          <IconButton
+            {...sendButton}
+            color="textInverse"
+            isDisabled={text.trim() === '' || excessLength > 0}
+            onPress={onSend}
+          />
+        </View>
       </View>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  composer: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    padding: spacing.xs,
-    borderWidth: 1,
-    borderRadius: radius.sheet,
-  },
+  composer: { padding: spacing.xs, borderWidth: 1, borderRadius: radius.sheet },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
   leadingActions: { flexDirection: 'row', minWidth: spacing.md },
 })

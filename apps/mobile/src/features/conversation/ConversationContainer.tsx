@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen'
 import { StackHeader } from '@/components/ui/StackHeader'
 import { MessageListContainer } from '@/features/messages/MessageListContainer'
 import { MessageListSkeleton } from '@/features/messages/MessageListSkeleton'
+import { TypingIndicator } from '@/features/typing/TypingIndicator'
 
 import { getConversationQuery } from './conversation-cache'
 import { ConversationFooter } from './ConversationFooter'
@@ -14,7 +15,13 @@ import { ConversationToolbar } from './ConversationToolbar'
 import { ConversationView } from './ConversationView'
 import { useConversationUpdate } from './use-conversation-update'
 
-export function ConversationContainer({ conversationId }: { conversationId: string }) {
+interface ConversationContainerProps {
+  conversationId: string
+  /** The message at which the history opens. */
+  messageId?: string
+}
+
+export function ConversationContainer({ conversationId, messageId }: ConversationContainerProps) {
   const conversationQuery = useQuery(getConversationQuery(conversationId))
   const updateConversation = useConversationUpdate()
   const conversation = conversationQuery.data
@@ -38,8 +45,19 @@ export function ConversationContainer({ conversationId }: { conversationId: stri
           onUpdate={(update) => updateConversation(conversation, update)}
         />
       }
-      messages={<MessageListContainer conversation={conversation} />}
-      footer={<ConversationFooter conversation={conversation} />}
+      messages={
+        <MessageListContainer
+          key={messageId}
+          conversation={conversation}
+          initialMessageId={messageId}
+        />
+      }
+      footer={
+        <>
+          <TypingIndicator conversationId={conversationId} />
+          <ConversationFooter conversation={conversation} />
+        </>
+      }
     />
   )
 }

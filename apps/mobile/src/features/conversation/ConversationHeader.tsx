@@ -12,6 +12,7 @@ import { useClockValue } from '@/lib/clock'
 import { navigateBack } from '@/lib/navigation'
 import { spacing } from '@/theme/tokens'
 
+import { ConversationMenu } from './ConversationMenu'
 import { formatWindowStatus } from './reply-window'
 
 export function ConversationHeader({ conversation }: { conversation: ConversationResponse }) {
@@ -38,6 +39,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         </View>
       </ContactLink>
       <CallContainer conversation={conversation} />
+      <ConversationMenu conversation={conversation} />
     </View>
   )
 }

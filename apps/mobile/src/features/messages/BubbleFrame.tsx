@@ -16,6 +16,8 @@ import {
 } from './bubble-appearance'
 import { DeliveryIndicator } from './DeliveryIndicator'
 
+const MENU_ACTIONS = [{ name: 'openMenu', label: 'Reply or copy' }]
+
 export interface SenderLabel {
   text: string
   icon?: LucideIcon
@@ -24,18 +26,23 @@ export interface SenderLabel {
 interface BubbleFrameProps extends PropsWithChildren {
   variant: BubbleVariant
   timestamp: string
+  /** Read by screen readers, which cannot see the bubble's side and color. */
+  senderName?: string
   senderLabel?: SenderLabel
   delivery?: DeliveryStatus
   /** Rendered below the bubble. */
   footer?: ReactNode
+  onOpenMenu?: () => void
 }
 
 export function BubbleFrame({
   variant,
   timestamp,
+  senderName = 'You',
   senderLabel,
   delivery,
   footer,
+  onOpenMenu,
   children,
 }: BubbleFrameProps) {
   const { colors, getTint } = useTheme()
@@ -69,7 +76,14 @@ export function BubbleFrame({
           )}
           {children}
           <View style={[styles.line, styles.metadata]}>
-            <Text variant="caption" color={appearance.secondaryColor} isNumeric>
+            <Text
+              aria-label={`From ${senderName} at ${formatTime(timestamp)}`}
+              accessibilityActions={onOpenMenu && MENU_ACTIONS}
+              onAccessibilityAction={onOpenMenu}
+              variant="caption"
+              color={appearance.secondaryColor}
+              isNumeric
+            >
               {formatTime(timestamp)}
             </Text>
             {delivery && <DeliveryIndicator delivery={delivery} />}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { getErrorCode } from '@/api/errors'
-import type { DeliveryFailure } from '@/api/generated'
+import type { DeliveryFailure, MessageResponse } from '@/api/generated'
 import { retryMessageMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { showToast } from '@/components/ui/toast-store'
 import { queryClient } from '@/lib/query/query-client'
@@ -11,16 +11,16 @@ import { FailureNotice } from './FailureNotice'
 import { getMessagesQuery } from './message-cache'
 
 export function DeliveryFailureNotice({
-  messageId,
+  message,
   failure,
 }: {
-  messageId: string
+  message: MessageResponse
   failure: DeliveryFailure
 }) {
   const retryMutation = useMutation({
     ...retryMessageMutation(),
     // The response can be older than a delivery event, so it is not written to the cache.
-    onSuccess: (message) =>
+    onSuccess: () =>
       queryClient.invalidateQueries({
         queryKey: getMessagesQuery(message.conversation_id).queryKey,
       }),
@@ -28,8 +28,9 @@ export function DeliveryFailureNotice({
   })
   return (
     <FailureNotice
-      reason={describeSendFailure(failure)}
-      onRetry={() => retryMutation.mutate({ path: { message_id: messageId } })}
+      conversationId={message.conversation_id}
+      failureCode={failure}
+      onRetry={() => retryMutation.mutate({ path: { message_id: message.id } })}
     />
   )
 }

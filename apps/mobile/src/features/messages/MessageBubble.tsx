@@ -1,20 +1,20 @@
-import Bot from 'lucide-react-native/icons/bot'
-import Workflow from 'lucide-react-native/icons/workflow'
 import { memo } from 'react'
 
 import type { MessageResponse } from '@/api/generated'
+import { BubbleQuote } from '@/features/quotes/BubbleQuote'
+import { quoteMessage } from '@/features/quotes/quote-store'
 import { useAccount } from '@/features/session/account-context'
 
-import { BubbleFrame, type SenderLabel } from './BubbleFrame'
+import { BubbleFrame } from './BubbleFrame'
 import { DeliveryFailureNotice } from './DeliveryFailureNotice'
+import { useMessageListContext } from './message-list-context'
 import { MessageContent } from './MessageContent'
+import { MessageGestures } from './MessageGestures'
+import { getSenderLabel, getSenderName } from './sender-labels'
 import { getDisplayTimestamp } from './timeline'
 
-function getSenderLabel(message: MessageResponse, memberId: string): SenderLabel | undefined {
-  if (message.sender === 'bot') return { text: 'Assistant', icon: Bot }
-  if (message.sender === 'system') return { text: 'Automatic message', icon: Workflow }
-  if (message.sender === 'customer' || message.member_id === memberId) return undefined
-  return { text: message.member_name ?? 'WhatsApp Business app' }
+function isVisibleToCustomer(message: MessageResponse): boolean {
+  return message.type !== 'note' && message.delivery !== 'failed' && message.deleted_at === null
 }
 
 export const MessageBubble = memo(function MessageBubble({
@@ -23,19 +23,35 @@ export const MessageBubble = memo(function MessageBubble({
   message: MessageResponse
 }) {
   const { member } = useAccount()
+  const { contactName, canReply, openMenu } = useMessageListContext()
+  const senderName = getSenderName(message, member.id, contactName)
+  const quotableMessage = canReply && isVisibleToCustomer(message) ? message : undefined
+  const openMessageMenu = () => openMenu({ text: message.body, quotableMessage })
   return (
-    <BubbleFrame
-      variant={message.sender}
-      timestamp={getDisplayTimestamp(message)}
-      senderLabel={getSenderLabel(message, member.id)}
-      delivery={message.sender === 'customer' ? undefined : message.delivery}
-      footer={
-        message.delivery_failure && (
-          <DeliveryFailureNotice messageId={message.id} failure={message.delivery_failure} />
-        )
-      }
+    <MessageGestures
+      onLongPress={openMessageMenu}
+      onSwipe={quotableMessage && (() => quoteMessage(quotableMessage))}
     >
-      <MessageContent message={message} />
-    </BubbleFrame>
+      <BubbleFrame
+        variant={message.type === 'note' ? 'note' : message.sender}
+        timestamp={getDisplayTimestamp(message)}
+        senderName={senderName}
+        senderLabel={getSenderLabel(message, member.id, senderName)}
+        delivery={
+          message.sender === 'customer' || message.type === 'note' ? undefined : message.delivery
+        }
+        footer={
+          message.delivery_failure && (
+            <DeliveryFailureNotice message={message} failure={message.delivery_failure} />
+          )
+        }
+        onOpenMenu={openMessageMenu}
+      >
+        {(message.quoted_message || message.is_quote_unavailable) && (
+          <BubbleQuote message={message.quoted_message} />
+        )}
+        <MessageContent message={message} />
+      </BubbleFrame>
+    </MessageGestures>
   )
 })

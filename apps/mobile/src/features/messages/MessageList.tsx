@@ -1,20 +1,45 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
-import { StyleSheet } from 'react-native'
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '@/theme/tokens'
 
 import { DaySeparator } from './DaySeparator'
+import { HistoryEdgeStatus } from './HistoryEdgeStatus'
 import { MessageBubble } from './MessageBubble'
+import { MessageHighlight } from './MessageHighlight'
 import { QueuedBubble } from './QueuedBubble'
 import { SystemEvent } from './SystemEvent'
 import type { TimelineItem } from './timeline'
+import { UnreadDivider } from './UnreadDivider'
+import type { HistoryEdge } from './use-history-edge'
+import type { ScrollTarget } from './use-message-history'
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }
+const FIXED_POSITION = { startRenderingFromBottom: true }
+const FOLLOWING_POSITION = { ...FIXED_POSITION, autoscrollToBottomThreshold: 0.2 }
+// An item counts as displayed when about one line of it is on screen.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 0 }
 
-function renderTimelineItem({ item }: ListRenderItemInfo<TimelineItem>) {
+export interface VisibleRange {
+  firstKey?: string
+  lastKey?: string
+}
+
+interface MessageListProps {
+  items: TimelineItem[]
+  /** Without a target, the list starts at the unread divider or at its end. */
+  scrollTarget: ScrollTarget | null
+  olderEdge: HistoryEdge
+  newerEdge: HistoryEdge
+  onChangeVisibleRange: (range: VisibleRange) => void
+}
+
+function TimelineRow({ item }: { item: TimelineItem }) {
   switch (item.kind) {
     case 'day':
       return <DaySeparator timestamp={item.timestamp} />
+    case 'unread':
+      return <UnreadDivider />
     case 'event':
       return <SystemEvent message={item.message} />
     case 'message':
@@ -24,22 +49,63 @@ function renderTimelineItem({ item }: ListRenderItemInfo<TimelineItem>) {
   }
 }
 
+/** Returns undefined for the end of the list. */
+function findTargetIndex(items: TimelineItem[], target: ScrollTarget | null): number | undefined {
+  const index = items.findIndex(({ key, kind }) =>
+    target ? key === target.messageId : kind === 'unread',
+  )
+  return index === -1 ? undefined : index
+}
+
 export function MessageList({
   items,
-  onLoadOlder,
-}: {
-  items: TimelineItem[]
-  onLoadOlder: () => void
-}) {
+  scrollTarget,
+  olderEdge,
+  newerEdge,
+  onChangeVisibleRange,
+}: MessageListProps) {
+  const listRef = useRef<FlashListRef<TimelineItem>>(null)
+  const [initialTarget] = useState(scrollTarget)
+  const [initialIndex] = useState(() => findTargetIndex(items, scrollTarget))
+  const hasNewerPage = newerEdge.status !== 'complete'
+
+  const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
+    const index = findTargetIndex(items, target)
+    if (index === undefined) listRef.current?.scrollToEnd({ animated: false })
+    else void listRef.current?.scrollToIndex({ index, viewOffset: -spacing.xxl, animated: true })
+  })
+  useEffect(() => {
+    if (scrollTarget && scrollTarget !== initialTarget) scrollToTarget(scrollTarget)
+  }, [scrollTarget, initialTarget])
+
+  // FlashList reports changes of the visible indexes, but not of the items at those indexes.
+  const lastKey = items.at(-1)?.key
+  useEffect(() => listRef.current?.recomputeViewableItems(), [lastKey])
+
+  function reportVisibleRange({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) {
+    if (viewableItems.length === 0) return
+    onChangeVisibleRange({ firstKey: viewableItems[0]?.key, lastKey: viewableItems.at(-1)?.key })
+  }
+
   return (
     <FlashList
+      ref={listRef}
       testID="message-list"
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
-      renderItem={renderTimelineItem}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={onLoadOlder}
+      renderItem={({ item }) => (
+        <View>
+          {scrollTarget?.messageId === item.key && <MessageHighlight scrollTarget={scrollTarget} />}
+          <TimelineRow item={item} />
+        </View>
+      )}
+      initialScrollIndex={initialIndex}
+      maintainVisibleContentPosition={hasNewerPage ? FIXED_POSITION : FOLLOWING_POSITION}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={reportVisibleRange}
+      ListHeaderComponent={<HistoryEdgeStatus edge={olderEdge} />}
+      ListFooterComponent={hasNewerPage ? <HistoryEdgeStatus edge={newerEdge} /> : null}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -48,5 +114,5 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: spacing.sm },
+  content: { paddingBottom: spacing.sm },
 })

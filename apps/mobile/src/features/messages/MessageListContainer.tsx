@@ -1,31 +1,74 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 
 import type { ConversationResponse } from '@/api/generated'
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { useQueuedMessages } from '@/features/send-queue/send-queue-store'
+import { useEnqueueListener } from '@/features/send-queue/use-enqueue-listener'
 import { listPageItems } from '@/lib/query/pagination'
 
-import { getMessagesQuery } from './message-cache'
-import { MessageList } from './MessageList'
+import { JumpToLatestButton } from './JumpToLatestButton'
+import { MessageList, type VisibleRange } from './MessageList'
+import { MessageListProvider } from './MessageListProvider'
 import { MessageListSkeleton } from './MessageListSkeleton'
-import { buildTimeline } from './timeline'
+import { buildTimeline, findLastCustomerMessage } from './timeline'
+import { useFirstUnreadMessage } from './use-first-unread-message'
+import { useHistoryEdge } from './use-history-edge'
+import { useMessageHistory } from './use-message-history'
 import { useReadMark } from './use-read-mark'
 
-export function MessageListContainer({ conversation }: { conversation: ConversationResponse }) {
-  const messagesQuery = useInfiniteQuery(getMessagesQuery(conversation.id))
-  const queuedMessages = useQueuedMessages(conversation.id)
-  const messages = listPageItems(messagesQuery.data?.pages ?? [])
-  useReadMark(conversation, messages)
+const PREFETCH_ITEM_COUNT = 5
 
-  if (!messagesQuery.data && queuedMessages.length === 0) {
-    return <QueryFallback query={messagesQuery} skeleton={<MessageListSkeleton />} />
+interface MessageListContainerProps {
+  conversation: ConversationResponse
+  initialMessageId?: string
+}
+
+export function MessageListContainer({
+  conversation,
+  initialMessageId,
+}: MessageListContainerProps) {
+  const { historyQuery, anchorMessageId, scrollTarget, showMessage, showLatest } =
+    useMessageHistory(conversation.id, initialMessageId)
+  const queuedMessages = useQueuedMessages(conversation.id)
+  const messages = listPageItems(historyQuery.data?.pages ?? [])
+  const { hasUnread, firstUnreadMessageId } = useFirstUnreadMessage(
+    conversation,
+    messages,
+    historyQuery,
+  )
+  const items = buildTimeline({
+    messages,
+    queuedMessages: historyQuery.hasPreviousPage ? [] : queuedMessages,
+    firstUnreadMessageId,
+    hasOlderPage: historyQuery.hasNextPage,
+  })
+
+  const [{ firstKey, lastKey }, setVisibleRange] = useState<VisibleRange>({})
+  const isNearStart = items.slice(0, PREFETCH_ITEM_COUNT).some(({ key }) => key === firstKey)
+  const isNearEnd = items.slice(-PREFETCH_ITEM_COUNT).some(({ key }) => key === lastKey)
+  const lastVisibleIndex = items.findIndex(({ key }) => key === lastKey)
+  const olderEdge = useHistoryEdge(historyQuery, 'older', isNearStart)
+  const newerEdge = useHistoryEdge(historyQuery, 'newer', isNearEnd)
+  useReadMark(conversation, findLastCustomerMessage(items, lastVisibleIndex))
+  useEnqueueListener(conversation.id, showLatest)
+
+  if (!historyQuery.data && (historyQuery.isFetching || queuedMessages.length === 0)) {
+    return <QueryFallback query={historyQuery} skeleton={<MessageListSkeleton />} />
   }
   return (
-    <MessageList
-      items={buildTimeline(messages, queuedMessages)}
-      onLoadOlder={() =>
-        messagesQuery.hasNextPage && messagesQuery.fetchNextPage({ cancelRefetch: false })
-      }
-    />
+    <MessageListProvider conversation={conversation} showMessage={showMessage}>
+      <MessageList
+        // A new key makes the list choose its initial position again.
+        key={anchorMessageId ?? `has-unread-${hasUnread}`}
+        items={items}
+        scrollTarget={scrollTarget}
+        olderEdge={olderEdge}
+        newerEdge={newerEdge}
+        onChangeVisibleRange={setVisibleRange}
+      />
+      {(historyQuery.hasPreviousPage || lastVisibleIndex < items.length - 1) && (
+        <JumpToLatestButton unreadCount={conversation.unread_count} onPress={showLatest} />
+      )}
+    </MessageListProvider>
   )
 }

@@ -1,34 +1,33 @@
 import { memo } from 'react'
 
-import {
-  type QueuedMessage,
-  removeQueuedMessage,
-  retryQueuedMessage,
-} from '@/features/send-queue/send-queue-store'
+import { BubbleQuote } from '@/features/quotes/BubbleQuote'
+import type { QueuedMessage } from '@/features/send-queue/send-queue-store'
 
 import { BubbleFrame } from './BubbleFrame'
-import { describeSendFailure } from './failure-texts'
-import { FailureNotice } from './FailureNotice'
+import { useMessageListContext } from './message-list-context'
+import { MessageGestures } from './MessageGestures'
 import { MessageText } from './MessageText'
+import { QueueFailureNotice } from './QueueFailureNotice'
+import { getNoteLabel } from './sender-labels'
 
 export const QueuedBubble = memo(function QueuedBubble({ entry }: { entry: QueuedMessage }) {
-  const { request, failureCode } = entry
+  const { openMenu } = useMessageListContext()
+  const { request, quotedMessage, failureCode } = entry
+  const text = request.body ?? ''
+  const isNote = request.type === 'note'
   return (
-    <BubbleFrame
-      variant="agent"
-      timestamp={entry.queuedAt}
-      delivery={failureCode ? 'failed' : 'pending'}
-      footer={
-        failureCode && (
-          <FailureNotice
-            reason={describeSendFailure(failureCode)}
-            onRetry={() => retryQueuedMessage(request.id)}
-            onDiscard={() => removeQueuedMessage(request.id)}
-          />
-        )
-      }
-    >
-      <MessageText text={request.body ?? ''} />
-    </BubbleFrame>
+    <MessageGestures onLongPress={() => openMenu({ text })}>
+      <BubbleFrame
+        variant={isNote ? 'note' : 'agent'}
+        timestamp={entry.queuedAt}
+        senderLabel={isNote ? getNoteLabel('you') : undefined}
+        delivery={failureCode ? 'failed' : 'pending'}
+        footer={<QueueFailureNotice entry={entry} />}
+        onOpenMenu={() => openMenu({ text })}
+      >
+        {quotedMessage && <BubbleQuote message={quotedMessage} />}
+        <MessageText text={text} />
+      </BubbleFrame>
+    </MessageGestures>
   )
 })

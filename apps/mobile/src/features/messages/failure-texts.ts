@@ -25,6 +25,7 @@ const DELIVERY_FAILURE_TEXTS: Record<DeliveryFailure, string> = {
 
 const FAILURE_TEXTS: Record<string, string> = {
   ...DELIVERY_FAILURE_TEXTS,
+  window_reopened: 'Not sent while the reply window was closed.',
   network: 'Not sent. Check your connection.',
 }
 

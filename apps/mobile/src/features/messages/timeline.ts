@@ -5,25 +5,38 @@ import type { QueuedMessage } from '@/features/send-queue/send-queue-store'
 
 export type TimelineItem =
   | { kind: 'day'; key: string; timestamp: string }
+  | { kind: 'unread'; key: string }
   | { kind: 'event' | 'message'; key: string; message: MessageResponse }
   | { kind: 'queued'; key: string; entry: QueuedMessage }
+
+interface TimelineContent {
+  /** Newest first. */
+  messages: MessageResponse[]
+  queuedMessages: QueuedMessage[]
+  firstUnreadMessageId?: string
+  hasOlderPage: boolean
+}
 
 export function getDisplayTimestamp(message: MessageResponse): string {
   return message.provider_sent_at ?? message.created_at
 }
 
-/** Lists `messages` (newest first) from oldest to newest, then the queue, with day separators. */
-export function buildTimeline(
-  messages: MessageResponse[],
-  queuedMessages: QueuedMessage[],
-): TimelineItem[] {
+/** Lists the messages from oldest to newest, then the queue, with their separators. */
+export function buildTimeline({
+  messages,
+  queuedMessages,
+  firstUnreadMessageId,
+  hasOlderPage,
+}: TimelineContent): TimelineItem[] {
   const items: TimelineItem[] = []
   let previousTimestamp: string | undefined
 
   function appendItem(item: TimelineItem, timestamp: string): void {
-    if (!previousTimestamp || !isSameDay(previousTimestamp, timestamp)) {
-      items.push({ kind: 'day', key: `day-${item.key}`, timestamp })
-    }
+    // The list keeps its position by its first visible item, so that item must still exist after
+    // an older page loads. A separator above the oldest loaded message might not.
+    const startsDay = previousTimestamp ? !isSameDay(previousTimestamp, timestamp) : !hasOlderPage
+    if (startsDay) items.push({ kind: 'day', key: `day-${item.key}`, timestamp })
+    if (item.key === firstUnreadMessageId) items.push({ kind: 'unread', key: 'unread' })
     items.push(item)
     previousTimestamp = timestamp
   }
@@ -37,4 +50,15 @@ export function buildTimeline(
     appendItem({ kind: 'queued', key: entry.request.id, entry }, entry.queuedAt)
   }
   return items
+}
+
+/** Returns the newest customer message at or before `lastIndex`. */
+export function findLastCustomerMessage(
+  items: TimelineItem[],
+  lastIndex: number,
+): MessageResponse | undefined {
+  return items
+    .slice(0, lastIndex + 1)
+    .flatMap((item) => (item.kind === 'message' ? [item.message] : []))
+    .findLast((message) => message.sender === 'customer')
 }

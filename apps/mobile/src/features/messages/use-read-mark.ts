@@ -9,21 +9,26 @@ import { cacheConversation } from '@/features/conversation/conversation-cache'
 import { useIsForeground, useIsOnline } from '@/lib/connectivity'
 import { compareTimestamps } from '@/lib/timestamps'
 
-/** Moves the read mark to the newest displayed customer message while the member can see it. */
-export function useReadMark(conversation: ConversationResponse, messages: MessageResponse[]): void {
+/** Moves the read mark to `displayedMessage` while the member can see it. */
+export function useReadMark(
+  conversation: ConversationResponse,
+  displayedMessage: MessageResponse | undefined,
+): void {
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
   const isOnline = useIsOnline()
   const { mutate } = useMutation({
     ...markConversationReadMutation(),
+    // One request at a time, so that an older unread count cannot overwrite a newer one.
+    scope: { id: `read-mark:${conversation.id}` },
     onSuccess: cacheConversation,
     retry: (failureCount, error) => isTransientError(error) && failureCount < 3,
   })
 
-  const newestMessage = messages.find((message) => message.sender === 'customer')
   const isUnread =
-    newestMessage && compareTimestamps(newestMessage.created_at, conversation.last_read_at) > 0
-  const messageId = isUnread && isFocused && isForeground && isOnline ? newestMessage.id : null
+    displayedMessage &&
+    compareTimestamps(displayedMessage.created_at, conversation.last_read_at) > 0
+  const messageId = isUnread && isFocused && isForeground && isOnline ? displayedMessage.id : null
 
   useEffect(() => {
     if (messageId)

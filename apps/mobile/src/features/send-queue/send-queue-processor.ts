@@ -1,10 +1,13 @@
 import { onlineManager } from '@tanstack/react-query'
 
-import { getErrorCode, isTransientError } from '@/api/errors'
+import { ApiError, getErrorCode, isTransientError } from '@/api/errors'
 import { sendMessage } from '@/api/generated'
 import { cacheNewMessage } from '@/features/messages/message-cache'
 
+import { showSendFailureToast } from './send-failure-toast'
+import { startQueueReconciliation } from './send-queue-reconciliation'
 import {
+  isMessageQueued,
   type QueuedMessage,
   removeQueuedMessage,
   updateQueuedMessage,
@@ -20,7 +23,9 @@ function recordFailedAttempt(entry: QueuedMessage, error: unknown): void {
   const attemptCount = entry.attemptCount + 1
   const canRetry = isTransientError(error) && attemptCount < MAX_ATTEMPT_COUNT
   const failureCode = canRetry ? null : (getErrorCode(error) ?? 'network')
-  updateQueuedMessage(entry.request.id, { attemptCount, failureCode })
+  const failureDetails = error instanceof ApiError ? error.details : undefined
+  updateQueuedMessage(entry.request.id, { attemptCount, failureCode, failureDetails })
+  if (failureCode && isMessageQueued(entry.request.id)) showSendFailureToast(entry.conversationId)
 }
 
 async function attemptSend(entry: QueuedMessage): Promise<void> {
@@ -54,9 +59,11 @@ export function startSendQueue(): () => void {
 
   const unsubscribeFromQueue = useSendQueueStore.subscribe(sendNextEntries)
   const unsubscribeFromNetwork = onlineManager.subscribe(sendNextEntries)
+  const stopReconciliation = startQueueReconciliation()
   sendNextEntries()
   return () => {
     isRunning = false
+    stopReconciliation()
     unsubscribeFromQueue()
     unsubscribeFromNetwork()
   }

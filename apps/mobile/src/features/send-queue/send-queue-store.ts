@@ -1,17 +1,22 @@
 import { randomUUID } from 'expo-crypto'
 import { useShallow } from 'zustand/react/shallow'
 
-import type { SendMessageRequest } from '@/api/generated'
+import type { QuotedMessage, SendMessageRequest } from '@/api/generated'
+import { popDraftQuote } from '@/features/quotes/quote-store'
 import { createMemberStore } from '@/features/session/member-store'
+
+import { getLastSeenMessageTime } from './last-seen-message'
 
 /** A message that the server has not yet acknowledged. */
 export interface QueuedMessage {
   conversationId: string
   request: SendMessageRequest
+  quotedMessage?: QuotedMessage
   queuedAt: string
   attemptCount: number
   /** The server's error code, or `network`. An entry with a code waits for an explicit retry. */
   failureCode: string | null
+  failureDetails?: Record<string, unknown>
 }
 
 export const useSendQueueStore = createMemberStore<{ entries: QueuedMessage[] }>('send-queue', {
@@ -24,13 +29,26 @@ export function useQueuedMessages(conversationId: string): QueuedMessage[] {
   )
 }
 
+export function isMessageQueued(messageId: string): boolean {
+  return useSendQueueStore.getState().entries.some(({ request }) => request.id === messageId)
+}
+
 export function enqueueMessage(
   conversationId: string,
   content: Omit<SendMessageRequest, 'id'>,
 ): void {
+  // WhatsApp shows no quote on a template.
+  const canQuote = content.type !== 'note' && content.type !== 'template'
+  const quotedMessage = canQuote ? popDraftQuote(conversationId) : undefined
   const entry: QueuedMessage = {
     conversationId,
-    request: { ...content, id: randomUUID() },
+    request: {
+      ...content,
+      id: randomUUID(),
+      quoted_message_id: quotedMessage?.id,
+      last_seen_message_at: getLastSeenMessageTime(conversationId),
+    },
+    quotedMessage,
     queuedAt: new Date().toISOString(),
     attemptCount: 0,
     failureCode: null,
@@ -48,6 +66,12 @@ export function updateQueuedMessage(messageId: string, changes: Partial<QueuedMe
 
 export function retryQueuedMessage(messageId: string): void {
   updateQueuedMessage(messageId, { attemptCount: 0, failureCode: null })
+}
+
+/** Sends a message that was refused because another person had replied meanwhile. */
+export function confirmQueuedMessage({ request }: QueuedMessage): void {
+  updateQueuedMessage(request.id, { request: { ...request, last_seen_message_at: null } })
+  retryQueuedMessage(request.id)
 }
 
 export function removeQueuedMessage(messageId: string): void {

@@ -24,6 +24,10 @@ export function listPageItems<Item extends Identified>(pages: Page<Item>[]): Ite
   return [...new Map(items.map((item) => [item.id, item])).values()]
 }
 
+export function keepFirstPage<ListPage>(list: InfiniteData<ListPage>): InfiniteData<ListPage> {
+  return { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) }
+}
+
 export function hasPageItem(list: PagedList, itemId: string): boolean {
   return list.pages.some((page) => page.items.some((item) => item.id === itemId))
 }
@@ -40,11 +44,11 @@ export function removePageItem<Item extends Identified>(
 }
 
 /** Puts `item` after the items for which `isPreceding` holds, unless that page is not loaded. */
-export function insertPageItem<Item extends Identified>(
-  list: PagedList<Item>,
+export function insertPageItem<Item extends Identified, ListPage extends Page<Item>>(
+  list: InfiniteData<ListPage>,
   item: Item,
   isPreceding: (other: Item) => boolean,
-): PagedList<Item> {
+): InfiniteData<ListPage> {
   const targetPage = list.pages.find(
     (page) => page.next_cursor === null || !page.items.every(isPreceding),
   )
@@ -60,11 +64,11 @@ export function insertPageItem<Item extends Identified>(
  * Inserts, moves or replaces `item` in a list that is ordered newest first by `getTimestamp`.
  * It is ignored if the cached copy is newer, or if it belongs to a page that is not loaded.
  */
-export function upsertPageItem<Item extends Identified>(
-  list: PagedList<Item>,
+export function upsertPageItem<Item extends Identified, ListPage extends Page<Item>>(
+  list: InfiniteData<ListPage>,
   item: Item,
   getTimestamp: (item: Item) => string,
-): PagedList<Item> {
+): InfiniteData<ListPage> {
   const isNewer = (other: Item) => compareTimestamps(getTimestamp(other), getTimestamp(item)) > 0
   const cachedItem = listPageItems(list.pages).find(({ id }) => id === item.id)
   if (cachedItem && isNewer(cachedItem)) return list
@@ -72,7 +76,7 @@ export function upsertPageItem<Item extends Identified>(
 }
 
 /** Reuses unchanged items by id. The default matches by index, so an insertion copies every row. */
-function shareUnchangedItems(previousData: unknown, nextData: unknown): PagedList {
+export function shareUnchangedItems(previousData: unknown, nextData: unknown): PagedList {
   const previousItems = listPageItems((previousData as PagedList | undefined)?.pages ?? [])
   const previousItemsById = new Map(previousItems.map((item) => [item.id, item]))
   const nextList = nextData as PagedList

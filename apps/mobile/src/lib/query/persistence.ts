@@ -7,6 +7,7 @@ import {
   type Query,
 } from '@tanstack/react-query'
 
+import { keepFirstPage } from './pagination'
 import { queryClient } from './query-client'
 
 // Android cannot read a value over 2 MB and stores 6 MB in total, so each query has its own key
@@ -32,16 +33,15 @@ function listQueries(persistence: Persistence): Query[] {
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
 }
 
-function keepFirstPage(data: Partial<InfiniteData<unknown>>): unknown {
-  if (!data.pages || !data.pageParams) return data
-  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+function limitData(data: object | InfiniteData<unknown>): object {
+  return 'pages' in data ? keepFirstPage(data) : data
 }
 
 function serializeQuery(query: Query): string {
   return JSON.stringify(
     dehydrate(queryClient, {
       shouldDehydrateQuery: (candidate) => candidate === query,
-      serializeData: keepFirstPage,
+      serializeData: limitData,
     }),
   )
 }

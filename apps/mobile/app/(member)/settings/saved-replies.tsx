@@ -1,0 +1,1 @@
+export { SavedRepliesContainer as default } from '@/features/saved-replies/SavedRepliesContainer'

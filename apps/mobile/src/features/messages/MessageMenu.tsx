@@ -1,0 +1,31 @@
+import { setStringAsync } from 'expo-clipboard'
+import Copy from 'lucide-react-native/icons/copy'
+import Reply from 'lucide-react-native/icons/reply'
+
+import { MenuSheet } from '@/components/ui/MenuSheet'
+import { showToast } from '@/components/ui/toast-store'
+import { quoteMessage } from '@/features/quotes/quote-store'
+
+import type { MessageMenuTarget } from './message-list-context'
+
+async function copyText(text: string): Promise<void> {
+  await setStringAsync(text)
+  showToast('Copied')
+}
+
+interface MessageMenuProps {
+  target: MessageMenuTarget
+  isOpen: boolean
+  onClose: () => void
+}
+
+export function MessageMenu({ target, ...sheetProps }: MessageMenuProps) {
+  const { text, quotableMessage } = target
+  const items = [
+    ...(quotableMessage
+      ? [{ title: 'Reply', icon: Reply, onSelect: () => quoteMessage(quotableMessage) }]
+      : []),
+    ...(text ? [{ title: 'Copy text', icon: Copy, onSelect: () => void copyText(text) }] : []),
+  ]
+  return <MenuSheet {...sheetProps} title="This message" items={items} />
+}

@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query'
+import { router } from 'expo-router'
+
+import { QueryFallback } from '@/components/common/QueryFallback'
+import { Screen } from '@/components/ui/Screen'
+import { SkeletonRows } from '@/components/ui/Skeleton'
+import { StackHeader } from '@/components/ui/StackHeader'
+
+import { getSavedRepliesQuery } from './saved-reply-cache'
+import { SavedRepliesView } from './SavedRepliesView'
+
+function openEditor(savedReplyId?: string): void {
+  router.push({ pathname: '/settings/saved-reply', params: { savedReplyId } })
+}
+
+export function SavedRepliesContainer() {
+  const savedRepliesQuery = useQuery(getSavedRepliesQuery())
+  return (
+    <Screen>
+      <StackHeader title="Saved replies" action={{ label: 'Add', onPress: openEditor }} />
+      {savedRepliesQuery.data ? (
+        <SavedRepliesView
+          savedReplies={savedRepliesQuery.data.items}
+          onAdd={openEditor}
+          onOpen={openEditor}
+        />
+      ) : (
+        <QueryFallback query={savedRepliesQuery} skeleton={<SkeletonRows rowCount={5} />} />
+      )}
+    </Screen>
+  )
+}
