@@ -1,5 +1,6 @@
 import type { MessageResponse } from '@/api/generated'
 import { MediaContent } from '@/features/media/MediaContent'
+import { NoteText } from '@/features/notes/NoteText'
 
 import { MessageText } from './MessageText'
 
@@ -12,6 +13,8 @@ export function MessageContent({ message }: { message: MessageResponse }) {
     case 'audio':
     case 'sticker':
       return <MediaContent message={message} />
+    case 'note':
+      return <NoteText text={message.body} />
     default:
       return <MessageText text={message.body} />
   }

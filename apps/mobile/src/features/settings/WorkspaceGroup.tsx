@@ -1,5 +1,6 @@
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ChannelsRow } from '@/features/channels/ChannelsRow'
+import { SavedRepliesSettingsRow } from '@/features/saved-replies/SavedRepliesSettingsRow'
 import { useAccount } from '@/features/session/account-context'
 import { TeamRow } from '@/features/team/TeamRow'
 
@@ -10,6 +11,7 @@ export function WorkspaceGroup() {
     <ListGroup title="Workspace">
       {isAdmin && <TeamRow />}
       {isAdmin && <ChannelsRow />}
+      <SavedRepliesSettingsRow />
     </ListGroup>
   )
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 
+import { useSuggestionSync } from '@/features/composer/use-suggestion-sync'
 import { useInboxRefresh } from '@/features/inbox/use-inbox-refresh'
 import { startSendQueue } from '@/features/send-queue/send-queue-processor'
 import { startQueryPersistence } from '@/lib/query/persistence'
@@ -13,6 +14,7 @@ export function SessionEffects({ token }: { token: string }) {
   useRealtimeConnection(token)
   useRealtimeEvents(applyRealtimeEvent)
   useInboxRefresh()
+  useSuggestionSync()
   useEffect(() => startQueryPersistence(), [])
   useEffect(() => startSendQueue(), [])
   return null
