@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen'
 import { StackHeader } from '@/components/ui/StackHeader'
 import { MessageListContainer } from '@/features/messages/MessageListContainer'
 import { MessageListSkeleton } from '@/features/messages/MessageListSkeleton'
+import { SnoozeBanner } from '@/features/snooze/SnoozeBanner'
 import { TypingIndicator } from '@/features/typing/TypingIndicator'
 
 import { getConversationQuery } from './conversation-cache'
@@ -46,11 +47,14 @@ export function ConversationContainer({ conversationId, messageId }: Conversatio
         />
       }
       messages={
-        <MessageListContainer
-          key={messageId}
-          conversation={conversation}
-          initialMessageId={messageId}
-        />
+        <>
+          <SnoozeBanner conversation={conversation} />
+          <MessageListContainer
+            key={messageId}
+            conversation={conversation}
+            initialMessageId={messageId}
+          />
+        </>
       }
       footer={
         <>

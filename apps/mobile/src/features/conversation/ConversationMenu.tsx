@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Lock from 'lucide-react-native/icons/lock'
 import { useState } from 'react'
@@ -6,9 +7,11 @@ import type { ConversationResponse } from '@/api/generated'
 import { IconButton } from '@/components/ui/IconButton'
 import { MenuSheet } from '@/components/ui/MenuSheet'
 import { setNoteMode } from '@/features/notes/note-store'
+import { openSnoozeSheet } from '@/features/snooze/snooze-navigation'
 
 export function ConversationMenu({ conversation }: { conversation: ConversationResponse }) {
   const [isOpen, setIsOpen] = useState(false)
+  const isClosed = conversation.status === 'closed'
   return (
     <>
       <IconButton icon={Ellipsis} label="More actions" onPress={() => setIsOpen(true)} />
@@ -22,6 +25,13 @@ export function ConversationMenu({ conversation }: { conversation: ConversationR
             subtitle: 'Only your team sees it',
             icon: Lock,
             onSelect: () => setNoteMode(conversation.id, true),
+          },
+          {
+            title: 'Snooze',
+            subtitle: isClosed ? 'A closed chat can’t be snoozed' : 'Set it aside until later',
+            icon: AlarmClock,
+            isDisabled: isClosed,
+            onSelect: () => openSnoozeSheet(conversation.id),
           },
         ]}
       />

@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Clock from 'lucide-react-native/icons/clock'
 import { Pressable, StyleSheet, View } from 'react-native'
@@ -105,6 +106,7 @@ export function ConversationRow({
           <View style={styles.tags}>
             <Tag {...STATUS_APPEARANCES[conversation.status]} />
             <Tag {...MODE_APPEARANCES[conversation.mode]} />
+            {conversation.snoozed_until && <Tag label="Snoozed" icon={AlarmClock} />}
             {windowWarning && <Tag label={windowWarning} icon={Clock} color="warning" />}
             {conversation.has_failed_delivery && (
               <Tag label="Not sent" icon={CircleAlert} color="error" />

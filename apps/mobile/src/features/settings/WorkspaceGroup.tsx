@@ -1,3 +1,7 @@
+import { router } from 'expo-router'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
+import Workflow from 'lucide-react-native/icons/workflow'
+
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ChannelsRow } from '@/features/channels/ChannelsRow'
 import { SavedRepliesSettingsRow } from '@/features/saved-replies/SavedRepliesSettingsRow'
@@ -12,6 +16,22 @@ export function WorkspaceGroup() {
       {isAdmin && <TeamRow />}
       {isAdmin && <ChannelsRow />}
       <SavedRepliesSettingsRow />
+      {isAdmin && (
+        <ListRow
+          title="Automations"
+          icon={Workflow}
+          hasChevron
+          onPress={() => router.navigate('/settings/automations')}
+        />
+      )}
+      {isAdmin && (
+        <ListRow
+          title="Reports"
+          icon={ChartColumn}
+          hasChevron
+          onPress={() => router.navigate('/settings/reports')}
+        />
+      )}
     </ListGroup>
   )
 }
