@@ -5,5 +5,9 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
   if (!apiUrl?.startsWith('https://')) {
     throw new Error(`BATON_API_URL=${apiUrl} must be the https:// address of the Baton server`)
   }
-  return { ...config, extra: { ...config.extra, apiUrl: apiUrl.replace(/\/+$/, '') } }
+  return {
+    ...config,
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
+    extra: { ...config.extra, apiUrl: apiUrl.replace(/\/+$/, '') },
+  }
 }

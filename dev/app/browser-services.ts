@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/lib/services/services-context'
 
 import { browserFileServices } from './browser-file-services'
+import { createBrowserNotifications } from './browser-notifications'
 
 export function createBrowserServices(apiUrl: string): DeviceServices {
   return {
@@ -11,6 +12,7 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
       removeItem: async (key) => localStorage.removeItem(key),
     },
     files: browserFileServices,
+    notifications: createBrowserNotifications(),
     // A browser cannot set the header; the dev API converts these subprotocols to it.
     openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
     setNativeTheme: (preference) => {

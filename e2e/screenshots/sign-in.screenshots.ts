@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures'
+import { submitLinkPassword, waitForMailedLink } from '../support/mail'
 import { captureScreen } from './capture-screen'
 
 test('sign-in', async ({ page }) => {
@@ -8,4 +9,21 @@ test('sign-in', async ({ page }) => {
   await page.getByRole('button', { name: 'Sign in' }).click()
   await page.getByText('Email or password is incorrect').waitFor()
   await captureScreen(page, 'sign-in-wrong-password')
+})
+
+test('password reset', async ({ page, simulator, workspace }) => {
+  const email = workspace.getEmail('agent')
+  await page.goto('/')
+  await page.getByRole('button', { name: 'Forgot password?' }).click()
+  await page.getByLabel('Your email').fill(email)
+  await captureScreen(page, 'sign-in-forgot-password')
+
+  await page.getByRole('button', { name: 'Send link' }).click()
+  await page.getByText(/a link is on its way/).waitFor()
+  await captureScreen(page, 'sign-in-link-sent')
+
+  await page.goto(await waitForMailedLink(simulator, email))
+  await submitLinkPassword(page, 'short')
+  await page.getByRole('alert').waitFor()
+  await captureScreen(page, 'page-password-reset-error')
 })

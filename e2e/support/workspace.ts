@@ -10,10 +10,14 @@ interface CustomerOptions {
   ageSeconds?: number
 }
 
-export async function signInWithEmail(page: Page, email: string): Promise<void> {
+export async function signInWithEmail(
+  page: Page,
+  email: string,
+  password = PASSWORD,
+): Promise<void> {
   await page.goto('/')
   await page.getByLabel('Email').fill(email)
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD)
+  await page.getByLabel('Password', { exact: true }).fill(password)
   await page.getByRole('button', { name: 'Sign in' }).click()
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible()
 }

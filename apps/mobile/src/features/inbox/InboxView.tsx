@@ -7,6 +7,7 @@ import { TabHeader } from '@/components/ui/TabHeader'
 import { Text } from '@/components/ui/Text'
 import { ChannelFailureBanner } from '@/features/channels/ChannelFailureBanner'
 import { NewChatButton } from '@/features/new-chat/NewChatButton'
+import { PermissionPrompt } from '@/features/notifications/PermissionPrompt'
 
 interface InboxViewProps extends PropsWithChildren {
   workspaceName: string
@@ -28,6 +29,7 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
       <ContentSurface>
         <ConnectionBanner offlineMessage="You’re offline. Showing saved chats." />
         <ChannelFailureBanner />
+        <PermissionPrompt />
         {children}
       </ContentSurface>
     </Screen>

@@ -42,6 +42,7 @@ export async function expireSession(services: DeviceServices): Promise<void> {
   useSessionStore.setState({ token: undefined })
   await services.secureStorage.removeItem(TOKEN_KEY)
   await clearQueries()
+  await services.notifications.clearNotifications()
 }
 
 /** Returns to sign-in and removes all of the member's data from this phone. */

@@ -53,6 +53,23 @@ describe('sign-in', () => {
   })
 })
 
+describe('forgot password', () => {
+  it.each([
+    [/maya@example.com has an account/, new Response(null, { status: 204 })],
+    [/Ask the person who runs it/, createErrorResponse(409, 'mail_not_configured')],
+    [/Enter an email like/, createErrorResponse(422, 'invalid_request')],
+  ])('shows %s', async (expectedMessage, response) => {
+    stubApi({ 'POST /auth/password-resets': () => response })
+    await renderApp('/', { account: null })
+
+    fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com')
+    fireEvent.press(screen.getByRole('button', { name: 'Forgot password?' }))
+    fireEvent.press(await screen.findByRole('button', { name: 'Send link' }))
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+  })
+})
+
 describe('end of a session', () => {
   it('returns to sign-in after sign-out is confirmed', async () => {
     stubApi({ 'POST /auth/logout': () => new Response(null, { status: 204 }) })

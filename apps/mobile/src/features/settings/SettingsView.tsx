@@ -2,7 +2,8 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { View } from 'react-native'
 
 import type { AccountResponse } from '@/api/generated'
-import { Avatar } from '@/components/ui/Avatar'
+import { NotificationGroup } from './NotificationGroup'
+import { ProfileGroup } from './ProfileGroup'
 import { GroupTitle } from '@/components/ui/GroupTitle'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
@@ -28,7 +29,7 @@ interface SettingsViewProps {
 }
 
 export function SettingsView({
-  account: { member, workspace },
+  account,
   themePreference,
   onChangeTheme,
   onSignOut,
@@ -37,13 +38,8 @@ export function SettingsView({
     <Screen>
       <TabHeader title="Settings" />
       <ScreenScrollView>
-        <ListGroup>
-          <ListRow
-            title={member.display_name}
-            subtitle={`${member.role === 'admin' ? 'Admin' : 'Agent'} · ${workspace.name}`}
-            leading={<Avatar name={member.display_name} isInverted />}
-          />
-        </ListGroup>
+        <ProfileGroup account={account} />
+        <NotificationGroup />
         <View>
           <GroupTitle title="Theme" />
           <SegmentedControl

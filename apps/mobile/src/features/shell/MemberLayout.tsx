@@ -4,6 +4,7 @@ import { Stack } from 'expo-router'
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { Screen } from '@/components/ui/Screen'
 import { SkeletonRows } from '@/components/ui/Skeleton'
+import { NotificationEffects } from '@/features/notifications/NotificationEffects'
 import { AccountContext, getAccountQuery } from '@/features/session/account-context'
 import { useSessionStore } from '@/features/session/session-store'
 
@@ -30,6 +31,7 @@ export function MemberLayout() {
   return (
     <AccountContext value={accountQuery.data}>
       <SessionEffects token={token} />
+      <NotificationEffects />
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,

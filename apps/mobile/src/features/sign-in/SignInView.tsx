@@ -2,16 +2,18 @@ import { useRef, useState } from 'react'
 import { StyleSheet, type TextInput, View } from 'react-native'
 
 import type { LoginRequest } from '@/api/generated'
+import { EmailField } from '@/components/common/EmailField'
 import { Logo } from '@/components/common/Logo'
 import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { PasswordField } from '@/components/ui/PasswordField'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
-import { TextField } from '@/components/ui/TextField'
 import { spacing } from '@/theme/tokens'
 
+import { ForgotPasswordForm } from './ForgotPasswordForm'
 import type { SignInErrors } from './sign-in-errors'
 
 interface SignInViewProps {
@@ -23,8 +25,10 @@ interface SignInViewProps {
 export function SignInView({ errors, isSubmitting, onSubmit }: SignInViewProps) {
   const [email, setEmail] = useState('')
   const [password, setPassword] = useState('')
+  const [isResetOpen, setIsResetOpen] = useState(false)
   const passwordInput = useRef<TextInput>(null)
   const submitForm = () => onSubmit({ email, password })
+  const closeResetSheet = () => setIsResetOpen(false)
 
   return (
     <Screen>
@@ -36,15 +40,12 @@ export function SignInView({ errors, isSubmitting, onSubmit }: SignInViewProps) 
           </Text>
           <Text color="textSecondary">Your team’s WhatsApp and web chats.</Text>
         </View>
-        <TextField
+        <EmailField
           label="Email"
           value={email}
           error={errors.email}
           onChangeText={setEmail}
-          inputMode="email"
           autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => passwordInput.current?.focus()}
@@ -62,11 +63,15 @@ export function SignInView({ errors, isSubmitting, onSubmit }: SignInViewProps) 
         <ErrorText message={errors.form} />
         <View style={styles.actions}>
           <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
+          <Button label="Forgot password?" variant="plain" onPress={() => setIsResetOpen(true)} />
         </View>
         <Text variant="label" weight="regular" color="textSecondary" isCentered>
           No account? Ask your team admin for an invite.
         </Text>
       </ScreenScrollView>
+      <Sheet title="Reset your password" isOpen={isResetOpen} onClose={closeResetSheet}>
+        <ForgotPasswordForm email={email} onChangeEmail={setEmail} onClose={closeResetSheet} />
+      </Sheet>
     </Screen>
   )
 }

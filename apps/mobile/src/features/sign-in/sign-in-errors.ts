@@ -1,5 +1,6 @@
 import { getErrorCode, getErrorMessage } from '@/api/errors'
 import type { LoginRequest } from '@/api/generated'
+import { INVALID_EMAIL_MESSAGE } from '@/components/common/EmailField'
 
 export interface SignInErrors {
   email?: string
@@ -20,7 +21,7 @@ export function describeSignInError(error: unknown): SignInErrors {
     case 'no_workspace':
       return { email: 'This account has no workspace' }
     case 'invalid_request':
-      return { email: 'Enter an email like name@example.com' }
+      return { email: INVALID_EMAIL_MESSAGE }
     default:
       return { form: getErrorMessage(error) }
   }

@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store'
 import { Appearance } from 'react-native'
 
 import { deviceFileServices } from './device-file-services'
+import { deviceNotifications } from './device-notifications'
 import type { DeviceServices } from './services-context'
 
 // React Native's WebSocket takes a third argument that the DOM type declarations lack.
@@ -25,6 +26,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
       removeItem: SecureStore.deleteItemAsync,
     },
     files: deviceFileServices,
+    notifications: deviceNotifications,
     openSocket,
     setNativeTheme: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),

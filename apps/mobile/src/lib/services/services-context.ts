@@ -3,6 +3,7 @@ import { createContext, use } from 'react'
 import type { ThemePreference } from '@/theme/theme-store'
 
 import type { FileServices } from './file-services'
+import type { NotificationService } from './notification-service'
 
 /** The capabilities that a phone has and a browser or a test lacks. The entry point supplies them. */
 export interface DeviceServices {
@@ -13,6 +14,7 @@ export interface DeviceServices {
     removeItem: (key: string) => Promise<void>
   }
   files: FileServices
+  notifications: NotificationService
   openSocket: (url: string, token: string) => WebSocket
   /** Applies the theme to native interface elements, such as the keyboard. */
   setNativeTheme: (preference: ThemePreference) => void

@@ -1,0 +1,1 @@
+export { CallbackPhoneContainer as default } from '@/features/settings/CallbackPhoneContainer'

@@ -1,0 +1,1 @@
+export { InviteContainer as default } from '@/features/team/InviteContainer'

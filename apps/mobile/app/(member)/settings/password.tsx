@@ -1,0 +1,1 @@
+export { PasswordContainer as default } from '@/features/settings/PasswordContainer'

@@ -1,0 +1,1 @@
+export { ProfileContainer as default } from '@/features/settings/ProfileContainer'

@@ -1,0 +1,1 @@
+export { TeamContainer as default } from '@/features/team/TeamContainer'

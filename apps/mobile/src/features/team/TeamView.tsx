@@ -1,0 +1,43 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
+
+import type { InvitationResponse, MemberResponse } from '@/api/generated'
+import { ConnectionBanner } from '@/components/common/ConnectionBanner'
+import { Button } from '@/components/ui/Button'
+import { ListGroup } from '@/components/ui/ListGroup'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { formatCount } from '@/lib/format/counts'
+
+import { InvitationRow } from './InvitationRow'
+import { MemberRow } from './MemberRow'
+
+interface TeamViewProps {
+  members: MemberResponse[]
+  invitations: InvitationResponse[]
+  onInvite: () => void
+}
+
+export function TeamView({ members, invitations, onInvite }: TeamViewProps) {
+  const adminCount = members.filter((member) => member.role === 'admin').length
+  return (
+    <ScreenScrollView>
+      <ConnectionBanner offlineMessage="You’re offline. Reconnect to change the team." />
+      <Button label="Invite a teammate" icon={UserRoundPlus} onPress={onInvite} />
+      <ListGroup title={formatCount(members.length, 'member')}>
+        {members.map((member) => (
+          <MemberRow
+            key={member.id}
+            member={member}
+            isLastAdmin={member.role === 'admin' && adminCount === 1}
+          />
+        ))}
+      </ListGroup>
+      {invitations.length > 0 && (
+        <ListGroup title="Pending invitations">
+          {invitations.map((invitation) => (
+            <InvitationRow key={invitation.id} invitation={invitation} />
+          ))}
+        </ListGroup>
+      )}
+    </ScreenScrollView>
+  )
+}
