@@ -26,7 +26,7 @@ def get_error(response):
     [
         ("photo.jpg", {"mime": "image/jpeg", "width": 1280, "height": 960}),
         ("video.mp4", {"mime": "video/mp4", "width": 480, "height": 360, "duration_s": 3}),
-        ("document.pdf", {"mime": "application/pdf", "width": None, "size_bytes": 657}),
+        ("document.pdf", {"mime": "application/pdf", "width": None, "duration_s": None}),
     ],
 )
 def test_upload_returns_metadata(upload_sample_file, sample_name, expected_fields):
