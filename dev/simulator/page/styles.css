@@ -107,6 +107,16 @@ li {
   background: var(--text);
   color: var(--surface);
 }
+.transcript .media {
+  display: block;
+  max-width: 100%;
+  max-height: 200px;
+  border-radius: 8px;
+  color: inherit;
+}
+form + label {
+  margin-top: 12px;
+}
 [role='alert'] {
   color: light-dark(#c81e1e, #f87171);
 }

@@ -109,6 +109,16 @@ def test_small_file_with_too_many_pixels_is_refused(upload_file, encode_image):
     assert get_error(response) == (413, "resolution_too_high")
 
 
+def test_very_narrow_image_is_accepted(upload_file, encode_image):
+    assert upload_file("line.png", encode_image("PNG", (20_000, 1))).status_code == 200
+
+
+def test_pdf_that_starts_with_a_blank_line_is_accepted(upload_file, read_sample_file):
+    response = upload_file("invoice.pdf", b"\r\n" + read_sample_file("document.pdf"))
+
+    assert response.json()["mime"] == "application/pdf"
+
+
 def test_refused_upload_leaves_no_file(upload_file, list_stored_files):
     upload_file("setup.exe", b"MZ\x90\x00")
 

@@ -1,4 +1,5 @@
 import { addPanel, createListItem, pollJson, sendJson } from '../panel.js'
+import { createMediaNodes } from './whatsapp-media.js'
 
 const panel = addPanel(`
   <h2>WhatsApp</h2>
@@ -8,29 +9,37 @@ const panel = addPanel(`
   </div>
   <ol class="transcript" aria-label="WhatsApp chat"></ol>
   <form id="whatsapp-form">
-    <label>Message <input name="text" placeholder="When are you open?" autocomplete="off" required /></label>
+    <label>Message <input name="text" placeholder="When are you open?" autocomplete="off" /></label>
     <button>Send</button>
   </form>
+  <label>Attach a file <input name="file" form="whatsapp-form" type="file" /></label>
   <p role="alert"></p>
 `)
 const form = panel.querySelector('form')
 const transcript = panel.querySelector('ol')
 
 function createTranscriptItem({ content, is_inbound }) {
-  return createListItem(content.text?.body ?? `[${content.type}]`, is_inbound ? 'inbound' : '')
+  const item = createListItem('', is_inbound ? 'inbound' : '')
+  item.append(...(createMediaNodes(content) ?? [content.text?.body ?? `[${content.type}]`]))
+  return item
+}
+
+function postMessage(fields) {
+  if (fields.get('file').name)
+    return fetch('/whatsapp/inbound-media', { method: 'POST', body: fields })
+  fields.delete('file')
+  return sendJson('POST', '/whatsapp/inbound', Object.fromEntries(fields))
 }
 
 form.addEventListener('submit', async (event) => {
   event.preventDefault()
-  const response = await sendJson(
-    'POST',
-    '/whatsapp/inbound',
-    Object.fromEntries(new FormData(form)),
-  )
+  const { text, file } = form.elements
+  if (!text.value && !file.value) return
+  const response = await postMessage(new FormData(form))
   panel.querySelector('[role=alert]').textContent = response.ok
     ? ''
     : 'Not sent. Is the API running?'
-  if (response.ok) form.elements.text.value = ''
+  if (response.ok) text.value = file.value = ''
 })
 
 pollJson(

@@ -7,10 +7,9 @@ import type { CallResponse, CallState } from '@/api/generated'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useClockValue } from '@/lib/clock'
+import { formatMinutesAndSeconds } from '@/lib/format/durations'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
-
-import { formatCallDuration } from './call-texts'
 
 type StepStatus = 'done' | 'in progress' | 'not started'
 
@@ -40,7 +39,7 @@ function CallTimer({ call }: { call: CallResponse }) {
   if (seconds === null) return null
   return (
     <Text role="timer" weight="medium" isNumeric>
-      {formatCallDuration(seconds)}
+      {formatMinutesAndSeconds(seconds)}
     </Text>
   )
 }

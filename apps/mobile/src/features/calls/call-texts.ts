@@ -40,6 +40,3 @@ export function describeStartError(error: unknown): string {
 }
 
 /** Formats a duration as minutes and seconds: "2:05". */
-export function formatCallDuration(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
-}

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react'
 import type { TextInput } from 'react-native'
 
 import type { ConversationResponse } from '@/api/generated'
+import { AttachmentButton } from '@/features/attachments/AttachmentButton'
 import { DraftQuote } from '@/features/quotes/DraftQuote'
 import { popDraftQuote, useDraftQuote } from '@/features/quotes/quote-store'
 import { SavedReplySuggestions } from '@/features/saved-replies/SavedReplySuggestions'
@@ -59,6 +60,7 @@ export function ComposerContainer({ conversation }: { conversation: Conversation
             />
           )
         }
+        leadingActions={<AttachmentButton conversationId={conversation.id} />}
         onChangeText={changeDraft}
         onMoveCursor={setCursorIndex}
         onSend={sendDraft}

@@ -30,6 +30,7 @@ interface BubbleFrameProps extends PropsWithChildren {
   senderName?: string
   senderLabel?: SenderLabel
   delivery?: DeliveryStatus
+  hasMedia?: boolean
   /** Rendered below the bubble. */
   footer?: ReactNode
   onOpenMenu?: () => void
@@ -41,6 +42,7 @@ export function BubbleFrame({
   senderName = 'You',
   senderLabel,
   delivery,
+  hasMedia,
   footer,
   onOpenMenu,
   children,
@@ -55,6 +57,7 @@ export function BubbleFrame({
           testID={`${variant}-bubble`}
           style={[
             styles.bubble,
+            hasMedia && styles.mediaBubble,
             variant === 'customer' ? styles.incoming : styles.outgoing,
             { backgroundColor },
           ]}
@@ -104,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.group,
   },
+  mediaBubble: { gap: 6 },
   incoming: { alignSelf: 'flex-start', borderBottomLeftRadius: radius.tag },
   outgoing: { alignSelf: 'flex-end', borderBottomRightRadius: radius.tag },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

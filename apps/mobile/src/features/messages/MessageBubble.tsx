@@ -40,6 +40,7 @@ export const MessageBubble = memo(function MessageBubble({
         delivery={
           message.sender === 'customer' || message.type === 'note' ? undefined : message.delivery
         }
+        hasMedia={message.media !== null}
         footer={
           message.delivery_failure && (
             <DeliveryFailureNotice message={message} failure={message.delivery_failure} />

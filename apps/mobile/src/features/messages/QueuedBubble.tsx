@@ -1,5 +1,6 @@
 import { memo } from 'react'
 
+import { QueuedAttachmentContent } from '@/features/attachments/QueuedAttachmentContent'
 import { BubbleQuote } from '@/features/quotes/BubbleQuote'
 import type { QueuedMessage } from '@/features/send-queue/send-queue-store'
 
@@ -12,7 +13,7 @@ import { getNoteLabel } from './sender-labels'
 
 export const QueuedBubble = memo(function QueuedBubble({ entry }: { entry: QueuedMessage }) {
   const { openMenu } = useMessageListContext()
-  const { request, quotedMessage, failureCode } = entry
+  const { request, attachment, quotedMessage, failureCode } = entry
   const text = request.body ?? ''
   const isNote = request.type === 'note'
   return (
@@ -22,11 +23,16 @@ export const QueuedBubble = memo(function QueuedBubble({ entry }: { entry: Queue
         timestamp={entry.queuedAt}
         senderLabel={isNote ? getNoteLabel('you') : undefined}
         delivery={failureCode ? 'failed' : 'pending'}
+        hasMedia={attachment !== undefined}
         footer={<QueueFailureNotice entry={entry} />}
         onOpenMenu={() => openMenu({ text })}
       >
         {quotedMessage && <BubbleQuote message={quotedMessage} />}
-        <MessageText text={text} />
+        {attachment ? (
+          <QueuedAttachmentContent entry={entry} attachment={attachment} />
+        ) : (
+          <MessageText text={text} />
+        )}
       </BubbleFrame>
     </MessageGestures>
   )

@@ -1,4 +1,5 @@
 import type { DeliveryFailure } from '@/api/generated'
+import { ATTACHMENT_FAILURE_TEXTS } from '@/features/attachments/attachment-failure-texts'
 
 const DELIVERY_FAILURE_TEXTS: Record<DeliveryFailure, string> = {
   not_confirmed: 'Delivery not confirmed',
@@ -25,6 +26,7 @@ const DELIVERY_FAILURE_TEXTS: Record<DeliveryFailure, string> = {
 
 const FAILURE_TEXTS: Record<string, string> = {
   ...DELIVERY_FAILURE_TEXTS,
+  ...ATTACHMENT_FAILURE_TEXTS,
   window_reopened: 'Not sent while the reply window was closed.',
   network: 'Not sent. Check your connection.',
 }

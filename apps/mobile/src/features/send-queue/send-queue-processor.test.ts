@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query'
 
 import { buildMessage } from '@/testing/fixtures'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
+import { createTestServices } from '@/testing/test-services'
 
 import { startSendQueue } from './send-queue-processor'
 import { enqueueMessage, useSendQueueStore } from './send-queue-store'
@@ -13,7 +14,7 @@ beforeEach(() => {
   jest.useFakeTimers()
   handleSend.mockReset().mockImplementation(({ body }) => buildMessage(body))
   stubApi({ 'POST /conversations/conversation-priya/messages': handleSend })
-  stopSendQueue = startSendQueue()
+  stopSendQueue = startSendQueue(createTestServices())
 })
 afterEach(() => stopSendQueue())
 

@@ -2,7 +2,9 @@ import { onlineManager } from '@tanstack/react-query'
 
 import { ApiError, getErrorCode, isTransientError } from '@/api/errors'
 import { sendMessage } from '@/api/generated'
+import { prepareSendRequest } from '@/features/attachments/attachment-upload'
 import { cacheNewMessage } from '@/features/messages/message-cache'
+import type { DeviceServices } from '@/lib/services/services-context'
 
 import { showSendFailureToast } from './send-failure-toast'
 import { startQueueReconciliation } from './send-queue-reconciliation'
@@ -28,10 +30,11 @@ function recordFailedAttempt(entry: QueuedMessage, error: unknown): void {
   if (failureCode && isMessageQueued(entry.request.id)) showSendFailureToast(entry.conversationId)
 }
 
-async function attemptSend(entry: QueuedMessage): Promise<void> {
+async function attemptSend(services: DeviceServices, entry: QueuedMessage): Promise<void> {
   try {
     const path = { conversation_id: entry.conversationId }
-    const { data: message } = await sendMessage({ path, body: entry.request })
+    const body = await prepareSendRequest(services, entry)
+    const { data: message } = await sendMessage({ path, body })
     cacheNewMessage(message)
     removeQueuedMessage(message.id)
   } catch (error) {
@@ -41,7 +44,7 @@ async function attemptSend(entry: QueuedMessage): Promise<void> {
 }
 
 /** Sends queued messages, one at a time per conversation, until the returned function is called. */
-export function startSendQueue(): () => void {
+export function startSendQueue(services: DeviceServices): () => void {
   const busyConversationIds = new Set<string>()
   let isRunning = true
 
@@ -50,7 +53,7 @@ export function startSendQueue(): () => void {
     for (const entry of useSendQueueStore.getState().entries) {
       if (entry.failureCode !== null || busyConversationIds.has(entry.conversationId)) continue
       busyConversationIds.add(entry.conversationId)
-      void attemptSend(entry).then(() => {
+      void attemptSend(services, entry).then(() => {
         busyConversationIds.delete(entry.conversationId)
         sendNextEntries()
       })

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { QuotedMessage, SendMessageRequest } from '@/api/generated'
+import type { QueuedAttachment } from '@/features/attachments/queued-attachment'
 import { popDraftQuote } from '@/features/quotes/quote-store'
 import { createMemberStore } from '@/features/session/member-store'
 
@@ -11,6 +12,7 @@ import { getLastSeenMessageTime } from './last-seen-message'
 export interface QueuedMessage {
   conversationId: string
   request: SendMessageRequest
+  attachment?: QueuedAttachment
   quotedMessage?: QuotedMessage
   queuedAt: string
   attemptCount: number
@@ -36,6 +38,7 @@ export function isMessageQueued(messageId: string): boolean {
 export function enqueueMessage(
   conversationId: string,
   content: Omit<SendMessageRequest, 'id'>,
+  attachment?: QueuedAttachment,
 ): void {
   // WhatsApp shows no quote on a template.
   const canQuote = content.type !== 'note' && content.type !== 'template'
@@ -48,6 +51,7 @@ export function enqueueMessage(
       quoted_message_id: quotedMessage?.id,
       last_seen_message_at: getLastSeenMessageTime(conversationId),
     },
+    attachment,
     quotedMessage,
     queuedAt: new Date().toISOString(),
     attemptCount: 0,

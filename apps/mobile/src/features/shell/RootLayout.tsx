@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
 import { ToastHost } from '@/components/ui/ToastHost'
+import { startFileCleanup } from '@/features/attachments/attachment-queue'
 import { useSessionStore } from '@/features/session/session-store'
 import { queryClient } from '@/lib/query/query-client'
 import { useServices } from '@/lib/services/services-context'
@@ -21,6 +22,7 @@ export function RootLayout() {
   useEffect(() => {
     void startApp(services).then(() => setIsStarted(true))
   }, [services])
+  useEffect(() => startFileCleanup(services.files), [services])
 
   if (!isStarted) return null
   return (

@@ -6,16 +6,18 @@ import { startSendQueue } from '@/features/send-queue/send-queue-processor'
 import { startQueryPersistence } from '@/lib/query/persistence'
 import { useRealtimeEvents } from '@/lib/realtime/events'
 import { useRealtimeConnection } from '@/lib/realtime/use-realtime-connection'
+import { useServices } from '@/lib/services/services-context'
 
 import { applyRealtimeEvent } from './apply-realtime-event'
 
 /** The background work that runs while a member is signed in, on every screen. */
 export function SessionEffects({ token }: { token: string }) {
+  const services = useServices()
   useRealtimeConnection(token)
   useRealtimeEvents(applyRealtimeEvent)
   useInboxRefresh()
   useSuggestionSync()
   useEffect(() => startQueryPersistence(), [])
-  useEffect(() => startSendQueue(), [])
+  useEffect(() => startSendQueue(services), [services])
   return null
 }

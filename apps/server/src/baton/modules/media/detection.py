@@ -21,6 +21,8 @@ UNKNOWN_MIME = "application/octet-stream"
 HEADER_SIZE_BYTES = 8192
 ZIP_SIGNATURE = b"PK\x03\x04"
 UTF16_BYTE_ORDER_MARKS = (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)
+# Some generators write a byte order mark or blank lines first, which PDF readers skip.
+PDF_SIGNATURE_PATTERN = re.compile(rb"(\xef\xbb\xbf)?\s*%PDF-")
 BINARY_BYTE_PATTERN = re.compile(rb"[\x00-\x08\x0e-\x19\x1c-\x1f]")
 # Office formats share the signature of their container, so an entry's name identifies them.
 OFFICE_MIMES_BY_ENTRY_NAME = {
@@ -36,14 +38,15 @@ OFFICE_MIMES_BY_ENTRY_NAME = {
 def detect_mime(path: Path) -> str:
     with path.open("rb") as file:
         header = file.read(HEADER_SIZE_BYTES)
-    signature_mime: str = filetype.guess_mime(header) or UNKNOWN_MIME
+    if PDF_SIGNATURE_PATTERN.match(header):
+        return PDF_MIME
     # Text takes precedence: "BMW" and "GIFT" start with the signatures of BMP and GIF.
-    if is_text(header) and signature_mime != PDF_MIME:
+    if is_text(header):
         return TEXT_MIME
     for entry_name in list_container_entries(path, header):
         if entry_name in OFFICE_MIMES_BY_ENTRY_NAME:
             return OFFICE_MIMES_BY_ENTRY_NAME[entry_name]
-    return signature_mime
+    return filetype.guess_mime(header) or UNKNOWN_MIME
 
 
 def is_text(header: bytes) -> bool:

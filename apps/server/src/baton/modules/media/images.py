@@ -6,7 +6,7 @@ from baton.modules.media.errors import ResolutionTooHighError, UnreadableMediaEr
 
 # A decoded pixel takes 4 bytes, however small the file is.
 MAX_PIXEL_COUNT = 25_000_000
-THUMBNAIL_SIZE = (720, 720)
+MAX_THUMBNAIL_EDGE = 720
 DECODED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 QUARTER_TURN_ORIENTATIONS = (5, 6, 7, 8)
 
@@ -17,7 +17,7 @@ def create_image_thumbnail(image_path: Path, thumbnail_path: Path) -> tuple[int,
         with Image.open(image_path, formats=DECODED_FORMATS) as image:
             width, height = image.size
             require_decodable_resolution(width, height)
-            image.draft(None, THUMBNAIL_SIZE)
+            image.draft(None, (MAX_THUMBNAIL_EDGE, MAX_THUMBNAIL_EDGE))
             orientation = image.getexif().get(ExifTags.Base.Orientation)
             ImageOps.exif_transpose(image, in_place=True)
             thumbnail = resize_to_thumbnail(image)
@@ -30,9 +30,10 @@ def create_image_thumbnail(image_path: Path, thumbnail_path: Path) -> tuple[int,
 
 
 def resize_to_thumbnail(image: Image.Image) -> Image.Image:
-    thumbnail = image.convert("RGBA" if image.has_transparency_data else "RGB")
-    thumbnail.thumbnail(THUMBNAIL_SIZE)
-    return thumbnail
+    # `Image.thumbnail` rounds the short edge of a very narrow image down to 0.
+    scale = min(1, MAX_THUMBNAIL_EDGE / max(image.size))
+    size = max(1, round(image.width * scale)), max(1, round(image.height * scale))
+    return image.convert("RGBA" if image.has_transparency_data else "RGB").resize(size)
 
 
 def require_decodable_resolution(width: int, height: int) -> None:

@@ -1,0 +1,35 @@
+import { MEGABYTE } from '@/lib/format/files'
+
+import { describeExceededLimit, findFileFormat } from './attachment-rules'
+
+const dimensions = { width: null, height: null }
+
+it.each([
+  ['image', 5],
+  ['video', 16],
+  ['document', 100],
+] as const)('accepts type %s at exactly %d MB', (type, sizeMb) => {
+  expect(describeExceededLimit({ type, sizeBytes: sizeMb * MEGABYTE, ...dimensions })).toBeNull()
+})
+
+it.each([
+  ['image', 5, 'Photos can be up to 5 MB. This one is 5.1 MB.'],
+  ['video', 16, 'Videos can be up to 16 MB. This one is 16.1 MB.'],
+  ['document', 100, 'Documents can be up to 100 MB. This one is 100.1 MB.'],
+] as const)('refuses type %s at one byte over %d MB', (type, sizeMb, expectedText) => {
+  const attachment = { type, sizeBytes: sizeMb * MEGABYTE + 1, ...dimensions }
+
+  expect(describeExceededLimit(attachment)).toBe(expectedText)
+})
+
+it('refuses a small photo with too many pixels', () => {
+  const photo = { type: 'image', sizeBytes: MEGABYTE, width: 8000, height: 6000 } as const
+
+  expect(describeExceededLimit(photo)).toBe('Photos can be up to 25 megapixels.')
+})
+
+it('identifies a file with a generic MIME type by its extension', () => {
+  const format = findFileFormat({ name: 'INVOICE.PDF', mime: 'application/octet-stream' })
+
+  expect(format?.type).toBe('document')
+})

@@ -1,0 +1,64 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import * as ImagePicker from 'expo-image-picker'
+
+import { getFileExtension } from '@/lib/format/files'
+
+import { FILE_FORMATS, type PickedFile } from './attachment-rules'
+
+export type AttachmentSource = 'camera' | 'gallery' | 'file'
+
+interface Picker {
+  permission?: { request: () => Promise<{ granted: boolean }>; title: string; message: string }
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>
+}
+
+function convertPickerResult({ assets }: ImagePicker.ImagePickerResult): PickedFile | null {
+  const asset = assets?.[0]
+  if (!asset) return null
+  const { uri, width, height } = asset
+  const name = asset.fileName ?? `${asset.type}.${getFileExtension(uri)}`
+  return { uri, name, mime: asset.mimeType, width, height }
+}
+
+async function capturePhoto(): Promise<PickedFile | null> {
+  // The iOS camera records only QuickTime video, which WhatsApp does not accept.
+  return convertPickerResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }))
+}
+
+async function pickFromGallery(): Promise<PickedFile | null> {
+  const result = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: ['images', 'videos'],
+    // Without a preset, iOS returns the original HEVC QuickTime file instead of H.264 in MP4.
+    videoExportPreset: ImagePicker.VideoExportPreset.MediumQuality,
+    shouldDownloadFromNetwork: true,
+  })
+  return convertPickerResult(result)
+}
+
+async function pickDocument(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: FILE_FORMATS.map((format) => format.mime) })
+  const asset = assets?.[0]
+  if (!asset) return null
+  return { uri: asset.uri, name: asset.name, mime: asset.mimeType, width: null, height: null }
+}
+
+export const PICKERS: Record<AttachmentSource, Picker> = {
+  camera: {
+    pickFile: capturePhoto,
+    permission: {
+      request: () => ImagePicker.requestCameraPermissionsAsync(),
+      title: 'Allow camera access',
+      message: 'To take a photo, turn on Camera for Baton in your phone’s settings.',
+    },
+  },
+  gallery: {
+    pickFile: pickFromGallery,
+    permission: {
+      request: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+      title: 'Allow photo access',
+      message: 'To send photos and videos, turn on Photos for Baton in your phone’s settings.',
+    },
+  },
+  file: { pickFile: pickDocument },
+}
