@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column'
 import Workflow from 'lucide-react-native/icons/workflow'
 
 import { ListGroup } from '@/components/ui/ListGroup'
+import { ListRow } from '@/components/ui/ListRow'
 import { ChannelsRow } from '@/features/channels/ChannelsRow'
 import { SavedRepliesSettingsRow } from '@/features/saved-replies/SavedRepliesSettingsRow'
 import { useAccount } from '@/features/session/account-context'
