@@ -5,6 +5,7 @@ import structlog
 from baton.core.context import AppContext
 from baton.core.errors import InvalidRequestError
 from baton.core.text import sanitize_json
+from baton.modules.templates.synchronization import TEMPLATE_WEBHOOK_FIELDS, enqueue_template_syncs
 from baton.modules.whatsapp.error_codes import get_delivery_failure
 from baton.modules.whatsapp.health import record_channel_failure
 from baton.modules.whatsapp_webhook.messages import process_message
@@ -41,6 +42,9 @@ def process_webhook(context: AppContext, raw_body: bytes) -> None:
             if change.field in MESSAGE_WEBHOOK_FIELDS:
                 for value in parse_valid_items(MessagesValue, [change.value]):
                     process_messages_value(context, value)
+            elif change.field in TEMPLATE_WEBHOOK_FIELDS:
+                with context.database.begin() as session:
+                    enqueue_template_syncs(session, business_account_id=entry.id)
 
 
 def process_messages_value(context: AppContext, value: MessagesValue) -> None:
