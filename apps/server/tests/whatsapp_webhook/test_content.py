@@ -89,6 +89,16 @@ def test_order_has_items_with_quantities_and_prices(post_webhook_file, get_messa
     ]
 
 
+def test_order_item_without_price_is_kept(post_webhook_file, get_message):
+    order = {"product_items": [{"product_retailer_id": "FITTING", "quantity": 1}]}
+
+    post_webhook_file("order", order=order)
+
+    assert get_message()["details"]["order_items"] == [
+        {"product_id": "FITTING", "quantity": 1, "unit_price": None, "currency": None}
+    ]
+
+
 def test_right_to_left_text_is_searchable(post_webhook_file, api):
     post_webhook_file("text")
     post_webhook_file("text_rtl_emoji")

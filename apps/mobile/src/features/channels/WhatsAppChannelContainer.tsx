@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { setStringAsync } from 'expo-clipboard'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
@@ -10,6 +9,7 @@ import {
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { showToast } from '@/components/ui/toast-store'
+import { copyText } from '@/lib/clipboard'
 import { useRealtimeEvents } from '@/lib/realtime/events'
 import { radius } from '@/theme/tokens'
 
@@ -18,11 +18,6 @@ import { CHANNEL_FAILURE_TEXTS } from './channel-failures'
 import { describeVerificationError } from './connection-errors'
 import { DisconnectSheet } from './DisconnectSheet'
 import { WhatsAppChannelView } from './WhatsAppChannelView'
-
-async function copyWebhookUrl(url: string): Promise<void> {
-  await setStringAsync(url)
-  showToast('Webhook address copied')
-}
 
 export function WhatsAppChannelContainer() {
   const channelQuery = useQuery(getWhatsappChannelOptions())
@@ -55,7 +50,7 @@ export function WhatsAppChannelContainer() {
         isChecking={checkMutation.isPending}
         onCheck={() => checkMutation.mutate({})}
         onEdit={() => router.navigate('/settings/whatsapp')}
-        onCopyWebhookUrl={copyWebhookUrl}
+        onCopyWebhookUrl={(url) => copyText(url, 'Webhook address copied')}
         onDisconnect={() => setIsDisconnectOpen(true)}
       />
       <DisconnectSheet isOpen={isDisconnectOpen} onClose={() => setIsDisconnectOpen(false)} />

@@ -31,6 +31,7 @@ interface BubbleFrameProps extends PropsWithChildren {
   senderLabel?: SenderLabel
   delivery?: DeliveryStatus
   hasMedia?: boolean
+  isEdited?: boolean
   /** Rendered below the bubble. */
   footer?: ReactNode
   onOpenMenu?: () => void
@@ -43,6 +44,7 @@ export function BubbleFrame({
   senderLabel,
   delivery,
   hasMedia,
+  isEdited,
   footer,
   onOpenMenu,
   children,
@@ -79,6 +81,11 @@ export function BubbleFrame({
           )}
           {children}
           <View style={[styles.line, styles.metadata]}>
+            {isEdited && (
+              <Text variant="caption" color={appearance.secondaryColor}>
+                Edited
+              </Text>
+            )}
             <Text
               aria-label={`From ${senderName} at ${formatTime(timestamp)}`}
               accessibilityActions={onOpenMenu && MENU_ACTIONS}

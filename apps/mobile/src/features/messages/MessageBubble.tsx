@@ -3,6 +3,8 @@ import { memo } from 'react'
 import type { MessageResponse } from '@/api/generated'
 import { BubbleQuote } from '@/features/quotes/BubbleQuote'
 import { quoteMessage } from '@/features/quotes/quote-store'
+import { MessageOrigin } from '@/features/rich-content/MessageOrigin'
+import { ReactionBadge } from '@/features/rich-content/ReactionBadge'
 import { useAccount } from '@/features/session/account-context'
 
 import { BubbleFrame } from './BubbleFrame'
@@ -41,13 +43,18 @@ export const MessageBubble = memo(function MessageBubble({
           message.sender === 'customer' || message.type === 'note' ? undefined : message.delivery
         }
         hasMedia={message.media !== null}
+        isEdited={message.edited_at !== null}
         footer={
-          message.delivery_failure && (
-            <DeliveryFailureNotice message={message} failure={message.delivery_failure} />
-          )
+          <>
+            <ReactionBadge message={message} />
+            {message.delivery_failure && (
+              <DeliveryFailureNotice message={message} failure={message.delivery_failure} />
+            )}
+          </>
         }
         onOpenMenu={openMessageMenu}
       >
+        <MessageOrigin details={message.details} />
         {(message.quoted_message || message.is_quote_unavailable) && (
           <BubbleQuote message={message.quoted_message} />
         )}

@@ -1,17 +1,11 @@
-import { setStringAsync } from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import Reply from 'lucide-react-native/icons/reply'
 
 import { MenuSheet } from '@/components/ui/MenuSheet'
-import { showToast } from '@/components/ui/toast-store'
 import { quoteMessage } from '@/features/quotes/quote-store'
+import { copyText } from '@/lib/clipboard'
 
 import type { MessageMenuTarget } from './message-list-context'
-
-async function copyText(text: string): Promise<void> {
-  await setStringAsync(text)
-  showToast('Copied')
-}
 
 interface MessageMenuProps {
   target: MessageMenuTarget

@@ -1,9 +1,8 @@
-import { openURL } from 'expo-linking'
 import { Platform, StyleSheet, Text as NativeText } from 'react-native'
 
 import { Text } from '@/components/ui/Text'
-import { showToast } from '@/components/ui/toast-store'
 import { getDirectionStyle } from '@/lib/format/text-direction'
+import { openLink } from '@/lib/links'
 import { useTheme } from '@/theme/theme-context'
 import { fontFamilies, italicFontFamilies } from '@/theme/tokens'
 
@@ -16,10 +15,6 @@ function getFontFamily(formats: TextFormat[]): string {
   if (formats.includes('monospace')) return MONOSPACE_FONT_FAMILY
   const families = formats.includes('italic') ? italicFontFamilies : fontFamilies
   return formats.includes('bold') ? families.semibold : families.regular
-}
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showToast('No app on this phone can open that link.'))
 }
 
 function FormattedSpan({ text, formats, url }: TextSpan) {

@@ -28,7 +28,13 @@ export function useReadMark(
   const isUnread =
     displayedMessage &&
     compareTimestamps(displayedMessage.created_at, conversation.last_read_at) > 0
-  const messageId = isUnread && isFocused && isForeground && isOnline ? displayedMessage.id : null
+  // WhatsApp gets no read receipt in Bot Mode, so the message is reported again in Human Mode.
+  const isReceiptDue =
+    conversation.source === 'whatsapp' &&
+    conversation.mode === 'human' &&
+    displayedMessage?.delivery === 'delivered'
+  const messageId =
+    (isUnread || isReceiptDue) && isFocused && isForeground && isOnline ? displayedMessage.id : null
 
   useEffect(() => {
     if (messageId)

@@ -1,12 +1,11 @@
-import { openURL } from 'expo-linking'
 import type { LucideIcon } from 'lucide-react-native'
 import { StyleSheet } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
-import { showToast } from '@/components/ui/toast-store'
 import { Touchable } from '@/components/ui/Touchable'
 import { useBubbleAppearance } from '@/features/messages/bubble-appearance'
+import { openLink } from '@/lib/links'
 import { useTheme } from '@/theme/theme-context'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
@@ -17,7 +16,7 @@ export function CardLink({ icon, label, url }: { icon: LucideIcon; label: string
     <Touchable
       role="link"
       aria-label={label}
-      onPress={() => openURL(url).catch(() => showToast('No app on this phone can open this.'))}
+      onPress={() => openLink(url)}
       style={[styles.link, { backgroundColor: getTint(textColor) }]}
     >
       <Icon icon={icon} size={16} color={textColor} />

@@ -8,6 +8,7 @@ export function countOrderUnits(items: OrderItem[]): number {
 export function formatOrderTotal(items: OrderItem[]): string {
   const totals = new Map<string, number>()
   for (const { currency, quantity, unit_price } of items) {
+    if (currency === null || unit_price === null) return 'No price'
     totals.set(currency, (totals.get(currency) ?? 0) + quantity * unit_price)
   }
   return Array.from(totals, ([currency, total]) =>

@@ -1,22 +1,16 @@
 import { useQuery } from '@tanstack/react-query'
-import { setStringAsync } from 'expo-clipboard'
 import { useState } from 'react'
 
 import type { AllowedOriginResponse } from '@/api/generated'
 import { getWebChannelOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
-import { showToast } from '@/components/ui/toast-store'
+import { copyText } from '@/lib/clipboard'
 import { radius } from '@/theme/tokens'
 
 import { AddOriginSheet } from './AddOriginSheet'
 import { RemoveOriginSheet } from './RemoveOriginSheet'
 import { WebChannelView } from './WebChannelView'
-
-async function copyScriptTag(scriptTag: string): Promise<void> {
-  await setStringAsync(scriptTag)
-  showToast('Script tag copied')
-}
 
 export function WebChannelContainer() {
   const channelQuery = useQuery(getWebChannelOptions())
@@ -36,7 +30,7 @@ export function WebChannelContainer() {
     <>
       <WebChannelView
         channel={channelQuery.data}
-        onCopyScriptTag={copyScriptTag}
+        onCopyScriptTag={(scriptTag) => copyText(scriptTag, 'Script tag copied')}
         onAddOrigin={() => setIsAddSheetOpen(true)}
         onRemoveOrigin={setOriginToRemove}
       />

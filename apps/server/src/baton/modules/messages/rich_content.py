@@ -20,5 +20,6 @@ class ContactCard(ResponseModel):
 class OrderItem(ResponseModel):
     product_id: str
     quantity: int
-    unit_price: float
-    currency: str
+    # A catalog item can have no price.
+    unit_price: float | None
+    currency: str | None

@@ -13,6 +13,8 @@ from baton.modules.whatsapp_webhook.schemas import (
     declare_nested_field,
 )
 
+CurrencyCode = Annotated[str, Field(pattern=r"^[A-Za-z]{3}$")]
+
 
 class TextContent(WebhookModel):
     body: str = Field(min_length=1)
@@ -62,8 +64,8 @@ CARD_LIST_ADAPTER = TypeAdapter[list[CardContent]](
 class ProductItem(WebhookModel):
     product_id: Label = Field(validation_alias="product_retailer_id")
     quantity: int = Field(ge=0)
-    unit_price: float = Field(validation_alias="item_price")
-    currency: str = Field(pattern=r"^[A-Za-z]{3}$")
+    unit_price: Lenient[float | None] = Field(default=None, validation_alias="item_price")
+    currency: Lenient[CurrencyCode | None] = None
 
 
 class OrderContent(WebhookModel):

@@ -45,6 +45,8 @@ def process_webhook(context: AppContext, raw_body: bytes) -> None:
             elif change.field in TEMPLATE_WEBHOOK_FIELDS:
                 with context.database.begin() as session:
                     enqueue_template_syncs(session, business_account_id=entry.id)
+            else:
+                logger.info("webhook_field_ignored", field=change.field)
 
 
 def process_messages_value(context: AppContext, value: MessagesValue) -> None:
