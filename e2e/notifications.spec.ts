@@ -23,7 +23,7 @@ test('Acceptance check 5: assignment push', async ({ openApp, simulator, workspa
   await workspace.receiveText('When are you open?')
   await getConversationRow(adminPage).click()
 
-  await adminPage.getByRole('button', { name: /Unassigned/ }).click()
+  await adminPage.getByRole('button', { name: 'Assign', exact: true }).click()
   await adminPage.getByRole('dialog').getByText('Jonas Lind').click()
 
   await expect

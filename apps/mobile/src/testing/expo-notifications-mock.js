@@ -1,13 +1,13 @@
 /* global jest */
 
-/** A phone that allows notifications, in a build without push credentials. */
+/** A phone that allows notifications. */
 module.exports = {
   __esModule: true,
   AndroidImportance: { HIGH: 6 },
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
-  getDevicePushTokenAsync: jest.fn(() => Promise.reject(new Error('E_REGISTRATION_FAILED'))),
+  getDevicePushTokenAsync: jest.fn(),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   getLastNotificationResponse: jest.fn(() => null),

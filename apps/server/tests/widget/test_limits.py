@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from fastapi.testclient import TestClient
 
-from baton.core.rate_limits import enforce_rate_limit
+from baton.core.rate_limits import enforce_rate_limit, get_client_network
 from baton.modules.widget import limits
 from baton.modules.widget.tokens import decode_visitor_token
 
@@ -75,7 +75,7 @@ def test_visitor_limit_does_not_affect_other_address(app, team, exhaust_limit, a
     ],
 )
 def test_host_maps_to_client_network(host, expected_network):
-    assert limits.get_client_network(host) == expected_network
+    assert get_client_network(host) == expected_network
 
 
 def test_upload_over_visitor_limit_is_not_stored(visitor_api, visitor_id, exhaust_limit, settings):

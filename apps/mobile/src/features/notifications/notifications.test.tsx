@@ -10,6 +10,9 @@ import { CONVERSATION_PATH } from '@/testing/render-conversation'
 import { stubApi } from '@/testing/stub-api'
 import { createTestServices } from '@/testing/test-services'
 
+// The Jest preset reports Expo Go, which has no push token.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }))
+
 const EVENT: NotificationEvent = {
   type: 'notification',
   id: 'notification-1',

@@ -2,8 +2,6 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { View } from 'react-native'
 
 import type { AccountResponse } from '@/api/generated'
-import { NotificationGroup } from './NotificationGroup'
-import { ProfileGroup } from './ProfileGroup'
 import { GroupTitle } from '@/components/ui/GroupTitle'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
@@ -13,6 +11,8 @@ import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl
 import { TabHeader } from '@/components/ui/TabHeader'
 import type { ThemePreference } from '@/theme/theme-store'
 
+import { NotificationGroup } from './NotificationGroup'
+import { ProfileGroup } from './ProfileGroup'
 import { WorkspaceGroup } from './WorkspaceGroup'
 
 const THEME_SEGMENTS: Segment<ThemePreference>[] = [

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from hashlib import sha256
 from http import HTTPStatus
+from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 from typing import Annotated
 
@@ -89,9 +90,18 @@ def require_rate_limit_capacity(
             raise limit.build_error(counter.expires_at)
 
 
-async def get_client_address(connection: HTTPConnection) -> str:
+def get_client_network(host: str) -> str:
+    """An IPv6 client controls a whole /64 network, so that network counts as one address."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
+def get_client_address(connection: HTTPConnection) -> str:
     """Uvicorn takes the address from `X-Forwarded-For` for proxies in `FORWARDED_ALLOW_IPS`."""
-    return connection.client.host if connection.client else ""
+    return get_client_network(connection.client.host if connection.client else "")
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

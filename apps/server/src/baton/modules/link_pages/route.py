@@ -24,7 +24,7 @@ RouteHandler = Callable[[Request], Coroutine[Any, Any, Response]]
 
 
 async def serve_link_page(request: Request, handle_request: RouteHandler) -> Response:
-    database, address = await get_database(request), await get_client_address(request)
+    database, address = await get_database(request), get_client_address(request)
     await run_in_threadpool(require_rate_limit_capacity, database, {INVALID_LINK_LIMIT: address})
     try:
         return await handle_request(request)

@@ -6,7 +6,6 @@ from baton.core.clock import get_current_time
 from baton.core.context import AppContext
 from baton.core.jobs import Job
 from baton.core.tasks import Task
-from baton.models.auth_session import AuthSession
 from baton.models.notification import Notification
 from baton.models.outbox_job import OutboxJob
 from baton.models.rate_limit_counter import RateLimitCounter
@@ -21,7 +20,6 @@ class DeleteExpiredRowsJob(Job):
 def delete_expired_rows(context: AppContext, _job: DeleteExpiredRowsJob) -> None:
     now = get_current_time()
     for statement in (
-        delete(AuthSession).where(AuthSession.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
         delete(Notification).where(Notification.created_at <= now - RETENTION_PERIOD),
         delete(OutboxJob).where(OutboxJob.failed_at <= now - RETENTION_PERIOD),

@@ -8,7 +8,7 @@ from starlette.requests import HTTPConnection
 
 from baton.core.context import AppContext, ContextDependency, DatabaseDependency
 from baton.core.errors import NotFoundError, UnauthenticatedError, describe_errors
-from baton.core.rate_limits import enforce_rate_limit
+from baton.core.rate_limits import enforce_rate_limit, get_client_address
 from baton.models.workspace import Workspace
 from baton.modules.widget import limits
 from baton.modules.widget.errors import OriginNotAllowedError
@@ -26,8 +26,7 @@ def get_request_origin(connection: HTTPConnection) -> str:
 
 
 def build_address_subject(connection: HTTPConnection, workspace_id: UUID) -> str:
-    host = connection.client.host if connection.client else ""
-    return f"{workspace_id}:{limits.get_client_network(host)}"
+    return f"{workspace_id}:{get_client_address(connection)}"
 
 
 def load_embedding_workspace(

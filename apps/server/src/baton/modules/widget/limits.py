@@ -1,7 +1,6 @@
 """The limits of the public widget routes. `docs/widget.md` states them."""
 
 from datetime import timedelta
-from ipaddress import IPv6Address, IPv6Network
 
 from baton.core.rate_limits import RateLimit
 
@@ -15,12 +14,3 @@ UPLOAD_RATE_LIMIT = RateLimit("widget_upload", 20, timedelta(hours=1))
 VISITOR_RATE_LIMIT = RateLimit("widget_visitor", 20, timedelta(hours=1))
 ADDRESS_MESSAGE_RATE_LIMIT = RateLimit("widget_address_message", 120, timedelta(minutes=1))
 ADDRESS_UPLOAD_RATE_LIMIT = RateLimit("widget_address_upload", 60, timedelta(hours=1))
-
-
-def get_client_network(host: str) -> str:
-    """An IPv6 client controls a whole /64 network, so that network counts as one address."""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
