@@ -8,6 +8,7 @@ from dev.server.seed.conversation_writer import store_sample_conversation
 from dev.server.seed.conversations import build_sample_conversations
 from dev.server.seed.media import build_media_conversation
 from dev.server.seed.templates import store_sample_templates
+from dev.server.seed.unanswered_questions import store_sample_unanswered_questions
 
 
 def seed_database_once(context: AppContext) -> None:
@@ -20,6 +21,7 @@ def seed_database_once(context: AppContext) -> None:
             store_sample_conversation(session, team.workspace, sample)
         media_conversation = build_media_conversation(context.settings, team)
         store_sample_conversation(session, team.workspace, media_conversation)
+        store_sample_unanswered_questions(session)
         empty_workspace = create_workspace(session, "Northside Cycles")
         create_member(session, empty_workspace, "empty@example.com", "Erin Walsh", MemberRole.ADMIN)
         create_user(session, "noworkspace@example.com")

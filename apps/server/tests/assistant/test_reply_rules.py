@@ -1,16 +1,9 @@
-from unittest.mock import Mock
-
 import pytest
+from fastapi.testclient import TestClient
 
+from baton.app import create_app
 from baton.models.workspace import DEFAULT_HANDOFF_NOTICE
 from baton.providers.assistant.interface import AssistantError, AssistantTimeoutError
-
-
-@pytest.fixture
-def generate_reply(replace_providers):
-    generate_reply = Mock(side_effect=lambda request: f"Re: {request.turns[-1].text}")
-    replace_providers(assistant=Mock(generate_reply=generate_reply))
-    return generate_reply
 
 
 def list_handoff_reasons(api, conversation_id):
@@ -61,6 +54,21 @@ def test_take_over_during_call_discards_reply(generate_reply, agent_api, receive
         "When are you open?",
         "Jonas Lind took over",
     ]
+
+
+def test_take_over_survives_a_restart(
+    generate_reply, app, whatsapp, agent_api, human_conversation_id, receive_text, worker
+):
+    whatsapp.server_client = TestClient(create_app(app.state.context))
+
+    receive_text("first")
+    receive_text("second")
+    receive_text("third")
+    worker.run_jobs()
+
+    expected_fields = {"mode": "human", "assignee_member_id": agent_api.member_id}
+    assert expected_fields.items() <= agent_api.get_conversation(human_conversation_id).items()
+    assert generate_reply.call_count == 0
 
 
 def test_switch_to_bot_answers_latest_unanswered_message(
@@ -185,3 +193,43 @@ def test_question_queued_before_disabling_notifies_members(
     worker.run_jobs()
 
     assert len(list_pushes()) == 3
+
+
+@pytest.mark.parametrize("reply", ["", " \n", "---"])
+def test_empty_reply_hands_off(generate_reply, agent_api, receive_text, worker, reply):
+    generate_reply.side_effect = [reply]
+    conversation_id = receive_text()
+
+    worker.run_jobs()
+
+    assert list_handoff_reasons(agent_api, conversation_id) == ["service_error"]
+
+
+def test_long_reply_is_cut_to_the_text_limit(generate_reply, receive_text, worker, list_sent_texts):
+    generate_reply.side_effect = ["a" * 5000]
+    receive_text()
+
+    worker.run_jobs()
+
+    assert list_sent_texts() == ["a" * 4095 + "…"]
+
+
+def test_assistant_receives_the_last_twenty_messages(
+    generate_reply, agent_api, human_conversation_id, receive_text, worker
+):
+    [conversation_id] = {receive_text(str(number)) for number in range(25)}
+
+    agent_api.update_conversation(conversation_id, mode="bot")
+    worker.run_jobs()
+
+    turns = generate_reply.call_args.args[0].turns
+    assert [int(turn.text) for turn in turns] == list(range(5, 25))
+
+
+def test_sticker_hands_off(agent_api, post_webhook_file, worker):
+    post_webhook_file("sticker_animated")
+
+    worker.run_jobs()
+
+    [conversation] = agent_api.list_conversations()
+    assert list_handoff_reasons(agent_api, conversation["id"]) == ["unreadable_attachment"]

@@ -22,6 +22,11 @@ class Settings(BaseSettings):
     media_directory: Path
     metrics_token: SecretStr | None = None
 
+    assistant_model: str = ""
+    assistant_api_key: SecretStr | None = None
+    assistant_reasoning_effort: str | None = None
+    assistant_url: str | None = Field(default=None, pattern=r"^https?://")
+
     push_gateway_url: str | None = Field(default=None, pattern=r"^https?://")
     push_gateway_token: SecretStr | None = None
     push_ios_bundle_id: str = "app.baton.inbox"
@@ -45,6 +50,13 @@ class Settings(BaseSettings):
     asterisk_endpoint_template: str = Field(default="", pattern=r"^$|\{number\}")
     asterisk_caller_id: Phone = Field(default="", validate_default=False)
     asterisk_url: str | None = Field(default=None, pattern=r"^https?://.+/ari/?$")
+
+    @field_validator("assistant_url")
+    @classmethod
+    def require_assistant_model(cls, url: str | None, info: ValidationInfo) -> str | None:
+        if url and not info.data.get("assistant_model"):
+            raise ValueError("also requires ASSISTANT_MODEL")
+        return url
 
     @field_validator("asterisk_url")
     @classmethod

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 import httpx2
 
 from baton.core.settings import Settings
-from baton.providers.assistant.built_in import BuiltInAssistant
+from baton.providers.assistant.factory import create_assistant
 from baton.providers.assistant.interface import Assistant
 from baton.providers.calls.asterisk import create_call_provider
 from baton.providers.calls.interface import CallProvider
@@ -36,5 +36,5 @@ def create_providers(settings: Settings) -> Providers:
         call_provider=create_call_provider(settings),
         push_sender=create_push_sender(settings, httpx2.Client(timeout=GATEWAY_TIMEOUT_SECONDS)),
         mail_sender=create_mail_sender(settings),
-        assistant=BuiltInAssistant(),
+        assistant=create_assistant(settings),
     )

@@ -853,3 +853,29 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["member_id"], ["member.id"], name=op.f("fk_read_mark_member_id")),
         sa.PrimaryKeyConstraint("member_id", "conversation_id", name=op.f("pk_read_mark")),
     )
+    op.create_table(
+        "unanswered_question",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["message.id"],
+            name=op.f("fk_unanswered_question_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_unanswered_question_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_unanswered_question")),
+    )
+    op.create_index(
+        op.f("ix_unanswered_question_group_id"), "unanswered_question", ["group_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_unanswered_question_workspace_id_created_at"),
+        "unanswered_question",
+        ["workspace_id", "created_at"],
+        unique=False,
+    )

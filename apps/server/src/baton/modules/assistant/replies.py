@@ -2,7 +2,6 @@
 
 from datetime import timedelta
 
-import structlog
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -11,7 +10,9 @@ from baton.core.metrics import measure_assistant_latency
 from baton.models.conversation import Conversation
 from baton.models.message import Message, MessageSender, MessageType
 from baton.models.notification import NotificationKind
+from baton.modules.assistant.calls import call_assistant
 from baton.modules.assistant.history import load_chat_turns
+from baton.modules.assistant.unanswered_questions import record_unanswered_question
 from baton.modules.conversations.handoff import HandoffReason, hand_off_conversation
 from baton.modules.conversations.jobs import AnswerMessageJob
 from baton.modules.conversations.locking import lock_message
@@ -19,17 +20,10 @@ from baton.modules.conversations.outbound import send_reply
 from baton.modules.conversations.periods import record_agent_needed
 from baton.modules.conversations.preview import build_preview
 from baton.modules.notifications.service import list_responsible_members, notify_members
-from baton.providers.assistant.interface import (
-    HANDOFF_TOKEN,
-    Assistant,
-    AssistantRequest,
-    AssistantTimeoutError,
-)
+from baton.providers.assistant.interface import AssistantRequest
 
 # These limits stop a loop with a customer's auto-responder.
 MAX_REPLY_COUNTS = {timedelta(minutes=2): 15, timedelta(hours=24): 40}
-
-logger = structlog.get_logger()
 
 
 def answer_message(context: AppContext, job: AnswerMessageJob) -> None:
@@ -47,7 +41,7 @@ def answer_message(context: AppContext, job: AnswerMessageJob) -> None:
             conversation.workspace.assistant_knowledge, load_chat_turns(session, question)
         )
     with measure_assistant_latency(context.database):
-        outcome = call_assistant(context.providers.assistant, request)
+        outcome = call_assistant(context.providers.assistant, request, conversation.source)
     store_outcome(context, job, outcome)
 
 
@@ -81,22 +75,7 @@ def is_reply_limit_reached(session: Session, conversation: Conversation) -> bool
     )
 
 
-def call_assistant(assistant: Assistant, request: AssistantRequest) -> Message | HandoffReason:
-    try:
-        text = assistant.generate_reply(request)
-    except AssistantTimeoutError:
-        return HandoffReason.TIMED_OUT
-    except Exception:
-        logger.exception("assistant_call_failed")
-        return HandoffReason.SERVICE_ERROR
-    if HANDOFF_TOKEN in text:
-        return HandoffReason.HANDED_OVER
-    return Message(sender=MessageSender.BOT, type=MessageType.TEXT, body=text)
-
-
-def store_outcome(
-    context: AppContext, job: AnswerMessageJob, outcome: Message | HandoffReason
-) -> None:
+def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: str | HandoffReason) -> None:
     with context.database.begin() as session:
         conversation, question = lock_message(session, job.message_id)
         # A take-over or close during the assistant call cleared the flag.
@@ -106,19 +85,20 @@ def store_outcome(
             pass_question_to_members(session, conversation, question)
         elif isinstance(outcome, HandoffReason):
             hand_off_conversation(session, conversation, outcome)
+            if outcome is HandoffReason.HANDED_OVER:
+                record_unanswered_question(session, question)
         else:
             store_reply(session, conversation, question, outcome)
 
 
-def store_reply(
-    session: Session, conversation: Conversation, question: Message, reply: Message
-) -> None:
+def store_reply(session: Session, conversation: Conversation, question: Message, text: str) -> None:
     question.is_awaiting_assistant = False
     next_question_created_at = session.scalar(
         select(func.min(Message.created_at)).where(
             Message.conversation_id == conversation.id, Message.is_awaiting_assistant
         )
     )
+    reply = Message(sender=MessageSender.BOT, type=MessageType.TEXT, body=text)
     send_reply(session, conversation, reply)
     conversation.awaiting_reply_since = next_question_created_at
 

@@ -1,8 +1,10 @@
 from fastapi import APIRouter
 
 from baton.core.context import DatabaseDependency
+from baton.core.errors import describe_errors
 from baton.modules.auth.dependencies import AUTHENTICATED_ROUTE_ERRORS, CurrentAdmin
 from baton.modules.workspaces import service
+from baton.modules.workspaces.knowledge import KnowledgeChangedError
 from baton.modules.workspaces.schemas import WorkspaceResponse, WorkspaceUpdate
 
 router = APIRouter(prefix="/workspace", tags=["workspace"], responses=AUTHENTICATED_ROUTE_ERRORS)
@@ -14,7 +16,7 @@ def get_workspace(admin: CurrentAdmin, database: DatabaseDependency) -> Workspac
         return service.get_workspace(session, admin.workspace_id)
 
 
-@router.patch("")
+@router.patch("", responses=describe_errors(KnowledgeChangedError))
 def update_workspace(
     body: WorkspaceUpdate, admin: CurrentAdmin, database: DatabaseDependency
 ) -> WorkspaceResponse:

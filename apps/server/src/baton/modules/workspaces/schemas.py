@@ -31,6 +31,12 @@ class WorkspaceUpdate(RequestModel):
     name: Name | None = None
     assistant_enabled: bool | None = None
     assistant_knowledge: str | None = Field(default=None, max_length=MAX_KNOWLEDGE_LENGTH)
+    expected_assistant_knowledge: str | None = Field(
+        default=None,
+        max_length=MAX_KNOWLEDGE_LENGTH,
+        exclude=True,
+        description="The update is refused unless the saved knowledge equals this text.",
+    )
     handoff_notice: str | None = Field(default=None, max_length=MAX_NOTICE_LENGTH)
 
 

@@ -7,6 +7,7 @@ from baton.models.user import User
 from baton.models.workspace import Workspace
 from baton.modules.auth.passwords import hash_password
 from baton.modules.workspaces.events import publish_workspace_updated
+from baton.modules.workspaces.knowledge import verify_knowledge
 from baton.modules.workspaces.schemas import NewWorkspace, WorkspaceResponse, WorkspaceUpdate
 
 
@@ -33,6 +34,8 @@ def get_workspace(session: Session, workspace_id: UUID) -> WorkspaceResponse:
 def update_workspace(
     session: Session, workspace_id: UUID, update: WorkspaceUpdate
 ) -> WorkspaceResponse:
+    if update.expected_assistant_knowledge is not None:
+        verify_knowledge(session, workspace_id, update.expected_assistant_knowledge)
     workspace = session.get_one(Workspace, workspace_id)
     for field_name, value in update.model_dump(exclude_none=True).items():
         setattr(workspace, field_name, value)

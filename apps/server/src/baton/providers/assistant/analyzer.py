@@ -1,5 +1,6 @@
 """Turns text into terms: stems, after synonyms are replaced and typos are corrected."""
 
+import unicodedata
 from collections.abc import Iterable, Sequence
 
 import Stemmer
@@ -7,6 +8,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from baton.providers.assistant.common_phrases import remove_courtesy_phrases
+from baton.providers.assistant.knowledge_lines import QUESTION_MARKS
 from baton.providers.assistant.language import detect_language
 from baton.providers.assistant.words import compile_phrase_pattern, split_words
 
@@ -32,8 +34,10 @@ class Analyzer:
         self._synonym_pattern = compile_phrase_pattern(self._synonyms)
         function_words = {word for language in languages for word in language.function_words}
         question_words = {word for language in languages for word in language.question_words}
+        possessive_words = {word for language in languages for word in language.possessive_words}
         problem_words = {word for language in languages for word in language.problem_words}
-        self.function_terms = set(self._stem_words(function_words))
+        self.function_terms = set(self._stem_words(function_words | possessive_words))
+        self.possessive_terms = set(self._stem_words(possessive_words))
         self.question_terms = set(self._stem_words(question_words))
         self.problem_terms = set(self._stem_words(problem_words))
 
@@ -50,6 +54,21 @@ class Analyzer:
             lambda match: self._synonyms[match[0]], corrected_text
         )
         return self._stem_words(canonical_text.split())
+
+    def extract_answer_terms(self, answer: str) -> set[str]:
+        """An amount of money answers "how much", although it does not contain those words."""
+        has_currency_symbol = any(unicodedata.category(character) == "Sc" for character in answer)
+        price_word = self._language.price_word if has_currency_symbol else ""
+        return set(self.extract_terms(f"{answer} {price_word}"))
+
+    def is_question(self, text: str) -> bool:
+        first_word, _, _ = remove_courtesy_phrases(text).partition(" ")
+        has_question_mark = any(mark in text for mark in QUESTION_MARKS)
+        opening_words = self._language.question_words | self._language.question_openers
+        return has_question_mark or first_word in opening_words
+
+    def select_content_terms(self, terms: set[str]) -> set[str]:
+        return terms - self.function_terms - self.question_terms
 
     def _stem_words(self, words: Iterable[str]) -> list[str]:
         if self._language.name not in Stemmer.algorithms():

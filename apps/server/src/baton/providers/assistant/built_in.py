@@ -1,27 +1,35 @@
-from difflib import get_close_matches
+from functools import lru_cache
 
-from baton.core.text import fold_search_text
+from baton.providers.assistant.common_phrases import find_courtesy_reply, is_person_request
+from baton.providers.assistant.confidence import estimate_confidence
 from baton.providers.assistant.interface import HANDOFF_TOKEN, AssistantRequest
+from baton.providers.assistant.knowledge_index import KnowledgeIndex
 
-MIN_SIMILARITY = 0.85
+MIN_CONFIDENCE = 0.87
+# A longer message describes a customer's own case, which a stored answer does not cover.
+MAX_QUESTION_LENGTH = 500
+MAX_CACHED_INDEX_COUNT = 16
 
 
 class BuiltInAssistant:
-    """Answers a question that closely matches a question line of the knowledge text."""
+    """Replies with an answer from the knowledge text, word for word, or hands off."""
 
     def generate_reply(self, request: AssistantRequest) -> str:
-        answers_by_question = parse_knowledge(request.knowledge)
-        question = fold_search_text(request.turns[-1].text)
-        matches = get_close_matches(question, answers_by_question, n=1, cutoff=MIN_SIMILARITY)
-        return answers_by_question[matches[0]] if matches else HANDOFF_TOKEN
+        return find_reply(request.knowledge, request.turns[-1].text) or HANDOFF_TOKEN
 
 
-def parse_knowledge(knowledge: str) -> dict[str, str]:
-    answers_by_question: dict[str, str] = {}
-    for paragraph in knowledge.split("\n\n"):
-        lines = [line.strip() for line in paragraph.splitlines()]
-        questions = [fold_search_text(line) for line in lines if line.endswith("?")]
-        answer = "\n".join(line for line in lines if not line.endswith("?")).strip()
-        if answer:
-            answers_by_question.update(dict.fromkeys(questions, answer))
-    return answers_by_question
+def find_reply(knowledge: str, question: str) -> str | None:
+    if len(question) > MAX_QUESTION_LENGTH:
+        return None
+    index = load_index(knowledge)
+    if reply := index.find_exact_answer(question) or find_courtesy_reply(question):
+        return reply
+    if is_person_request(question):
+        return None
+    match = index.find_best_match(question)
+    return match.answer if match and estimate_confidence(match.features) >= MIN_CONFIDENCE else None
+
+
+@lru_cache(maxsize=MAX_CACHED_INDEX_COUNT)
+def load_index(knowledge: str) -> KnowledgeIndex:
+    return KnowledgeIndex(knowledge)

@@ -55,7 +55,8 @@ def starts_section(section: Section, line: Line, is_block_start: bool) -> bool:
     if line.kind is LineKind.HEADING:
         return True
     if not section.lines:
-        return False
+        # A question that was left without an answer must not take the next question's answer.
+        return is_block_start and line.kind is LineKind.QUESTION
     if line.kind is LineKind.QUESTION:
         return True
     previous_text = section.lines[-1].text

@@ -61,7 +61,8 @@ def classify_lines(texts_by_index: dict[int, str]) -> Iterator[Line]:
         title = remove_markup(text)
         if label := QUESTION_LABEL_PATTERN.match(title):
             is_in_labelled_answer = False
-            lines = split_question(index, title[label.end() :], INLINE_ANSWER_LABEL_PATTERN)
+            next_text = texts_by_index.get(index + 1, "")
+            lines = classify_labelled_question(index, title[label.end() :], next_text)
         elif previous_kind is not LineKind.TEXT and (label := ANSWER_LABEL_PATTERN.match(text)):
             is_in_labelled_answer = True
             lines = [Line(index, LineKind.TEXT, text[label.end() :])]
@@ -71,6 +72,14 @@ def classify_lines(texts_by_index: dict[int, str]) -> Iterator[Line]:
             lines = classify_unlabelled_line(index, text, previous_kind)
         previous_kind = lines[-1].kind
         yield from (line for line in lines if line.text)
+
+
+def classify_labelled_question(index: int, text: str, next_text: str) -> list[Line]:
+    if ANSWER_LABEL_PATTERN.match(next_text) or text.endswith(QUESTION_MARKS):
+        return [Line(index, LineKind.QUESTION, text)]
+    if INLINE_ANSWER_LABEL_PATTERN.search(text):
+        return split_question(index, text, INLINE_ANSWER_LABEL_PATTERN)
+    return split_question(index, text, INLINE_ANSWER_PATTERN)
 
 
 def classify_unlabelled_line(index: int, text: str, previous_kind: LineKind | None) -> list[Line]:

@@ -13,6 +13,10 @@ class Language:
     name: str
     function_words: frozenset[str]
     question_words: frozenset[str]
+    # Other words that mark a question when a message starts with them.
+    question_openers: frozenset[str]
+    possessive_words: frozenset[str]
+    price_word: str
     # Negations and words of complaint.
     problem_words: frozenset[str]
     # Maps each phrase of a synonym group to the group's first word.
@@ -35,6 +39,9 @@ def load_language(path: Path) -> Language:
         name=path.stem,
         function_words=frozenset(split_words(fields["function_words"])),
         question_words=frozenset(split_words(fields["question_words"])),
+        question_openers=frozenset(split_words(fields.get("question_openers", ""))),
+        possessive_words=frozenset(split_words(fields["possessive_words"])),
+        price_word=fields["price_word"],
         problem_words=frozenset(split_words(fields["problem_words"])),
         synonyms={phrase: group[0] for group in synonym_groups for phrase in group},
         greetings=split_phrases(fields["greetings"]),
