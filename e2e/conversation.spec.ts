@@ -24,7 +24,9 @@ test('an older page loads without moving the visible messages', async ({
   const spinner = page.getByLabel('Loading older history')
   await expect(async () => {
     await page.mouse.wheel(0, -5000)
-    await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible({ timeout: 2000 })
+    await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible({
+      timeout: 2000,
+    })
   }).toPass()
   await olderPageRequest
   const expectedBox = await getMessageText(page, 'Question 20').boundingBox()

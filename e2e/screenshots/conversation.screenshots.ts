@@ -14,7 +14,10 @@ import { captureScreen } from './capture-screen'
 
 const SAVED_REPLIES = [
   { shortcut: 'hello', body: 'Hi {name}, thanks for writing. How can I help?' },
-  { shortcut: 'hours', body: 'We’re open 7:30 to 18:00 on weekdays and 8:00 to 16:00 on Saturdays.' },
+  {
+    shortcut: 'hours',
+    body: 'We’re open 7:30 to 18:00 on weekdays and 8:00 to 16:00 on Saturdays.',
+  },
   {
     shortcut: 'returns',
     body: 'Sorry about that, {name}. You can return anything unopened within 30 days, and we pay the postage. Shall I send you a label?',

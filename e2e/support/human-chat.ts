@@ -43,7 +43,9 @@ export async function longPressMessage(message: Locator): Promise<void> {
 export async function swipeMessage(message: Locator): Promise<void> {
   const { mouse } = message.page()
   await message.hover()
-  const { x, y, width, height } = await message.evaluate((node) => node.getBoundingClientRect().toJSON())
+  const { x, y, width, height } = await message.evaluate((node) =>
+    node.getBoundingClientRect().toJSON(),
+  )
   await mouse.down()
   await mouse.move(x + width / 2 + 100, y + height / 2, { steps: 10 })
   await mouse.up()

@@ -7,6 +7,7 @@ from dev.server.seed.accounts import create_member, create_team, create_user, cr
 from dev.server.seed.conversation_writer import store_sample_conversation
 from dev.server.seed.conversations import build_sample_conversations
 from dev.server.seed.media import build_media_conversation
+from dev.server.seed.saved_replies import store_sample_saved_replies
 from dev.server.seed.templates import store_sample_templates
 from dev.server.seed.unanswered_questions import store_sample_unanswered_questions
 
@@ -17,6 +18,7 @@ def seed_database_once(context: AppContext) -> None:
             return
         team = create_team(session, context.settings)
         store_sample_templates(session, team.workspace)
+        store_sample_saved_replies(session, team.workspace)
         for sample in build_sample_conversations(team):
             store_sample_conversation(session, team.workspace, sample)
         media_conversation = build_media_conversation(context.settings, team)

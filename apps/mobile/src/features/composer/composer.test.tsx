@@ -195,7 +195,10 @@ describe('a saved reply', () => {
     const savedReplies: object[] = []
     stubApi({
       'GET /saved-replies': () => buildPage(savedReplies),
-      'POST /saved-replies': ({ body }) => savedReplies.push({ id: 'reply-1', ...body }) && body,
+      'POST /saved-replies': ({ body }) => {
+        savedReplies.push({ id: 'reply-1', ...body })
+        return savedReplies[0]
+      },
     })
 
     await submitSavedReply('hello')

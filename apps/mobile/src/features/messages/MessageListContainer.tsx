@@ -1,7 +1,9 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import { useState } from 'react'
 
 import type { ConversationResponse } from '@/api/generated'
 import { QueryFallback } from '@/components/common/QueryFallback'
+import { EmptyState } from '@/components/ui/EmptyState'
 import { useQueuedMessages } from '@/features/send-queue/send-queue-store'
 import { useEnqueueListener } from '@/features/send-queue/use-enqueue-listener'
 import { listPageItems } from '@/lib/query/pagination'
@@ -55,6 +57,7 @@ export function MessageListContainer({
   if (!historyQuery.data && (historyQuery.isFetching || queuedMessages.length === 0)) {
     return <QueryFallback query={historyQuery} skeleton={<MessageListSkeleton />} />
   }
+  if (items.length === 0) return <EmptyState icon={MessageCircle} message="No messages yet." />
   return (
     <MessageListProvider conversation={conversation} showMessage={showMessage}>
       <MessageList

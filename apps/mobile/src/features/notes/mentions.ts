@@ -1,11 +1,11 @@
 import type { MemberResponse } from '@/api/generated'
-import { foldText } from '@/features/composer/fold-text'
+import { foldSearchText } from '@/lib/format/search-text'
 import { getFirstName } from '@/lib/format/names'
 
 type NamedMember = Pick<MemberResponse, 'id' | 'display_name'>
 
 function listMentionNames({ display_name }: NamedMember): string[] {
-  return [display_name, getFirstName(display_name)].flatMap((name) => [name, foldText(name)])
+  return [display_name, getFirstName(display_name)].flatMap((name) => [name, foldSearchText(name)])
 }
 
 function buildMentionPattern(members: NamedMember[]): RegExp {
@@ -19,7 +19,7 @@ function buildMentionPattern(members: NamedMember[]): RegExp {
 /** A mention is a full or first name. A name that several members share mentions each of them. */
 export function listMentionedMemberIds(text: string, members: NamedMember[]): string[] {
   const mentionedNames = [...text.matchAll(buildMentionPattern(members))].map(([, name = '']) =>
-    foldText(name),
+    foldSearchText(name),
   )
   return members
     .filter((member) => listMentionNames(member).some((name) => mentionedNames.includes(name)))
@@ -36,6 +36,6 @@ export function searchMembers<Member extends NamedMember>(
   searchQuery: string,
 ): Member[] {
   return members.filter((member) =>
-    ` ${foldText(member.display_name)}`.includes(` ${foldText(searchQuery)}`),
+    ` ${foldSearchText(member.display_name)}`.includes(` ${foldSearchText(searchQuery)}`),
   )
 }

@@ -1,5 +1,5 @@
 import type { SavedReplyResponse } from '@/api/generated'
-import { foldText } from '@/features/composer/fold-text'
+import { foldSearchText } from '@/lib/format/search-text'
 import { getFirstName, getInitials } from '@/lib/format/names'
 
 export const NAME_PLACEHOLDER = '{name}'
@@ -24,12 +24,12 @@ export function searchSavedReplies(
   savedReplies: SavedReplyResponse[],
   searchQuery: string,
 ): SavedReplyResponse[] {
-  const foldedQuery = foldText(searchQuery)
+  const foldedQuery = foldSearchText(searchQuery)
   const prefixMatches = savedReplies.filter(({ shortcut }) =>
-    foldText(shortcut).startsWith(foldedQuery),
+    foldSearchText(shortcut).startsWith(foldedQuery),
   )
   const textMatches = savedReplies.filter(({ shortcut, body }) =>
-    foldText(`${shortcut} ${body}`).includes(foldedQuery),
+    foldSearchText(`${shortcut} ${body}`).includes(foldedQuery),
   )
   return [...new Set([...prefixMatches, ...textMatches])]
 }

@@ -1,16 +1,10 @@
 import type { TemplateResponse } from '@/api/generated'
+import { foldSearchText } from '@/lib/format/search-text'
 
 export interface TemplateFilter {
   searchQuery: string
   /** Null matches every language. */
   language: string | null
-}
-
-function foldSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
 }
 
 /** Matches each word of the query against the name and the text, ignoring case and accents. */

@@ -1,7 +1,7 @@
 /** Removes case and accents, so that "envio" finds "Envío". */
-export function foldText(text: string): string {
+export function foldSearchText(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
 }
