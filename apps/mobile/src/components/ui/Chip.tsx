@@ -17,6 +17,7 @@ interface ChipProps {
   trailing?: ReactNode
   hasMenu?: boolean
   isSelected?: boolean
+  isLabelHidden?: boolean
 }
 
 /** A compact button: 34 pt tall to the eye and 44 pt to the finger. */
@@ -28,6 +29,7 @@ export function Chip({
   trailing,
   hasMenu,
   isSelected,
+  isLabelHidden,
 }: ChipProps) {
   const { colors } = useTheme()
   const color = isSelected ? 'textInverse' : 'text'
@@ -42,9 +44,11 @@ export function Chip({
         style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.backgroundFill }]}
       >
         {leading}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {trailing}
         {hasMenu && <Icon icon={ChevronDown} size={14} color={color} />}
       </View>

@@ -12,6 +12,7 @@ import { Text } from './Text'
 export interface ListRowProps {
   title: string
   subtitle?: string
+  subtitleLineCount?: number
   value?: string
   icon?: LucideIcon
   color?: ColorName
@@ -28,6 +29,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   value,
   icon,
   color,
@@ -53,7 +55,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -8,7 +8,7 @@ import { Sheet } from './Sheet'
 
 interface MenuItem extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'leading' | 'color' | 'isDisabled'
+  'title' | 'subtitle' | 'subtitleLineCount' | 'icon' | 'leading' | 'color' | 'isDisabled'
 > {
   /** Set on every item of a menu that chooses one value. */
   isChecked?: boolean

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: radius.control,
   },
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 7 },
+  target: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, paddingVertical: 7 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

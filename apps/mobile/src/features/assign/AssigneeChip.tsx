@@ -9,7 +9,12 @@ import { Icon } from '@/components/ui/Icon'
 import { useAccount } from '@/features/session/account-context'
 import { getFirstName } from '@/lib/format/names'
 
-export function AssigneeChip({ conversation }: { conversation: ConversationResponse }) {
+interface AssigneeChipProps {
+  conversation: ConversationResponse
+  isLabelHidden: boolean
+}
+
+export function AssigneeChip({ conversation, isLabelHidden }: AssigneeChipProps) {
   const { member } = useAccount()
   const name = conversation.assignee_name
   const isMine = conversation.assignee_member_id === member.id
@@ -26,12 +31,14 @@ export function AssigneeChip({ conversation }: { conversation: ConversationRespo
           label={isMine ? 'You' : getFirstName(name)}
           accessibilityLabel={`Assignee: ${isMine ? 'You' : name}`}
           leading={<Avatar name={name} size={22} fill="selectedFill" isInverted={isMine} />}
+          isLabelHidden={isLabelHidden}
           onPress={openAssignSheet}
         />
       ) : (
         <Chip
           label="Assign"
           leading={<Icon icon={UserPlus} size={15} />}
+          isLabelHidden={isLabelHidden}
           onPress={openAssignSheet}
         />
       )}

@@ -1,5 +1,4 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode, Ref } from 'react'
 import { StyleSheet, type TextInput, View } from 'react-native'
 
@@ -14,10 +13,10 @@ import { radius, spacing } from '@/theme/tokens'
 import { countExcessCharacters } from './text-limit'
 
 const COMPOSER_APPEARANCES = {
-  reply: { inputLabel: 'Message', sendButton: { icon: ArrowUp, label: 'Send', fill: 'text' } },
+  reply: { inputLabel: 'Message', sendButton: { label: 'Send', fill: 'text' } },
   note: {
     inputLabel: 'Private note',
-    sendButton: { icon: Lock, label: 'Add note', fill: 'warning' },
+    sendButton: { label: 'Add note', fill: 'warning' },
   },
 } as const
 
@@ -78,6 +77,7 @@ export function ComposerView({
           {trailingActions}
           <IconButton
             {...sendButton}
+            icon={ArrowUp}
             color="textInverse"
             isDisabled={text.trim() === '' || excessLength > 0}
             onPress={onSend}

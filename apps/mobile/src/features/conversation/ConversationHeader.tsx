@@ -14,10 +14,13 @@ import { spacing } from '@/theme/tokens'
 
 import { ConversationMenu } from './ConversationMenu'
 import { formatWindowStatus } from './reply-window'
+import { useIsCompact } from './use-is-compact'
 
 export function ConversationHeader({ conversation }: { conversation: ConversationResponse }) {
   const source = SOURCE_APPEARANCES[conversation.source]
   const windowStatus = useClockValue((now) => formatWindowStatus(conversation, now))
+  const isCompact = useIsCompact()
+  const sourceLabel = isCompact && windowStatus ? null : source.label
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
@@ -34,7 +37,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         <View style={styles.subtitle}>
           <Icon icon={source.icon} color={source.color} size={13} />
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
-            {[source.label, windowStatus].filter(Boolean).join(' · ')}
+            {[sourceLabel, windowStatus].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </ContactLink>

@@ -15,11 +15,14 @@ import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl
 import { AssigneeChip } from '@/features/assign/AssigneeChip'
 import { spacing } from '@/theme/tokens'
 
+import { useIsCompact } from './use-is-compact'
+
 const STATUSES: ConversationStatus[] = ['open', 'in_progress', 'closed']
 const MODE_SEGMENTS: Segment<ConversationMode>[] = [
   { value: 'bot', ...MODE_APPEARANCES.bot, selectedColor: 'assistant' },
   { value: 'human', ...MODE_APPEARANCES.human },
 ]
+const COMPACT_MODE_SEGMENTS = MODE_SEGMENTS.map((segment) => ({ ...segment, icon: undefined }))
 
 interface ConversationToolbarProps {
   conversation: ConversationResponse
@@ -28,12 +31,13 @@ interface ConversationToolbarProps {
 
 export function ConversationToolbar({ conversation, onUpdate }: ConversationToolbarProps) {
   const [isStatusMenuOpen, setIsStatusMenuOpen] = useState(false)
+  const isCompact = useIsCompact()
   const currentStatus = STATUS_APPEARANCES[conversation.status]
   return (
     <View style={styles.toolbar}>
       <SegmentedControl
         label="Mode"
-        segments={MODE_SEGMENTS}
+        segments={isCompact ? COMPACT_MODE_SEGMENTS : MODE_SEGMENTS}
         value={conversation.mode}
         onChange={(mode) => onUpdate({ mode })}
       />
@@ -44,7 +48,7 @@ export function ConversationToolbar({ conversation, onUpdate }: ConversationTool
         hasMenu
         onPress={() => setIsStatusMenuOpen(true)}
       />
-      <AssigneeChip conversation={conversation} />
+      <AssigneeChip conversation={conversation} isLabelHidden={isCompact} />
       <MenuSheet
         title="Status"
         isOpen={isStatusMenuOpen}

@@ -15,11 +15,12 @@ interface MessageMenuProps {
 
 export function MessageMenu({ target, ...sheetProps }: MessageMenuProps) {
   const { text, quotableMessage } = target
+  const copyItem = { title: 'Copy text', subtitle: text, subtitleLineCount: 1, icon: Copy }
   const items = [
     ...(quotableMessage
       ? [{ title: 'Reply', icon: Reply, onSelect: () => quoteMessage(quotableMessage) }]
       : []),
-    ...(text ? [{ title: 'Copy text', icon: Copy, onSelect: () => void copyText(text) }] : []),
+    ...(text ? [{ ...copyItem, onSelect: () => void copyText(text) }] : []),
   ]
   return <MenuSheet {...sheetProps} title="This message" items={items} />
 }

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  reason: { flexShrink: 1, paddingTop: spacing.xs, textAlign: 'right' },
+  reason: { flexShrink: 1, paddingVertical: 2, textAlign: 'right' },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 })

@@ -104,6 +104,16 @@ describe('the unread divider', () => {
     expect(screen.getByText('Unread messages')).toBeOnTheScreen()
   })
 
+  it('is removed by a reply', async () => {
+    await renderConversation({ conversation: { mode: 'human' } })
+    await screen.findByText('Unread messages')
+
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Sorry about that')
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }))
+
+    expect(screen.queryByText('Unread messages')).toBeNull()
+  })
+
   it('is not added for a message that arrives in an open chat', async () => {
     await renderConversation({ messages: [oldMessage] })
     await screen.findByText('Old')

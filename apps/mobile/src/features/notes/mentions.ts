@@ -1,6 +1,6 @@
 import type { MemberResponse } from '@/api/generated'
-import { foldSearchText } from '@/lib/format/search-text'
 import { getFirstName } from '@/lib/format/names'
+import { foldSearchText } from '@/lib/format/search-text'
 
 type NamedMember = Pick<MemberResponse, 'id' | 'display_name'>
 

@@ -25,7 +25,7 @@ export function SavedRepliesView({ savedReplies, onAdd, onOpen }: SavedRepliesVi
   }
   return (
     <ScreenScrollView>
-      <ListGroup footer="Type / in a chat to use one. Your whole team shares this list.">
+      <ListGroup footer="Type / in a chat to use one. Your team shares this list.">
         {savedReplies.map((savedReply) => (
           <SavedReplyRow
             key={savedReply.id}

@@ -1,6 +1,6 @@
 import type { SavedReplyResponse } from '@/api/generated'
-import { foldSearchText } from '@/lib/format/search-text'
 import { getFirstName, getInitials } from '@/lib/format/names'
+import { foldSearchText } from '@/lib/format/search-text'
 
 export const NAME_PLACEHOLDER = '{name}'
 
