@@ -14,6 +14,8 @@ interface FormScreenProps extends PropsWithChildren {
   title: string
   submitLabel?: string
   hasChanges: boolean
+  /** Defaults to `hasChanges`. A prefilled form can be submitted without changes. */
+  canSubmit?: boolean
   isSubmitting: boolean
   /** Returns to the previous screen. */
   isComplete: boolean
@@ -26,6 +28,7 @@ export function FormScreen({
   title,
   submitLabel = 'Save',
   hasChanges,
+  canSubmit = hasChanges,
   isSubmitting,
   isComplete,
   error,
@@ -43,7 +46,7 @@ export function FormScreen({
         title={title}
         action={{
           label: submitLabel,
-          isDisabled: !hasChanges,
+          isDisabled: !canSubmit,
           isLoading: isSubmitting,
           onPress: onSubmit,
         }}

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react'
 import type { TextInput } from 'react-native'
 
 import type { ConversationResponse } from '@/api/generated'
+import { DraftButton } from '@/features/assistant/DraftButton'
 import { AttachmentButton } from '@/features/attachments/AttachmentButton'
 import { DraftQuote } from '@/features/quotes/DraftQuote'
 import { popDraftQuote, useDraftQuote } from '@/features/quotes/quote-store'
@@ -61,6 +62,7 @@ export function ComposerContainer({ conversation }: { conversation: Conversation
           )
         }
         leadingActions={<AttachmentButton conversationId={conversation.id} />}
+        trailingActions={<DraftButton conversationId={conversation.id} />}
         onChangeText={changeDraft}
         onMoveCursor={setCursorIndex}
         onSend={sendDraft}

@@ -4,6 +4,7 @@ import Workflow from 'lucide-react-native/icons/workflow'
 
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
+import { AssistantRow } from '@/features/assistant/AssistantRow'
 import { ChannelsRow } from '@/features/channels/ChannelsRow'
 import { SavedRepliesSettingsRow } from '@/features/saved-replies/SavedRepliesSettingsRow'
 import { useAccount } from '@/features/session/account-context'
@@ -15,6 +16,7 @@ export function WorkspaceGroup() {
   return (
     <ListGroup title="Workspace">
       {isAdmin && <TeamRow />}
+      {isAdmin && <AssistantRow />}
       {isAdmin && <ChannelsRow />}
       <SavedRepliesSettingsRow />
       {isAdmin && (

@@ -1,0 +1,5 @@
+import { AssistantContainer } from '@/features/assistant/AssistantContainer'
+
+export default function AssistantRoute() {
+  return <AssistantContainer />
+}
