@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto'
+
+import type { Locator, Page } from '@playwright/test'
+
+import { SIMULATOR_URL } from './environment'
+import { test as appTest } from './fixtures'
+
+interface WidgetFixtures {
+  /** The sample shop, on the simulator's origin, with the widget of the test's workspace. */
+  shopUrl: string
+  /** Sends the admin's message to the latest conversation, through the API. */
+  sendAgentMessage: (fields: Record<string, unknown>) => Promise<void>
+}
+
+export const test = appTest.extend<WidgetFixtures>({
+  shopUrl: async ({ adminApi }, provide) => {
+    const { id } = await (await adminApi.get('/workspace')).json()
+    await provide(`${SIMULATOR_URL}/shop?workspace_id=${id}`)
+  },
+
+  sendAgentMessage: async ({ adminApi }, provide) => {
+    await provide(async (fields) => {
+      const { items } = await (await adminApi.get('/conversations')).json()
+      const data = { id: randomUUID(), type: 'text', ...fields }
+      await adminApi.post(`/conversations/${items[0].id}/messages`, { data })
+    })
+  },
+})
+
+export function getLauncher(page: Page): Locator {
+  return page.getByRole('button', { name: /^Chat/ })
+}
+
+export function getStoredMessages(page: Page): Locator {
+  return page.getByRole('log').getByRole('article')
+}
+
+export async function openWidget(page: Page, shopUrl: string): Promise<void> {
+  await page.goto(shopUrl)
+  await getLauncher(page).click()
+}
+
+export async function submitVisitorText(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text)
+  await page.keyboard.press('Enter')
+}
+
+/** Returns when the server has stored the message. */
+export async function sendVisitorText(page: Page, text: string): Promise<void> {
+  await submitVisitorText(page, text)
+  await getStoredMessages(page).getByText(text, { exact: true }).waitFor()
+}
+
+export async function attachVisitorFile(
+  page: Page,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser')
+  await page.getByRole('button', { name: 'Attach a file' }).click()
+  await (await fileChooser).setFiles(file)
+}
+
+/** Draws a cup on a table, 800 × 600 pixels. */
+export async function drawPhoto(page: Page, name: string, mimeType = 'image/jpeg') {
+  const dataUrl = await page.evaluate((type) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 800, height: 600 })
+    const context = canvas.getContext('2d')!
+    context.fillStyle = '#d8c7b0'
+    context.fillRect(0, 0, 800, 600)
+    context.fillStyle = '#a98a68'
+    context.fillRect(0, 440, 800, 160)
+    context.fillStyle = '#3f3a36'
+    context.roundRect(290, 200, 220, 300, 28)
+    context.fill()
+    return canvas.toDataURL(type)
+  }, mimeType)
+  return { name, mimeType, buffer: Buffer.from(dataUrl.replace(/^.*,/, ''), 'base64') }
+}
