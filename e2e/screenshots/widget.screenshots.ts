@@ -76,11 +76,13 @@ test('widget agent replies', async ({ page, shopUrl, adminApi, sendAgentMessage 
 
   await getLauncher(page).click()
   await captureScreen(page, 'widget-conversation')
-  await captureDesktop(page, 'widget-desktop')
 
   await page.getByRole('button', { name: 'View photo' }).click()
   await page.getByRole('img', { name: 'cup.jpg' }).waitFor()
   await captureScreen(page, 'widget-viewer')
+
+  await page.keyboard.press('Escape')
+  await captureDesktop(page, 'widget-desktop')
 })
 
 test('widget long history', async ({ page, shopUrl, sendAgentMessage }) => {
@@ -103,7 +105,9 @@ test('widget failures', async ({ page, context, shopUrl }) => {
   await sendVisitorText(page, 'When are you open?')
   await page.getByText('Monday to Friday').waitFor()
   const details = { limit_name: 'widget_message', retry_after_seconds: 40 }
-  await page.route('**/widget/messages', (route) => route.fulfill({ status: 429, json: { details } }))
+  await page.route('**/widget/messages', (route) =>
+    route.fulfill({ status: 429, json: { details } }),
+  )
   await submitVisitorText(page, 'And on holidays?')
   await page.getByText('Too many messages').waitFor()
   await page.unrouteAll()

@@ -26,7 +26,7 @@ function createShadowRoot(): ShadowRoot {
 function mountWidget(serverUrl: URL, workspaceId: string): void {
   // A site builder can run the script tag twice.
   if (document.querySelector(HOST_TAG_NAME)) return
-  // Browsers ignore @font-face in a shadow root. The file is requested when the panel opens.
+  // Browsers ignore @font-face in a shadow root. The file is requested on first use.
   const fontSource = `url("${new URL('widget/geist.woff2', serverUrl)}")`
   document.fonts.add(
     new FontFace('Baton Geist', fontSource, { weight: '100 900', display: 'swap' }),

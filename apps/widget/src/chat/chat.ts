@@ -17,15 +17,16 @@ export class Chat {
   readonly config = signal<WidgetConfig | null>(null)
   readonly isConfigUnreachable = signal(false)
   readonly isScrolledToEnd = signal(true)
-  /** Null until the visitor sends a message. */
-  readonly token: Signal<string | null>
+  readonly hasSentMessage: Signal<boolean>
   readonly isCallbackDismissed: Signal<boolean>
   readonly isOpen: Signal<boolean>
   readonly draft: Signal<string>
+  private readonly token: Signal<string | null>
 
   constructor(serverUrl: URL, workspaceId: string) {
     const prefix = `baton:${workspaceId}`
     this.token = createStoredSignal<string | null>('localStorage', `${prefix}:token`, null)
+    this.hasSentMessage = createStoredSignal('localStorage', `${prefix}:sent`, false)
     this.isCallbackDismissed = createStoredSignal('localStorage', `${prefix}:callback`, false)
     this.isOpen = createStoredSignal('sessionStorage', `${prefix}:open`, false)
     this.draft = createStoredSignal('sessionStorage', `${prefix}:draft`, '')
@@ -33,34 +34,39 @@ export class Chat {
 
     this.api = new WidgetApi(serverUrl, workspaceId, this.token)
     this.history = new MessageHistory(this.api)
-    this.queue = new SendQueue(this.api, texts, (message) => this.history.addMessages([message]))
+    this.queue = new SendQueue(this.api, texts, (message) => {
+      this.history.addMessages([message])
+      this.hasSentMessage.value = true
+    })
   }
 
   start(): void {
-    // `subscribe` also calls its listener at once.
-    this.token.subscribe((token) => (token ? this.refreshHistory() : this.history.clear()))
-    this.synchronize()
+    void this.loadConfig()
+    void this.queue.resumeSending()
+    // Runs now, and when another tab sends the first message, before which there is no socket.
+    this.hasSentMessage.subscribe(() => this.refreshHistory())
+    this.token.subscribe((token) => {
+      if (!token) this.clearConversation()
+    })
+    // The next handoff offers a call again.
+    this.history.state.subscribe((state) => {
+      if (state?.is_callback_offered === false) this.isCallbackDismissed.value = false
+    })
     window.addEventListener('online', () => this.synchronize())
     document.addEventListener('visibilitychange', () => {
       if (!document.hidden) this.synchronize()
-    })
-    // This tab has no socket yet when another tab sends the first message.
-    this.queue.messages.subscribe(() => {
-      if (this.history.state.value?.last_message_id === null) this.refreshHistory()
     })
 
     const hasConversation = computed(() => this.history.messages.value.length > 0)
     effect(() => {
       const token = this.token.value
-      return token && hasConversation.value && isOnline.value ? this.connect(token) : undefined
+      return token && hasConversation.value && isOnline.value
+        ? this.connectSocket(token)
+        : undefined
     })
     effect(() => this.removeStoredMessagesFromQueue())
     effect(() => this.sendReceipt())
-    window.addEventListener('beforeunload', (event) => {
-      if (this.queue.attachments.value.some(({ failure }) => failure?.kind !== 'permanent')) {
-        event.preventDefault()
-      }
-    })
+    effect(() => this.guardUnsentAttachments())
   }
 
   /** Loads and sends whatever an interruption may have held up. */
@@ -100,7 +106,12 @@ export class Chat {
     if (this.token.value) void this.history.refresh()
   }
 
-  private connect(token: string): () => void {
+  private clearConversation(): void {
+    this.history.clear()
+    this.hasSentMessage.value = false
+  }
+
+  private connectSocket(token: string): () => void {
     return maintainConnection({
       openSocket: () => this.api.openSocket(token),
       onOpen: () => this.synchronize(),
@@ -121,6 +132,14 @@ export class Chat {
     for (const { clientId } of this.queue.messages.value) {
       if (storedClientIds.has(clientId)) this.queue.removeMessage(clientId)
     }
+  }
+
+  /** Asks before the page unloads, because queued files are not stored. */
+  private guardUnsentAttachments(): (() => void) | undefined {
+    if (this.queue.attachments.value.every(({ failure }) => failure?.kind === 'permanent')) return
+    const requestConfirmation = (event: Event) => event.preventDefault()
+    window.addEventListener('beforeunload', requestConfirmation)
+    return () => window.removeEventListener('beforeunload', requestConfirmation)
   }
 
   private sendReceipt(): void {

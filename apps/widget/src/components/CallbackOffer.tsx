@@ -33,7 +33,7 @@ export function CallbackOffer({ chat }: { chat: Chat }) {
           <Phone size={16} />
           Would you like a call?
         </h3>
-        <p className="hint">Leave your name and number, or just keep chatting here.</p>
+        <p className="hint">Leave your number, or keep chatting here.</p>
       </div>
       {step === 'form' ? (
         <ContactForm api={chat.api} onSaved={confirmSave} onCancel={() => setStep('offer')} />

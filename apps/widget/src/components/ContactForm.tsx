@@ -32,7 +32,7 @@ export function ContactForm({ api, onSaved, onCancel }: ContactFormProps) {
     } catch (error) {
       // The name input enforces the server's only rule for names, its length.
       if (!(error instanceof ApiError && error.status === 422)) throw error
-      setPhoneError('Enter the full number with its country code, like +44 7700 900123.')
+      setPhoneError('Enter the full number with its country code, like +447700900123.')
     }
   }
 

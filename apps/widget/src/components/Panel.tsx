@@ -14,8 +14,13 @@ interface PanelProps {
 
 /** Modal when it fills the screen; otherwise the page stays usable beside it. */
 function openDialog(dialog: HTMLDialogElement, isModal: boolean, shouldTakeFocus: boolean): void {
+  // An open dialog cannot switch between modal and non-modal, and would cover an open viewer.
+  dialog.querySelector('dialog')?.close()
+  dialog.close()
   if (isModal) {
     dialog.showModal()
+    // Focusing the text field would cover the conversation with the keyboard.
+    dialog.focus()
     return
   }
   dialog.open = true
@@ -31,19 +36,21 @@ export function Panel({ chat, shouldTakeFocus, onClose }: PanelProps) {
     if (dialogRef.current) openDialog(dialogRef.current, isFullScreen, shouldTakeFocus)
   }, [isFullScreen, shouldTakeFocus])
 
+  function handleClose(): void {
+    if (!dialogRef.current?.open) onClose()
+  }
+
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key === 'Escape' && !event.isComposing) dialogRef.current?.close()
   }
 
   return (
     <dialog
-      // An open dialog cannot switch between modal and non-modal.
-      key={String(isFullScreen)}
       ref={dialogRef}
       className={isFullScreen ? 'panel full-screen' : 'panel'}
       style={isFullScreen ? visibleArea.value : undefined}
       aria-label={config ? `Chat with ${config.name}` : 'Chat'}
-      onClose={onClose}
+      onClose={handleClose}
       onKeyDown={handleKeyDown}
     >
       <div className="header">

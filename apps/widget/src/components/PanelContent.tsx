@@ -4,10 +4,10 @@ import type { Chat } from '../chat/chat'
 import { isOnline } from '../lib/browser-state'
 import { MessageList } from './MessageList'
 
-function getConnectionNotice({ token, history }: Chat): string | null {
+function getConnectionNotice({ history }: Chat): string | null {
   if (!isOnline.value) return 'You’re offline. We’ll catch up when you’re back.'
   const failure = history.refreshFailure.value
-  if (!failure || !token.value || !history.state.value) return null
+  if (!failure || !history.state.value) return null
   return failure.kind === 'outage' ? 'Reconnecting…' : failure.text
 }
 
@@ -35,7 +35,7 @@ function Conversation({ chat }: { chat: Chat }) {
   if (messages.value.length > 0 || chat.queue.messages.value.length > 0) {
     return <MessageList chat={chat} businessName={config.name} />
   }
-  if (chat.token.value && !state.value) {
+  if (chat.hasSentMessage.value && !state.value) {
     if (refreshFailure.value) {
       return <LoadFailure text={refreshFailure.value.text} onRetry={retryLoad} />
     }

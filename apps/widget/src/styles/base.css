@@ -70,6 +70,9 @@ svg {
 b {
   font-weight: 500;
 }
+strong {
+  font-weight: 600;
+}
 a {
   color: inherit;
 }

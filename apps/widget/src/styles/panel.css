@@ -41,6 +41,7 @@ dialog {
 }
 dialog[open] {
   display: flex;
+  outline: 0;
 }
 .panel {
   z-index: 2147483000;
@@ -126,6 +127,7 @@ h2 {
   padding: 24px;
   overflow-y: auto;
   text-align: center;
+  text-wrap: balance;
 }
 .empty-state h3 {
   font-size: 20px;
