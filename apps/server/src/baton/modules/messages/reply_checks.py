@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from baton.core.errors import NotFoundError
 from baton.models.conversation import Conversation
 from baton.models.member import Member
 from baton.models.message import INTERNAL_MESSAGE_TYPES, DeliveryStatus, Message, MessageSender
@@ -16,11 +17,9 @@ def require_quotable_message(
     session: Session, conversation: Conversation, quoted_message_id: UUID
 ) -> None:
     message = session.get(Message, quoted_message_id)
-    if (
-        message is None
-        or message.conversation_id != conversation.id
-        or message.type in INTERNAL_MESSAGE_TYPES
-    ):
+    if message is None or message.workspace_id != conversation.workspace_id:
+        raise NotFoundError(f"quoted_message_id={quoted_message_id} does not exist")
+    if message.conversation_id != conversation.id or message.type in INTERNAL_MESSAGE_TYPES:
         raise InvalidQuoteError(
             f"quoted_message_id={quoted_message_id} is not a message that the customer of "
             f"conversation_id={conversation.id} can see"
