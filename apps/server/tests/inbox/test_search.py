@@ -110,6 +110,17 @@ def test_two_letter_term_continues_after_scan_limit(
     assert (page["items"], later_names) == ([], ["Ana"])
 
 
+def test_term_with_too_many_index_matches_loses_no_result(
+    monkeypatch, store_searchable_conversation, list_contact_names
+):
+    monkeypatch.setattr(search, "MAX_INDEX_MATCH_COUNT", 1)
+    store_searchable_conversation("Ana", "A refund please", age_minutes=1)
+    store_searchable_conversation("Ben", "A refund please", age_minutes=2)
+    store_searchable_conversation("Cai", "A refund please", age_minutes=3)
+
+    assert list_contact_names(search_query="refund") == ["Ana", "Ben", "Cai"]
+
+
 def test_result_names_newest_matching_message(agent_api, receive_text):
     receive_text("A refund please")
     conversation_id = receive_text("Where is my refund?")

@@ -16,6 +16,7 @@ export interface ListRowProps {
   value?: string
   icon?: LucideIcon
   color?: ColorName
+  iconColor?: ColorName
   leading?: ReactNode
   trailing?: ReactNode
   /** Shows that the row opens another screen. */
@@ -33,6 +34,7 @@ export function ListRow({
   value,
   icon,
   color,
+  iconColor = color,
   leading,
   trailing,
   hasChevron,
@@ -45,7 +47,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={color ?? 'textSecondary'} />}
+      {icon && <Icon icon={icon} color={iconColor ?? 'textSecondary'} />}
       <View style={styles.labels}>
         <Text
           variant={leading ? 'rowTitle' : 'body'}

@@ -1,6 +1,5 @@
 import type { ConversationPeriodResponse } from '@/api/generated'
 import { SOURCE_APPEARANCES, STATUS_APPEARANCES } from '@/components/common/conversation-appearance'
-import { Icon } from '@/components/ui/Icon'
 import { ListRow } from '@/components/ui/ListRow'
 import { Tag } from '@/components/ui/Tag'
 import { useClockValue } from '@/lib/clock'
@@ -18,7 +17,8 @@ export function PeriodRow({ period, onPress }: PeriodRowProps) {
     <ListRow
       title={period.first_message_preview || 'No messages'}
       subtitle={day}
-      leading={<Icon icon={source.icon} color={source.color} />}
+      icon={source.icon}
+      iconColor={source.color}
       trailing={<Tag {...STATUS_APPEARANCES[period.status]} />}
       onPress={onPress}
     />

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import Hand from 'lucide-react-native/icons/hand'
-import { memo } from 'react'
+import { memo, useRef } from 'react'
 
 import type { InboxConversation } from '@/api/generated'
 import { useSendQueueStore } from '@/features/send-queue/send-queue-store'
@@ -23,6 +23,7 @@ export const ConversationRowContainer = memo(function ConversationRowContainer({
   onClaim,
   onClose,
 }: ConversationRowContainerProps) {
+  const isSwiping = useRef(false)
   const hasFailedQueueEntry = useSendQueueStore((state) =>
     state.entries.some((entry) => entry.conversationId === conversation.id && entry.failureCode),
   )
@@ -42,8 +43,18 @@ export const ConversationRowContainer = memo(function ConversationRowContainer({
   const leftAction = isClosed || conversation.assignee_member_id === memberId ? null : claimAction
   const rightAction = isClosed ? null : closeAction
 
+  function setIsSwiping(value: boolean): void {
+    isSwiping.current = value
+  }
+
+  function openConversation(): void {
+    // The release that ends a swipe can also be reported as a press.
+    if (isSwiping.current) return
+    onOpen(conversation.id, conversation.search_match?.message_id ?? undefined)
+  }
+
   return (
-    <SwipeableRow leftAction={leftAction} rightAction={rightAction}>
+    <SwipeableRow leftAction={leftAction} rightAction={rightAction} onSwipingChange={setIsSwiping}>
       <ConversationRow
         conversation={
           hasFailedQueueEntry ? { ...conversation, has_failed_delivery: true } : conversation
@@ -51,7 +62,7 @@ export const ConversationRowContainer = memo(function ConversationRowContainer({
         memberId={memberId}
         isWaitTimeShown={isWaitTimeShown}
         actions={[leftAction, rightAction].filter((action) => action !== null)}
-        onPress={() => onOpen(conversation.id, conversation.search_match?.message_id ?? undefined)}
+        onPress={openConversation}
       />
     </SwipeableRow>
   )

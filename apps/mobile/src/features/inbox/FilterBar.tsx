@@ -91,6 +91,6 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  chips: { gap: 6, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  chips: { gap: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.sm },
   clearButton: { paddingRight: spacing.xs },
 })

@@ -27,6 +27,7 @@ interface SwipeableRowProps extends PropsWithChildren {
   /** Revealed and triggered by a swipe to the right. */
   leftAction: SwipeAction | null
   rightAction: SwipeAction | null
+  onSwipingChange: (isSwiping: boolean) => void
 }
 
 function ActionPanel({ label, icon, color }: SwipeAction) {
@@ -42,7 +43,12 @@ function ActionPanel({ label, icon, color }: SwipeAction) {
 }
 
 /** Runs an action on release. The row never stays open, so a recycled row has no stale offset. */
-export function SwipeableRow({ leftAction, rightAction, children }: SwipeableRowProps) {
+export function SwipeableRow({
+  leftAction,
+  rightAction,
+  onSwipingChange,
+  children,
+}: SwipeableRowProps) {
   const swipeable = useRef<SwipeableMethods>(null)
 
   function triggerAction(direction: SwipeDirection): void {
@@ -63,7 +69,9 @@ export function SwipeableRow({ leftAction, rightAction, children }: SwipeableRow
       animationOptions={springConfig}
       renderLeftActions={() => leftAction && <ActionPanel {...leftAction} />}
       renderRightActions={() => rightAction && <ActionPanel {...rightAction} />}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={triggerAction}
+      onSwipeableClose={() => onSwipingChange(false)}
     >
       {children}
     </Swipeable>

@@ -1,10 +1,38 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { onlineManager } from '@tanstack/react-query'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 
 import type { ConversationResponse } from '@/api/generated'
+import { hideToast } from '@/components/ui/toast-store'
+import { enqueueMessage } from '@/features/send-queue/send-queue-store'
 import { buildConversation, buildPage } from '@/testing/fixtures'
-import { renderApp } from '@/testing/render-app'
-import { stubApi } from '@/testing/stub-api'
+import { receiveEvent, renderApp } from '@/testing/render-app'
+import { CONVERSATION_PATH } from '@/testing/render-conversation'
+import { createErrorResponse, stubApi } from '@/testing/stub-api'
+
+import * as conversationSummary from './conversation-summary'
+
+const priya = buildConversation()
+const ben = buildConversation({
+  id: 'conversation-ben',
+  source: 'web',
+  contact: { id: 'contact-ben', name: 'Ben Ashdown', phone: null },
+})
+
+async function renderInbox(handlers: Parameters<typeof stubApi>[0] = {}) {
+  const requests = stubApi({ 'GET /conversations': () => buildPage([ben, priya]), ...handlers })
+  await renderApp('/')
+  await screen.findByText('Priya Nair')
+  return requests
+}
+
+function runRowAction(actionName: string): void {
+  fireEvent(screen.getByLabelText(/^Priya Nair,/), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  })
+}
+
+afterEach(hideToast)
 
 it('shows the empty state', async () => {
   stubApi({ 'GET /conversations': () => buildPage([]) })
@@ -37,4 +65,108 @@ it.each<[Partial<ConversationResponse>, string]>([
   await renderApp('/')
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+it('marks a row whose queued message failed', async () => {
+  await renderInbox({
+    [`POST ${CONVERSATION_PATH}/messages`]: () => createErrorResponse(409, 'window_closed'),
+  })
+
+  act(() => enqueueMessage(priya.id, { type: 'text', body: 'Hello' }))
+
+  expect(await screen.findByLabelText(/^Priya Nair,.*message not sent/)).toBeOnTheScreen()
+})
+
+it('renders one row for a new message', async () => {
+  await renderInbox()
+  const describeRow = jest.spyOn(conversationSummary, 'describeConversation')
+
+  const conversation = buildConversation({ last_preview: 'Any news?' })
+  receiveEvent({ type: 'conversation.updated', conversation })
+  await screen.findByText('Any news?')
+
+  expect(describeRow.mock.calls.map(([{ id }]) => id)).toEqual([priya.id])
+})
+
+it('makes one request, for the counts, after a burst of events', async () => {
+  await renderInbox()
+  const requests = stubApi({
+    'GET /inbox/counts': () => ({ unread_conversation_count: 2, awaiting_reply_count: 1 }),
+  })
+
+  receiveEvent({ type: 'conversation.updated', conversation: priya })
+  receiveEvent({ type: 'conversation.updated', conversation: ben })
+  await screen.findByLabelText('Inbox, 2 unread')
+
+  expect(requests.map(({ route }) => route)).toEqual(['GET /inbox/counts'])
+})
+
+it('searches once after typing pauses', async () => {
+  await renderInbox()
+  const requests = stubApi({ 'GET /conversations': () => buildPage([]) })
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'mu')
+  fireEvent.changeText(screen.getByLabelText('Search'), 'mug ')
+  await screen.findByText(/No results for “mug”/)
+
+  expect(requests.map(({ query }) => query)).toEqual([{ search_query: 'mug' }])
+})
+
+it('continues a search after an empty page', async () => {
+  await renderInbox()
+  const match = { field: 'message', snippet: { prefix: 'Size ', match: 'XL', suffix: '' } }
+  stubApi({
+    'GET /conversations': jest
+      .fn()
+      .mockReturnValueOnce(buildPage([], 'second-page'))
+      .mockReturnValueOnce(buildPage([], 'third-page'))
+      .mockReturnValueOnce(buildPage([{ ...priya, search_match: match }])),
+  })
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'xl')
+
+  expect(await screen.findByTestId('search-highlight')).toHaveTextContent('XL')
+})
+
+it('filters the saved chats while offline', async () => {
+  await renderInbox()
+  act(() => onlineManager.setOnline(false))
+
+  fireEvent.press(screen.getByLabelText('Source filter'))
+  fireEvent.press(screen.getByRole('radio', { name: 'Web' }))
+
+  expect(await screen.findByText('Ben Ashdown')).toBeOnTheScreen()
+  expect(screen.queryByText('Priya Nair')).toBeNull()
+})
+
+it('reports a close that an unseen message prevented', async () => {
+  await renderInbox({
+    [`PATCH ${CONVERSATION_PATH}`]: () => createErrorResponse(409, 'unseen_customer_message'),
+  })
+
+  runRowAction('Close')
+
+  expect(await screen.findByText('Not closed. The customer just wrote again.')).toBeOnTheScreen()
+})
+
+it('returns a chat to the colleague who held it on Undo', async () => {
+  const holder = { assignee_member_id: 'member-jonas', assignee_name: 'Jonas Lind' }
+  const handleAssign = jest.fn().mockReturnValue(priya)
+  await renderInbox({
+    [`POST ${CONVERSATION_PATH}/claim`]: jest
+      .fn()
+      .mockReturnValueOnce(createErrorResponse(409, 'already_claimed', holder))
+      .mockReturnValueOnce(priya),
+    [`POST ${CONVERSATION_PATH}/assign`]: handleAssign,
+  })
+
+  runRowAction('Claim')
+  fireEvent.press(await screen.findByText('Take it anyway'))
+  fireEvent.press(await screen.findByText('Undo'))
+
+  await waitFor(() =>
+    expect(handleAssign).toHaveBeenCalledWith(
+      expect.objectContaining({ body: { member_id: 'member-jonas' } }),
+    ),
+  )
 })

@@ -11,6 +11,8 @@ from baton.models.message import MessageSender
 from baton.models.workspace import Workspace
 
 REPLY_WINDOW = timedelta(hours=24)
+# As trailing index columns, they let a filter with few matches skip rows without reading the table.
+FILTER_COLUMNS = ("source", "mode")
 
 
 class ConversationSource(StrEnum):
@@ -33,20 +35,32 @@ class Conversation(Base):
     __tablename__ = "conversation"
     __table_args__ = (
         UniqueConstraint("contact_id", "source"),
-        Index("ix_conversation_inbox", "workspace_id", "last_message_at", "id"),
-        Index("ix_conversation_status", "workspace_id", "status", "last_message_at", "id"),
+        Index("ix_conversation_inbox", "workspace_id", "last_message_at", "id", *FILTER_COLUMNS),
+        Index(
+            "ix_conversation_status",
+            "workspace_id",
+            "status",
+            "last_message_at",
+            "id",
+            *FILTER_COLUMNS,
+        ),
         Index(
             "ix_conversation_assignee",
             "workspace_id",
             "assignee_member_id",
             "last_message_at",
             "id",
+            "status",
+            *FILTER_COLUMNS,
         ),
         Index(
             "ix_conversation_awaiting_reply",
             "workspace_id",
             "awaiting_reply_since",
             "id",
+            "assignee_member_id",
+            "status",
+            *FILTER_COLUMNS,
             postgresql_where=text("awaiting_reply_since IS NOT NULL"),
         ),
     )

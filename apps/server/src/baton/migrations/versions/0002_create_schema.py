@@ -382,26 +382,34 @@ def upgrade() -> None:
     op.create_index(
         "ix_conversation_assignee",
         "conversation",
-        ["workspace_id", "assignee_member_id", "last_message_at", "id"],
+        ["workspace_id", "assignee_member_id", "last_message_at", "id", "status", "source", "mode"],
         unique=False,
     )
     op.create_index(
         "ix_conversation_awaiting_reply",
         "conversation",
-        ["workspace_id", "awaiting_reply_since", "id"],
+        [
+            "workspace_id",
+            "awaiting_reply_since",
+            "id",
+            "assignee_member_id",
+            "status",
+            "source",
+            "mode",
+        ],
         unique=False,
         postgresql_where=sa.text("awaiting_reply_since IS NOT NULL"),
     )
     op.create_index(
         "ix_conversation_inbox",
         "conversation",
-        ["workspace_id", "last_message_at", "id"],
+        ["workspace_id", "last_message_at", "id", "source", "mode"],
         unique=False,
     )
     op.create_index(
         "ix_conversation_status",
         "conversation",
-        ["workspace_id", "status", "last_message_at", "id"],
+        ["workspace_id", "status", "last_message_at", "id", "source", "mode"],
         unique=False,
     )
     op.create_table(
