@@ -1,8 +1,8 @@
 import { getBubbles, getConversationRow, sendReply } from './support/app'
 import { expect } from './support/fixtures'
+import { attachFile, confirmAttachment, MEGABYTE, readSampleFile } from './support/media'
 import {
   attachVisitorFile,
-  drawPhoto,
   getLauncher,
   getStoredMessages,
   openWidget,
@@ -11,7 +11,56 @@ import {
   test,
 } from './support/widget'
 
+const THUMBNAIL_WIDTH = 720
 const MARKUP = '<img src=x onerror="alert(1)"><b>bold</b>'
+
+test('a visitor gets an answer, then an agent, and keeps the chat after a reload', async ({
+  page,
+  shopUrl,
+  openApp,
+}) => {
+  const app = await openApp('agent')
+  await openWidget(page, shopUrl)
+
+  await test.step('the assistant answers', async () => {
+    await sendVisitorText(page, 'When are you open?')
+    await expect(getStoredMessages(page).last()).toContainText('Monday to Friday')
+  })
+
+  await test.step('the visitor leaves details at the handoff', async () => {
+    await sendVisitorText(page, 'Can I talk to a person?')
+    await page.getByRole('button', { name: 'Leave details' }).click()
+    await page.getByLabel('Name').fill('Ana Silva')
+    await page.getByLabel('Phone number').fill('+44 7700 900321')
+    await page.getByRole('button', { name: 'Save' }).click()
+    await expect(getConversationRow(app, 'Ana Silva')).toHaveAccessibleName(/Human, unassigned/)
+  })
+
+  await test.step('the agent takes over by replying', async () => {
+    await getConversationRow(app, 'Ana Silva').click()
+    await sendReply(app, 'Hi Ana, how can I help?')
+    await expect(app.getByText(/took over/)).toBeVisible()
+    await expect(getBubbles(app, 'agent').getByRole('img', { name: 'Read' })).toBeVisible()
+  })
+
+  await test.step('each side sends a photo', async () => {
+    await attachVisitorFile(page, readSampleFile('photo.jpg', 9 * MEGABYTE))
+    await page.getByRole('button', { name: 'Send', exact: true }).click()
+    const visitorPhoto = getBubbles(app, 'customer').locator('img')
+    await expect(visitorPhoto).toHaveJSProperty('naturalWidth', THUMBNAIL_WIDTH)
+    await attachFile(app, 'Gallery', readSampleFile('photo.jpg'))
+    await confirmAttachment(app)
+    const agentPhoto = getStoredMessages(page).filter({ hasText: 'Jonas' }).locator('img')
+    await expect(agentPhoto).toHaveJSProperty('naturalWidth', THUMBNAIL_WIDTH)
+  })
+
+  await test.step('the history survives a reload', async () => {
+    const expectedTexts = await getStoredMessages(page).allTextContents()
+    await page.reload()
+    await expect(getStoredMessages(page)).toHaveText(expectedTexts)
+    await expect(getStoredMessages(page).locator('img')).toHaveCount(2)
+  })
+})
 
 test('markup typed by either side shows as text', async ({ page, shopUrl, openApp, simulator }) => {
   await simulator.put('/assistant', { data: { mode: 'handoff' } })
@@ -102,6 +151,7 @@ test.describe('without the assistant', () => {
     await page.emulateMedia({ reducedMotion: 'reduce' })
     await openWidget(page, shopUrl)
     await sendVisitorText(page, 'Hello')
+    await page.getByText('Would you like a call?').waitFor()
     const expectedImage = await page.screenshot()
 
     await page.addStyleTag({

@@ -59,20 +59,3 @@ export async function attachVisitorFile(
   await page.getByRole('button', { name: 'Attach a file' }).click()
   await (await fileChooser).setFiles(file)
 }
-
-/** Draws a cup on a table, 800 × 600 pixels. */
-export async function drawPhoto(page: Page, name: string, mimeType = 'image/jpeg') {
-  const dataUrl = await page.evaluate((type) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 800, height: 600 })
-    const context = canvas.getContext('2d')!
-    context.fillStyle = '#d8c7b0'
-    context.fillRect(0, 0, 800, 600)
-    context.fillStyle = '#a98a68'
-    context.fillRect(0, 440, 800, 160)
-    context.fillStyle = '#3f3a36'
-    context.roundRect(290, 200, 220, 300, 28)
-    context.fill()
-    return canvas.toDataURL(type)
-  }, mimeType)
-  return { name, mimeType, buffer: Buffer.from(dataUrl.replace(/^.*,/, ''), 'base64') }
-}

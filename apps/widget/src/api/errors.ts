@@ -2,6 +2,8 @@ import type { ErrorResponse } from './generated'
 
 /** The server answered with an error status. Other failures mean that no response arrived. */
 export class ApiError extends Error {
+  readonly name = 'ApiError'
+
   constructor(
     readonly status: number,
     readonly body: Partial<ErrorResponse>,

@@ -100,7 +100,9 @@ def load_conversation_state(session: Session, visitor: Visitor) -> VisitorConver
 
 def load_agent_first_names(session: Session, messages: Sequence[Message]) -> dict[UUID | None, str]:
     member_ids = {message.member_id for message in messages if message.member_id}
-    members = session.scalars(select(Member).where(Member.id.in_(member_ids))) if member_ids else []
+    if not member_ids:
+        return {}
+    members = session.scalars(select(Member).where(Member.id.in_(member_ids)))
     # A member can enter an email address as their display name.
     return {
         member.id: member.display_name.partition(" ")[0]
