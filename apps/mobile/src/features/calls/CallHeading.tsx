@@ -7,7 +7,14 @@ import { Text } from '@/components/ui/Text'
 import { formatPhone } from '@/lib/format/phones'
 import { spacing } from '@/theme/tokens'
 
-export function CallHeading({ contact, title }: { contact: ContactSummary; title: string }) {
+interface CallHeadingProps {
+  contact: ContactSummary
+  title: string
+  /** The number that `title` refers to. */
+  phone: string | null
+}
+
+export function CallHeading({ contact, title, phone }: CallHeadingProps) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title)
   }, [title])
@@ -18,9 +25,9 @@ export function CallHeading({ contact, title }: { contact: ContactSummary; title
       <Text role="heading" variant="sheetTitle" isCentered style={styles.title}>
         {title}
       </Text>
-      {contact.phone && (
+      {phone && (
         <Text color="textSecondary" isCentered>
-          {formatPhone(contact.phone)}
+          {formatPhone(phone)}
         </Text>
       )}
     </View>

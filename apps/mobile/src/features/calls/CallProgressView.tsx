@@ -12,6 +12,7 @@ import { CallSteps } from './CallSteps'
 
 interface CallProgressViewProps {
   contact: ContactSummary
+  callbackPhone: string | null
   /** Undefined until the server has accepted the call. */
   call: CallResponse | undefined
   isOnline: boolean
@@ -23,6 +24,7 @@ interface CallProgressViewProps {
 
 export function CallProgressView({
   contact,
+  callbackPhone,
   call,
   isOnline,
   isEnding,
@@ -31,11 +33,11 @@ export function CallProgressView({
   onClose,
 }: CallProgressViewProps) {
   const firstName = getFirstName(contact.name)
-  const title = formatCallTitle(call?.state ?? 'dialing_agent', firstName)
+  const state = call?.state ?? 'dialing_agent'
   const isCancelled = call?.failure === 'cancelled'
   return (
     <>
-      <CallHeading contact={contact} title={isCancelled ? 'Call cancelled' : title} />
+      <CallHeading contact={contact} title={isCancelled ? 'Call cancelled' : formatCallTitle(state, firstName)} phone={state === 'dialing_agent' ? callbackPhone : contact.phone} />
       {!isCancelled && <CallSteps call={call} firstName={firstName} />}
       {call?.ended_at ? (
         <Button label="Done" onPress={onClose} />

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { ApiError, getErrorCode, getErrorMessage } from '@/api/errors'
 import type { ContactSummary } from '@/api/generated'
 import { endCallMutation } from '@/api/generated/@tanstack/react-query.gen'
+import { useAccount } from '@/features/session/account-context'
 import { useIsOnline } from '@/lib/connectivity'
 import { getFirstName } from '@/lib/format/names'
 import { openConversation } from '@/lib/navigation'
@@ -29,6 +30,7 @@ export function CallSheetContent({
   onRetry,
   onClose,
 }: CallSheetContentProps) {
+  const { member } = useAccount()
   const isOnline = useIsOnline()
   const { data: call } = useQuery({
     ...getCallQuery(callId ?? ''),
@@ -62,6 +64,7 @@ export function CallSheetContent({
   return (
     <CallProgressView
       contact={contact}
+      callbackPhone={member.callback_phone}
       call={call}
       isOnline={isOnline}
       isEnding={endMutation.isPending}

@@ -38,5 +38,3 @@ export function describeStartError(error: unknown): string {
     contact_phone_missing: 'This contact has no phone number.',
   })
 }
-
-/** Formats a duration as minutes and seconds: "2:05". */

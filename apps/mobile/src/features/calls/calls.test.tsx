@@ -62,6 +62,12 @@ it('disables the phone icon when calling is not configured', async () => {
   expect(await screen.findByRole('button', { name: 'Call: Not set up' })).toBeDisabled()
 })
 
+it('shows the callback phone while it rings', async () => {
+  await startCall()
+
+  expect(screen.getByText('+44 7700 900456')).toBeOnTheScreen()
+})
+
 it.each([
   ['agent_no_answer', 'You did not answer, so Priya was not called.'],
   ['customer_no_answer', 'Priya did not answer.'],
