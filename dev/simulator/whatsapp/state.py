@@ -9,6 +9,7 @@ from fastapi import Depends, Request
 from dev.simulator.whatsapp import account, webhooks
 from dev.simulator.whatsapp.media_store import MediaStore
 from dev.simulator.whatsapp.sample_templates import build_sample_templates
+from dev.simulator.whatsapp.template_rules import render_template_text
 
 REPLY_WINDOW_SECONDS = 24 * 60 * 60
 
@@ -91,6 +92,8 @@ class FakeWhatsApp:
         message = AcceptedMessage(webhooks.generate_message_id(), phone_number_id, body)
         self.accepted_messages.append(message)
         wa_id = convert_phone_to_wa_id(body.get("to", ""))
+        if "template" in body:
+            body = body | {"text": {"body": render_template_text(self.templates, body["template"])}}
         self.transcript.append(TranscriptEntry(message.id, wa_id, is_inbound=False, content=body))
         return message
 

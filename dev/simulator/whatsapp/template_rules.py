@@ -1,4 +1,4 @@
-"""The checks that the Cloud API applies to a template send."""
+"""Checks and renders a template send. `send` is the `template` object of the request."""
 
 import re
 from typing import Any
@@ -10,20 +10,32 @@ TEMPLATE_NOT_FOUND_CODE = 132001
 INVALID_PARAMETER_TEXT_CODE = 132018
 
 
+def select_matching_templates(
+    templates: list[dict[str, Any]], send: dict[str, Any]
+) -> list[dict[str, Any]]:
+    key = (send["name"], send["language"]["code"], "APPROVED")
+    return [item for item in templates if (item["name"], item["language"], item["status"]) == key]
+
+
 def find_template_error_code(templates: list[dict[str, Any]], send: dict[str, Any]) -> int | None:
-    """`send` is the `template` object of a send request."""
-    approved_templates = {
-        (item["name"], item["language"]): item for item in templates if item["status"] == "APPROVED"
-    }
-    template = approved_templates.get((send["name"], send["language"]["code"]))
-    if template is None:
+    matching_templates = select_matching_templates(templates, send)
+    if not matching_templates:
         return TEMPLATE_NOT_FOUND_CODE
-    if list_sent_parameters(send) != list_expected_parameters(template):
+    values = index_sent_values(send)
+    if values.keys() != list_expected_parameters(matching_templates[0]):
         return PARAMETER_MISMATCH_CODE
-    values = [item[item["type"]] for part in send["components"] for item in part["parameters"]]
-    if any(not value or INVALID_WHITESPACE_PATTERN.search(value) for value in values):
+    if any(not value or INVALID_WHITESPACE_PATTERN.search(value) for value in values.values()):
         return INVALID_PARAMETER_TEXT_CODE
     return None
+
+
+def render_template_text(templates: list[dict[str, Any]], send: dict[str, Any]) -> str:
+    [template] = select_matching_templates(templates, send)
+    texts = {part["type"].lower(): part.get("text", "") for part in template["components"]}
+    for (key, name), value in index_sent_values(send).items():
+        if key in texts:
+            texts[key] = texts[key].replace("{{" + name + "}}", value)
+    return "\n".join(filter(None, texts.values()))
 
 
 def list_expected_parameters(template: dict[str, Any]) -> set[tuple[str, str]]:
@@ -37,9 +49,10 @@ def list_expected_parameters(template: dict[str, Any]) -> set[tuple[str, str]]:
     }
 
 
-def list_sent_parameters(send: dict[str, Any]) -> set[tuple[str, str]]:
-    return {
-        (part.get("index", part["type"]), parameter.get("parameter_name", str(position)))
-        for part in send["components"]
-        for position, parameter in enumerate(part["parameters"], start=1)
-    }
+def index_sent_values(send: dict[str, Any]) -> dict[tuple[str, str], str]:
+    values = {}
+    for part in send["components"]:
+        for position, parameter in enumerate(part["parameters"], start=1):
+            name = parameter.get("parameter_name", str(position))
+            values[part.get("index", part["type"]), name] = parameter[parameter["type"]]
+    return values
