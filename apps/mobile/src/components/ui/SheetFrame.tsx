@@ -106,7 +106,7 @@ export function SheetFrame({
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  fullHeight: { flex: 1 },
+  fullHeight: { flexGrow: 1 },
   header: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

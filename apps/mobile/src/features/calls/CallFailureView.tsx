@@ -22,7 +22,11 @@ export function CallFailureView({ contact, reason, action, onClose }: CallFailur
   const { getTint } = useTheme()
   return (
     <>
-      <CallHeading contact={contact} title={formatCallTitle('failed', contact.name)} phone={contact.phone} />
+      <CallHeading
+        contact={contact}
+        title={formatCallTitle('failed', contact.name)}
+        phone={contact.phone}
+      />
       <View style={[styles.card, { backgroundColor: getTint('error') }]}>
         <Icon icon={CircleAlert} color="error" />
         <Text role="alert" color="error" style={styles.reason}>

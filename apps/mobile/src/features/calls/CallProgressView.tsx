@@ -37,7 +37,11 @@ export function CallProgressView({
   const isCancelled = call?.failure === 'cancelled'
   return (
     <>
-      <CallHeading contact={contact} title={isCancelled ? 'Call cancelled' : formatCallTitle(state, firstName)} phone={state === 'dialing_agent' ? callbackPhone : contact.phone} />
+      <CallHeading
+        contact={contact}
+        title={isCancelled ? 'Call cancelled' : formatCallTitle(state, firstName)}
+        phone={state === 'dialing_agent' ? callbackPhone : contact.phone}
+      />
       {!isCancelled && <CallSteps call={call} firstName={firstName} />}
       {call?.ended_at ? (
         <Button label="Done" onPress={onClose} />

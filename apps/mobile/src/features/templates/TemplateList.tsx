@@ -9,7 +9,10 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { filterTemplates, type TemplateFilter } from './template-filter'
 import { TemplateRow } from './TemplateRow'
 
-const NO_MATCH_STATE = { icon: SearchX, message: 'No templates match. Try another word or language.' }
+const NO_MATCH_STATE = {
+  icon: SearchX,
+  message: 'No templates match. Try another word or language.',
+}
 const NO_TEMPLATES_STATE = {
   icon: LayoutTemplate,
   message: 'No approved templates yet. Create one in WhatsApp Manager, then refresh.',
