@@ -20,6 +20,7 @@ def build_media_conversation(settings: Settings, team: Team) -> SampleConversati
         with stage_media_files(settings, storage_key) as files:
             copyfile(SAMPLE_DIRECTORY / name, files.content_path)
             process_downloaded_file(media, files, message_type)
+        # Without an id it would count as an upload, and audio is not an upload format.
         media.provider_media_id = f"sample-{name}"
         return {"type": message_type, "media": media}
 

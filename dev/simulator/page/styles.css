@@ -120,3 +120,6 @@ form + label {
 [role='alert'] {
   color: light-dark(#c81e1e, #f87171);
 }
+input[type='file'] {
+  padding-top: 10px;
+}

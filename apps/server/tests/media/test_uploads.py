@@ -1,4 +1,5 @@
 import asyncio
+import struct
 from io import BytesIO
 from unittest.mock import AsyncMock
 from zipfile import ZipFile
@@ -26,6 +27,7 @@ def get_error(response):
     [
         ("photo.jpg", {"mime": "image/jpeg", "width": 1280, "height": 960}),
         ("video.mp4", {"mime": "video/mp4", "width": 480, "height": 360, "duration_s": 3}),
+        ("spreadsheet.xls", {"mime": "application/vnd.ms-excel"}),
         ("document.pdf", {"mime": "application/pdf", "width": None, "duration_s": None}),
     ],
 )
@@ -132,6 +134,17 @@ def test_dimensions_follow_the_exif_orientation(upload_file, encode_image):
     media = upload_file("portrait.jpg", encode_image("JPEG", (40, 30), exif=exif)).json()
 
     assert (media["width"], media["height"]) == (30, 40)
+
+
+def test_video_dimensions_follow_its_rotation(upload_file, read_sample_file):
+    content = bytearray(read_sample_file("video.mp4"))
+    quarter_turn_matrix = (0, 1 << 16, 0, -1 << 16, 0, 0, 0, 0, 1 << 30)
+    matrix_offset = content.index(b"tkhd") + 44
+    struct.pack_into(">9i", content, matrix_offset, *quarter_turn_matrix)
+
+    media = upload_file("portrait.mp4", bytes(content)).json()
+
+    assert (media["width"], media["height"]) == (360, 480)
 
 
 @pytest.mark.parametrize(

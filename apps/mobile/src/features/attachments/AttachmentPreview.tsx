@@ -20,11 +20,14 @@ function VideoPreview({ uri }: { uri: string }) {
 
 export function AttachmentPreview({ attachment }: { attachment: Attachment }) {
   const { colors } = useTheme()
-  const windowHeight = useWindowDimensions().height
+  const windowSize = useWindowDimensions()
   const heightFraction = useKeyboardState((keyboard) =>
     keyboard.isVisible ? WINDOW_HEIGHT_FRACTION_WITH_KEYBOARD : WINDOW_HEIGHT_FRACTION,
   )
-  const { type, uri, name, sizeBytes } = attachment
+  const { type, uri, name, sizeBytes, width, height } = attachment
+  const aspectRatio = width && height ? width / height : 1
+  const fullWidthHeight = (windowSize.width - 2 * spacing.lg) / aspectRatio
+  const previewHeight = Math.min(fullWidthHeight, windowSize.height * heightFraction)
   const frameStyle = [styles.frame, { backgroundColor: colors.surfaceFill }]
 
   if (type === 'document') {
@@ -35,7 +38,7 @@ export function AttachmentPreview({ attachment }: { attachment: Attachment }) {
     )
   }
   return (
-    <View style={[frameStyle, { height: windowHeight * heightFraction }]}>
+    <View style={[frameStyle, { height: previewHeight }]}>
       {type === 'video' ? (
         <VideoPreview uri={uri} />
       ) : (
