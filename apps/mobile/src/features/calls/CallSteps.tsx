@@ -8,7 +8,6 @@ import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useClockValue } from '@/lib/clock'
 import { formatMinutesAndSeconds } from '@/lib/format/durations'
-import { formatMinutesAndSeconds } from '@/lib/format/durations'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
