@@ -1,9 +1,13 @@
-import { getBubbles, sendReply, takeOverConversation } from '../support/app'
+import { getBubbles, getConversationRow, sendReply, takeOverConversation } from '../support/app'
 import { expect, test } from '../support/fixtures'
 import { receiveSample, reportRevokedToken, submitAccessToken } from '../support/whatsapp'
 import { captureScreen } from './capture-screen'
 
-test('rich content', async ({ openApp, simulator, workspace }) => {
+test('edit, reaction, deletion, button reply and placeholder', async ({
+  openApp,
+  simulator,
+  workspace,
+}) => {
   const page = await openApp('agent')
   await workspace.receiveText('When are you open?')
   await takeOverConversation(page)
@@ -17,10 +21,15 @@ test('rich content', async ({ openApp, simulator, workspace }) => {
   await receiveSample(simulator, workspace, 'unsupported')
   await page.getByText('Ask them to send it another way.').waitFor()
   await captureScreen(page, 'rich-content-revisions')
+})
 
+test('location, contact card and order', async ({ openApp, simulator, workspace, adminApi }) => {
+  await adminApi.patch('/workspace', { data: { assistant_enabled: false } })
   await receiveSample(simulator, workspace, 'location')
   await receiveSample(simulator, workspace, 'contacts')
   await receiveSample(simulator, workspace, 'order')
+  const page = await openApp('agent')
+  await getConversationRow(page).click()
   await page.getByText('£31.00').waitFor()
   await captureScreen(page, 'rich-content-cards')
 })

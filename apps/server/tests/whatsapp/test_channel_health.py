@@ -95,3 +95,16 @@ def test_confirmed_send_ends_billing_outage(whatsapp, send_reply, get_channel_fa
     whatsapp.post_status(whatsapp.accepted_messages[0], "sent")
 
     assert get_channel_failure() is None
+
+
+def test_repeated_failure_webhook_does_not_restart_outage(
+    whatsapp, send_reply, get_channel_failure
+):
+    send_reply()
+    whatsapp.post_status(whatsapp.accepted_messages[0], "failed", BILLING_PROBLEM_CODE)
+    send_reply()
+    whatsapp.post_status(whatsapp.accepted_messages[1], "sent")
+
+    whatsapp.post_status(whatsapp.accepted_messages[0], "failed", BILLING_PROBLEM_CODE)
+
+    assert get_channel_failure() is None

@@ -19,15 +19,18 @@ CUSTOMER_MESSAGE_PREFIXES = (
 CUSTOMER_MESSAGE_FILES = [name for name in ALL_FILES if name.startswith(CUSTOMER_MESSAGE_PREFIXES)]
 
 
+def list_rows(session, table):
+    # Each template webhook causes a new listing, whose time is stored in `listed_at`.
+    columns = [column for column in table.columns if column.name != "listed_at"]
+    return sorted(map(tuple, session.execute(select(*columns))), key=repr)
+
+
 @pytest.fixture
 def dump_database(database, worker):
     def dump_database():
         worker.run_jobs()
         with database.begin() as session:
-            tables = Base.metadata.sorted_tables
-            return {
-                table.name: sorted(map(repr, session.execute(select(table)))) for table in tables
-            }
+            return {table.name: list_rows(session, table) for table in Base.metadata.sorted_tables}
 
     return dump_database
 

@@ -5,7 +5,8 @@ export type ConnectionErrors = Partial<Record<keyof WhatsAppConnectionRequest | 
 
 const FIELD_ERRORS_BY_CODE: Record<string, ConnectionErrors> = {
   access_token_rejected: {
-    access_token: 'WhatsApp refused this token. Check that it’s current and has both permissions.',
+    access_token:
+      'WhatsApp refused this token. Check that it hasn’t expired and has the messaging and management permissions.',
   },
   business_account_not_found: {
     business_account_id: 'This token can’t open an account with this ID.',

@@ -1,11 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin'
+import Navigation from 'lucide-react-native/icons/navigation'
 
 import type { SharedLocation } from '@/api/generated'
 
 import { CardFrame } from './CardFrame'
 import { CardLink } from './CardLink'
 import { buildMapUrl, formatCoordinates } from './locations'
-import Navigation from 'lucide-react-native/icons/navigation'
 
 export function LocationContent({ location }: { location: SharedLocation }) {
   const subtitle = [location.address, formatCoordinates(location)].filter(Boolean).join('\n')

@@ -18,6 +18,7 @@ SUCCESS_STATUSES = {
     "read": DeliveryStatus.READ,
     "played": DeliveryStatus.READ,
 }
+UNSETTLED_STATUSES = (DeliveryStatus.PENDING, DeliveryStatus.SENT)
 
 
 def find_message_id(session: Session, workspace_id: UUID, status: WebhookStatus) -> UUID | None:
@@ -49,7 +50,7 @@ def apply_status(session: Session, workspace_id: UUID, status: WebhookStatus) ->
     if status.status in SUCCESS_STATUSES:
         advance_delivery(session, conversation, message, SUCCESS_STATUSES[status.status])
         record_confirmed_send(session, conversation, message)
-    elif status.status == "failed" and message.delivery is not DeliveryStatus.FAILED:
+    elif status.status == "failed" and message.delivery in UNSETTLED_STATUSES:
         failure = get_delivery_failure(status.error_code)
         fail_delivery(session, conversation, message, failure, status.error_code)
         record_channel_failure(session, workspace_id, failure)
