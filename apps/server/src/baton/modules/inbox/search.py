@@ -7,9 +7,22 @@ matches, each request scans a bounded number of conversations and the cursor con
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, FromClause, Select, func, or_, select, true, union_all
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    FromClause,
+    Select,
+    Uuid,
+    bindparam,
+    func,
+    or_,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from baton.core.pagination import encode_cursor
@@ -36,8 +49,9 @@ def build_message_condition(term: SearchTerm) -> ColumnElement[bool]:
     return func.strpos(Message.search_text, term.text) > 0
 
 
-def build_index_matches(workspace_id: UUID, term: SearchTerm) -> CTE:
+def build_index_matches(term: SearchTerm) -> CTE:
     """Select one conversation id per matching message or contact."""
+    workspace_id = bindparam("workspace_id", type_=Uuid())
     matches = union_all(
         select(Message.conversation_id).where(
             Message.workspace_id == workspace_id, Message.search_text.like(term.message_pattern)
@@ -58,8 +72,8 @@ class SearchPage:
 @dataclass(frozen=True)
 class ConversationSearch:
     session: Session
-    workspace_id: UUID
     selection: Selection
+    parameters: dict[str, Any]
     term: SearchTerm
     limit: int
 
@@ -95,10 +109,13 @@ class ConversationSearch:
         statement = self.select_page(scanned).where(
             or_(has_contact_match.scalar_subquery(), has_message_match.scalar_subquery())
         )
-        page = self.build_page([(row.sorted_at, row.id) for row in self.session.execute(statement)])
+        rows = self.session.execute(statement, self.parameters)
+        page = self.build_page([(row.sorted_at, row.id) for row in rows])
         if page.next_cursor:
             return page
-        last_scanned = self.session.execute(candidates.offset(scan_size - 1).limit(1)).first()
+        last_scanned = self.session.execute(
+            candidates.offset(scan_size - 1).limit(1), self.parameters
+        ).first()
         next_cursor = (
             encode_cursor(last_scanned.sorted_at, last_scanned.id) if last_scanned else None
         )
@@ -106,7 +123,7 @@ class ConversationSearch:
 
     def query_trigram_indexes(self) -> SearchPage | None:
         """Return None when the term has more than MAX_INDEX_MATCH_COUNT matches."""
-        matches = build_index_matches(self.workspace_id, self.term)
+        matches = build_index_matches(self.term)
         total = select(func.count().label("match_count")).select_from(matches).subquery()
         candidates = self.select_candidates().where(Conversation.id.in_(select(matches)))
         # Without MATERIALIZED, the page's LIMIT leads the planner to a quadratic nested loop.
@@ -115,15 +132,17 @@ class ConversationSearch:
         rows = self.session.execute(
             select(total, page)
             .outerjoin_from(total, page, true())
-            .order_by(*self.selection.build_order(*page.c))
+            .order_by(*self.selection.build_order(*page.c)),
+            self.parameters,
         ).all()
         if rows[0].match_count > MAX_INDEX_MATCH_COUNT:
             return None
         return self.build_page([(row.sorted_at, row.id) for row in rows if row.id])
 
-    def select_candidates(self) -> Select[datetime | None, UUID]:
-        sort_column = self.selection.sort_column.label("sorted_at")
-        return select(sort_column, Conversation.id).where(*self.selection.conditions)
+    def select_candidates(self) -> Select[datetime, UUID]:
+        return select(self.selection.sort_column.label("sorted_at"), Conversation.id).where(
+            *self.selection.build_conditions()
+        )
 
     def select_page(self, candidates: FromClause) -> Select[datetime, UUID]:
         sort_key = (candidates.c.sorted_at, candidates.c.id)

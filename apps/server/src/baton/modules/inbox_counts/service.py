@@ -40,12 +40,12 @@ UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
 )
 
 
-def build_awaiting_reply_condition(workspace: Workspace) -> ColumnElement[bool]:
+def build_awaiting_reply_condition(assistant_enabled: bool) -> ColumnElement[bool]:
     """Match the conversations that a member, not the assistant, must answer now."""
     condition = and_(
         Conversation.awaiting_reply_since.is_not(None), Conversation.snoozed_until.is_(None)
     )
-    if workspace.assistant_enabled:
+    if assistant_enabled:
         return and_(condition, Conversation.mode == ConversationMode.HUMAN)
     return condition
 
@@ -63,7 +63,10 @@ def count_unread_conversations(session: Session, member: Member) -> int:
 def count_awaiting_reply(session: Session, workspace: Workspace) -> int:
     conversations = (
         select(Conversation.id)
-        .where(Conversation.workspace_id == workspace.id, build_awaiting_reply_condition(workspace))
+        .where(
+            Conversation.workspace_id == workspace.id,
+            build_awaiting_reply_condition(workspace.assistant_enabled),
+        )
         # Without an order, the planner prefers a table scan to the partial index.
         .order_by(Conversation.awaiting_reply_since)
         .limit(MAX_BADGE_COUNT)
