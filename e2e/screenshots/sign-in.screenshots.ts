@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures'
-import { submitLinkPassword, waitForMailedLink } from '../support/mail'
+import { waitForMailedLink } from '../support/mail'
 import { captureScreen } from './capture-screen'
 
 test('sign-in', async ({ page }) => {
@@ -23,7 +23,9 @@ test('password reset', async ({ page, simulator, workspace }) => {
   await captureScreen(page, 'sign-in-link-sent')
 
   await page.goto(await waitForMailedLink(simulator, email))
-  await submitLinkPassword(page, 'short')
+  await page.getByLabel('New password').fill('a new password')
+  await page.getByLabel('Repeat password').fill('a different one')
+  await page.getByRole('button', { name: 'Save password' }).click()
   await page.getByRole('alert').waitFor()
   await captureScreen(page, 'page-password-reset-error')
 })

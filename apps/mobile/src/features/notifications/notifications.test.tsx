@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
 
 import type { NotificationEvent } from '@/api/generated'
 import { endSession } from '@/features/session/session-store'
@@ -200,6 +201,16 @@ describe('a tap on a notification', () => {
 
     expect(await screen.findByText('The lid arrived cracked.')).toBeOnTheScreen()
   })
+})
+
+it('creates the channels that pushes name on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android')
+
+  await deviceNotifications.getPermission()
+  platform.restore()
+
+  const channelIds = library.setNotificationChannelAsync.mock.calls.map(([channelId]) => channelId)
+  expect(channelIds).toEqual(['messages', 'assignments', 'alerts'])
 })
 
 it('removes displayed notifications at sign-out', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Phone from 'lucide-react-native/icons/phone'
+import { useWindowDimensions } from 'react-native'
 
 import type { AccountResponse } from '@/api/generated'
 import { Avatar } from '@/components/ui/Avatar'
@@ -11,7 +12,13 @@ import { formatPhone } from '@/lib/format/phones'
 
 import { ProfileSwitch } from './ProfileSwitch'
 
+// Below this width, the number and its label do not fit on one line.
+const MIN_INLINE_PHONE_WIDTH = 370
+
 export function ProfileGroup({ account: { member, workspace } }: { account: AccountResponse }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < MIN_INLINE_PHONE_WIDTH
+  const phoneText = member.callback_phone ? formatPhone(member.callback_phone) : 'Not set'
   return (
     <ListGroup>
       <ListRow
@@ -23,7 +30,7 @@ export function ProfileGroup({ account: { member, workspace } }: { account: Acco
       />
       <ListRow
         title="Callback phone"
-        value={member.callback_phone ? formatPhone(member.callback_phone) : 'Not set'}
+        {...(isNarrow ? { subtitle: phoneText } : { value: phoneText })}
         icon={Phone}
         hasChevron
         onPress={() => router.navigate('/settings/callback-phone')}

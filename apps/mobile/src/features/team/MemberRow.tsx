@@ -10,7 +10,6 @@ import { useAccount } from '@/features/session/account-context'
 
 import { RemoveMemberSheet } from './RemoveMemberSheet'
 import { RoleChangeSheet } from './RoleChangeSheet'
-import { ROLE_LABELS } from './roles'
 import { LAST_ADMIN_MESSAGE } from './team-texts'
 
 interface MemberRowProps {
@@ -37,7 +36,6 @@ export function MemberRow({ member, isLastAdmin }: MemberRowProps) {
       <ListRow
         title={isSelf ? `${member.display_name} (you)` : member.display_name}
         subtitle={member.email}
-        value={ROLE_LABELS[member.role]}
         leading={<Avatar name={member.display_name} size={40} isInverted={isSelf} />}
         hasChevron
         onPress={() => setOpenSheet('menu')}

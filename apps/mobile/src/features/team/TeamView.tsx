@@ -5,7 +5,6 @@ import { ConnectionBanner } from '@/components/common/ConnectionBanner'
 import { Button } from '@/components/ui/Button'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
-import { formatCount } from '@/lib/format/counts'
 
 import { InvitationRow } from './InvitationRow'
 import { MemberRow } from './MemberRow'
@@ -17,20 +16,24 @@ interface TeamViewProps {
 }
 
 export function TeamView({ members, invitations, onInvite }: TeamViewProps) {
-  const adminCount = members.filter((member) => member.role === 'admin').length
+  const admins = members.filter((member) => member.role === 'admin')
+  const agents = members.filter((member) => member.role === 'agent')
   return (
     <ScreenScrollView>
       <ConnectionBanner offlineMessage="You’re offline. Reconnect to change the team." />
       <Button label="Invite a teammate" icon={UserRoundPlus} onPress={onInvite} />
-      <ListGroup title={formatCount(members.length, 'member')}>
-        {members.map((member) => (
-          <MemberRow
-            key={member.id}
-            member={member}
-            isLastAdmin={member.role === 'admin' && adminCount === 1}
-          />
+      <ListGroup title="Admins">
+        {admins.map((member) => (
+          <MemberRow key={member.id} member={member} isLastAdmin={admins.length === 1} />
         ))}
       </ListGroup>
+      {agents.length > 0 && (
+        <ListGroup title="Agents">
+          {agents.map((member) => (
+            <MemberRow key={member.id} member={member} isLastAdmin={false} />
+          ))}
+        </ListGroup>
+      )}
       {invitations.length > 0 && (
         <ListGroup title="Pending invitations">
           {invitations.map((invitation) => (
