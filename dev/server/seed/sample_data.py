@@ -1,15 +1,23 @@
+import tomllib
+from pathlib import Path
+from typing import Any
+
 from sqlalchemy import select
 
+from baton.core.clock import get_current_time
 from baton.core.context import AppContext
 from baton.models.member import MemberRole
 from baton.models.user import User
 from dev.server.seed.accounts import create_member, create_team, create_user, create_workspace
-from dev.server.seed.conversation_writer import store_sample_conversation
-from dev.server.seed.conversations import build_sample_conversations
-from dev.server.seed.media import build_media_conversation
+from dev.server.seed.history import HistoryVocabulary, generate_history
 from dev.server.seed.saved_replies import store_sample_saved_replies
+from dev.server.seed.script_writer import ScriptWriter
+from dev.server.seed.scripts import Script
 from dev.server.seed.templates import store_sample_templates
-from dev.server.seed.unanswered_questions import store_sample_unanswered_questions
+
+
+def read_data_file(name: str) -> dict[str, Any]:
+    return tomllib.loads(Path(__file__).with_name(name).read_text(encoding="utf-8"))
 
 
 def seed_database_once(context: AppContext) -> None:
@@ -19,11 +27,12 @@ def seed_database_once(context: AppContext) -> None:
         team = create_team(session, context.settings)
         store_sample_templates(session, team.workspace)
         store_sample_saved_replies(session, team.workspace)
-        for sample in build_sample_conversations(team):
-            store_sample_conversation(session, team.workspace, sample)
-        media_conversation = build_media_conversation(context.settings, team)
-        store_sample_conversation(session, team.workspace, media_conversation)
-        store_sample_unanswered_questions(session)
+
+        now = get_current_time()
+        scripts = [Script(**item) for item in read_data_file("conversations.toml")["scripts"]]
+        scripts += generate_history(HistoryVocabulary(**read_data_file("history.toml")), now)
+        ScriptWriter(session, context.settings, team, now).store_scripts(scripts)
+
         empty_workspace = create_workspace(session, "Northside Cycles")
         create_member(session, empty_workspace, "empty@example.com", "Erin Walsh", MemberRole.ADMIN)
         create_user(session, "noworkspace@example.com")
