@@ -128,6 +128,27 @@ it('continues a search after an empty page', async () => {
   expect(await screen.findByTestId('search-highlight')).toHaveTextContent('XL')
 })
 
+it('opens a search result at its message', async () => {
+  const snippet = { prefix: 'The ', match: 'lid', suffix: '' }
+  const result = { ...priya, search_match: { field: 'message', snippet, message_id: 'message-7' } }
+  const requests = await renderInbox({ 'GET /conversations': () => buildPage([result]) })
+
+  fireEvent.press(screen.getByText('Priya Nair'))
+
+  await waitFor(() =>
+    expect(requests.map(({ query }) => query.around_message_id)).toContain('message-7'),
+  )
+})
+
+it('reloads the list on pull to refresh', async () => {
+  await renderInbox()
+  stubApi({ 'GET /conversations': () => buildPage([{ ...priya, last_preview: 'Any news?' }]) })
+
+  fireEvent(screen.getByTestId('conversation-list'), 'refresh')
+
+  expect(await screen.findByText('Any news?')).toBeOnTheScreen()
+})
+
 it('filters the saved chats while offline', async () => {
   await renderInbox()
   act(() => onlineManager.setOnline(false))
