@@ -57,3 +57,10 @@ def saved_reply_id(agent_api):
 def origin_id(admin_api):
     response = admin_api.post("/channels/web/allowed-origins", json={"origin": "shop.example.com"})
     return response.json()["allowed_origins"][0]["id"]
+
+
+@pytest.fixture
+def question_id(admin_api, receive_text, worker):
+    receive_text("Do you sell gift cards?", phone="+447700900300")
+    worker.run_jobs()
+    return admin_api.get("/assistant/unanswered-questions").json()["items"][0]["id"]

@@ -26,6 +26,7 @@ def send_with_random_ids(client, operation, headers):
 @pytest.fixture
 def send_with_team_ids(request, message_id):
     bodies = {
+        "answer_question": {"question": "Do you sell gift cards?", "answer": "Yes."},
         "assign_conversation": {"member_id": None},
         "mark_conversation_read": {"message_id": message_id},
         "send_message": {"id": str(uuid4()), "type": "text", "body": "Hello"},
