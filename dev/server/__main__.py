@@ -1,6 +1,7 @@
 """Prepares the dev database, then runs the API, the worker and the simulator."""
 
 import os
+import shutil
 import signal
 import subprocess
 import sys
@@ -19,7 +20,7 @@ PROCESS_MODULES = ["dev.server.simulator", "dev.server.api", "dev.server.worker"
 
 
 def print_addresses() -> None:
-    print(f"\nAPI        {API_URL}\nSimulator  {SIMULATOR_URL}")
+    print(f"\nAPI        {API_URL}\nSimulator  {SIMULATOR_URL} (write as a customer)")
     print(f"\nTest logins, all with the password {PASSWORD}")
     for email, description in LOGIN_DESCRIPTIONS.items():
         print(f"  {email:<25}{description}", flush=True)
@@ -40,13 +41,15 @@ def run_processes() -> None:
             process.wait()
 
 
-def main(reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False) -> None:
+def main(reset: Annotated[bool, typer.Option(help="Delete all data first.")] = False) -> None:
+    context = create_dev_context()
     database_url = get_database_url()
     if reset:
         drop_database(database_url)
+        shutil.rmtree(context.settings.media_directory, ignore_errors=True)
     create_database_if_absent(database_url)
     migrate_database(database_url)
-    seed_database_once(create_dev_context())
+    seed_database_once(context)
     print_addresses()
     run_processes()
 

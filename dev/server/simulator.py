@@ -10,6 +10,7 @@ from dev.server.config import API_URL, SIMULATOR_PORT
 from dev.server.context import create_dev_context, create_local_client
 from dev.server.sample_shop import create_shop_router
 from dev.server.seed.accounts import IsolatedWorkspace, create_isolated_workspace
+from dev.server.seed.scripts import load_scripts
 from dev.simulator.app import create_simulator_app, reset_simulator_state
 
 
@@ -27,6 +28,10 @@ def create_dev_simulator_app() -> FastAPI:
             return Response(status_code=server_client.get("/health").status_code)
         except httpx2.ConnectError:
             return Response(status_code=HTTPStatus.SERVICE_UNAVAILABLE)
+
+    @app.get("/sample-customers")
+    def get_sample_names_by_phone() -> dict[str, str]:
+        return {item.phone: item.name for item in load_scripts() if item.phone and item.name}
 
     @app.post("/workspaces")
     def create_workspace() -> IsolatedWorkspace:

@@ -6,7 +6,7 @@ from random import Random
 
 from pydantic import BaseModel
 
-from dev.server.seed.scripts import MemberLogin, Script, Step
+from dev.server.seed.scripts import MemberLogin, Script, Step, read_data_file
 
 RANDOM_SEED = 1
 DAY_COUNT = 30
@@ -36,7 +36,8 @@ class HistoryVocabulary(BaseModel, extra="forbid"):
     topics: list[Topic]
 
 
-def generate_history(vocabulary: HistoryVocabulary, now: datetime) -> list[Script]:
+def generate_history(now: datetime) -> list[Script]:
+    vocabulary = HistoryVocabulary(**read_data_file("history.toml"))
     random = Random(RANDOM_SEED)
     names = list(product(vocabulary.first_names, vocabulary.last_names))
     scripts = [

@@ -1,7 +1,3 @@
-import tomllib
-from pathlib import Path
-from typing import Any
-
 from sqlalchemy import select
 
 from baton.core.clock import get_current_time
@@ -9,15 +5,11 @@ from baton.core.context import AppContext
 from baton.models.member import MemberRole
 from baton.models.user import User
 from dev.server.seed.accounts import create_member, create_team, create_user, create_workspace
-from dev.server.seed.history import HistoryVocabulary, generate_history
+from dev.server.seed.history import generate_history
 from dev.server.seed.saved_replies import store_sample_saved_replies
 from dev.server.seed.script_writer import ScriptWriter
-from dev.server.seed.scripts import Script
+from dev.server.seed.scripts import load_scripts
 from dev.server.seed.templates import store_sample_templates
-
-
-def read_data_file(name: str) -> dict[str, Any]:
-    return tomllib.loads(Path(__file__).with_name(name).read_text(encoding="utf-8"))
 
 
 def seed_database_once(context: AppContext) -> None:
@@ -29,8 +21,7 @@ def seed_database_once(context: AppContext) -> None:
         store_sample_saved_replies(session, team.workspace)
 
         now = get_current_time()
-        scripts = [Script(**item) for item in read_data_file("conversations.toml")["scripts"]]
-        scripts += generate_history(HistoryVocabulary(**read_data_file("history.toml")), now)
+        scripts = [*load_scripts(), *generate_history(now)]
         ScriptWriter(session, context.settings, team, now).store_scripts(scripts)
 
         empty_workspace = create_workspace(session, "Northside Cycles")

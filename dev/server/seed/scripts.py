@@ -1,6 +1,8 @@
-"""The schema of `conversations.toml`."""
+"""Loads and validates `conversations.toml`."""
 
+import tomllib
 from datetime import timedelta
+from pathlib import Path
 from typing import Any, Literal
 
 from pydantic import BaseModel
@@ -50,3 +52,11 @@ class Script(BaseModel, extra="forbid"):
     notes: str = ""
     unread_count: int = 0
     steps: list[Step] = []
+
+
+def read_data_file(name: str) -> dict[str, Any]:
+    return tomllib.loads(Path(__file__).with_name(name).read_text(encoding="utf-8"))
+
+
+def load_scripts() -> list[Script]:
+    return [Script(**item) for item in read_data_file("conversations.toml")["scripts"]]

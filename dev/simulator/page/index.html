@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Baton simulator</title>
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="styles.css" />
     <script type="module" src="panels/whatsapp.js"></script>
     <script type="module" src="panels/whatsapp-samples.js"></script>
@@ -17,7 +18,13 @@
     <header>
       <h1>Baton simulator</h1>
       <p>Be the customer. Nothing here leaves this computer.</p>
+      <p id="connection-error" role="alert" hidden>
+        The simulator has stopped. Start it with npm run dev.
+      </p>
     </header>
-    <main></main>
+    <main>
+      <div id="customer"></div>
+      <div id="services"></div>
+    </main>
   </body>
 </html>

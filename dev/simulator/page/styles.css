@@ -29,21 +29,24 @@ h2 {
 }
 header p,
 label,
+small,
 ol:empty {
   color: var(--text-secondary);
 }
 main {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr));
+  column-gap: 16px;
   margin-top: 24px;
-  columns: 2 340px;
 }
 section {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 12px;
   margin-bottom: 16px;
   padding: 16px;
   border-radius: 20px;
   background: var(--surface);
-  break-inside: avoid;
 }
 form,
 .row {
@@ -55,7 +58,11 @@ label {
   display: grid;
   flex: 1;
   gap: 4px;
+  min-width: 0;
   font-size: 13px;
+}
+label.narrow {
+  flex: 0 0 120px;
 }
 input,
 select,
@@ -86,7 +93,7 @@ ol {
   list-style: none;
 }
 ol:empty::before {
-  content: 'Nothing yet.';
+  content: attr(data-empty-text);
 }
 li {
   padding: 8px 12px;
@@ -95,8 +102,20 @@ li {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+li strong,
+li small {
+  display: block;
+}
 .transcript {
-  height: 380px;
+  height: 320px;
+  padding: 8px;
+  border: 1px solid var(--fill);
+  border-radius: 16px;
+}
+.transcript:empty::before {
+  max-width: 260px;
+  margin: auto;
+  text-align: center;
 }
 .transcript li {
   align-self: start;
@@ -114,12 +133,24 @@ li {
   border-radius: 8px;
   color: inherit;
 }
-form + label {
-  margin-top: 12px;
-}
 [role='alert'] {
   color: light-dark(#c81e1e, #f87171);
 }
+[role='alert']:empty {
+  display: none;
+}
 input[type='file'] {
-  padding-top: 10px;
+  padding: 6px;
+  color: var(--text-secondary);
+}
+::file-selector-button {
+  height: 32px;
+  margin-right: 12px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 8px;
+  background: var(--surface);
+  color: var(--text);
+  font: inherit;
+  cursor: pointer;
 }

@@ -12,13 +12,14 @@ const form = addPanel(`
         <option value="timeout">Time out</option>
       </select>
     </label>
-    <label>Delay in seconds <input name="delay_seconds" type="number" min="0" max="60" /></label>
+    <label class="narrow">Delay in seconds <input name="delay_seconds" type="number" min="0" max="60" step="any" required /></label>
   </form>
 `).querySelector('form')
 
-form.addEventListener('change', () =>
-  sendJson('PUT', '/assistant', Object.fromEntries(new FormData(form))),
-)
+form.addEventListener('submit', (event) => event.preventDefault())
+form.addEventListener('change', () => {
+  if (form.reportValidity()) sendJson('PUT', '/assistant', Object.fromEntries(new FormData(form)))
+})
 
 pollJson(
   () => '/assistant',

@@ -11,7 +11,7 @@ const panel = addPanel(`
       <option value="customer_busy">The customer is busy</option>
     </select>
   </label>
-  <ol aria-label="Dialed phones"></ol>
+  <ol aria-label="Dialed phones" data-empty-text="Tap the phone icon in a chat to place a call."></ol>
   <button hidden>Hang up as the customer</button>
 `)
 const outcomeSelect = panel.querySelector('select')

@@ -1,21 +1,23 @@
-import { addPanel, createListItem, pollJson } from '../panel.js'
+import { addPanel, createRecordItem, pollJson } from '../panel.js'
 
-const LINK_PATTERN = /^https?:\/\/\S+$/gm
+const LINK_PATTERN = /^(https?:\/\/\S+)$/m
 
-const list = addPanel('<h2>Mail</h2><ol aria-label="Mail"></ol>').querySelector('ol')
+const list = addPanel(`
+  <h2>Mail</h2>
+  <ol aria-label="Mail" data-empty-text="Invitations and password resets appear here."></ol>
+`).querySelector('ol')
 
-function createLink(href) {
+function createBodyNode(text) {
+  if (!LINK_PATTERN.test(text)) return text
   return Object.assign(document.createElement('a'), {
-    href,
+    href: text,
     target: '_blank',
     textContent: 'Open the link',
   })
 }
 
-function createMailItem(mail) {
-  const item = createListItem(`${mail.subject}\nTo ${mail.to}\n\n${mail.body}`)
-  item.append(...(mail.body.match(LINK_PATTERN) ?? []).map(createLink))
-  return item
+function createMailItem({ subject, to, body }) {
+  return createRecordItem(subject, to, ...body.trim().split(LINK_PATTERN).map(createBodyNode))
 }
 
 pollJson(

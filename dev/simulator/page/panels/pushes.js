@@ -1,9 +1,12 @@
-import { addPanel, createListItem, pollJson } from '../panel.js'
+import { addPanel, createRecordItem, pollJson } from '../panel.js'
 
-const list = addPanel('<h2>Pushes</h2><ol aria-label="Pushes"></ol>').querySelector('ol')
+const list = addPanel(`
+  <h2>Pushes</h2>
+  <ol aria-label="Pushes" data-empty-text="Sign in to the app, then ask for a person on WhatsApp."></ol>
+`).querySelector('ol')
 
-function createPushItem(push) {
-  return createListItem(`${push.title}: ${push.body}\nTo ${push.token}`)
+function createPushItem({ title, token, body }) {
+  return createRecordItem(title, token, body)
 }
 
 pollJson(

@@ -1,6 +1,9 @@
 import { addPanel, sendJson } from '../panel.js'
 
-const panel = addPanel(`
+const NO_TARGET_STATUS = 409
+
+const panel = addPanel(
+  `
   <h2>More from the WhatsApp customer</h2>
   <form>
     <label>Action
@@ -18,15 +21,21 @@ const panel = addPanel(`
     <button>Run</button>
   </form>
   <p role="alert"></p>
-`)
+`,
+  'customer',
+)
 const form = panel.querySelector('form')
 
 form.addEventListener('submit', async (event) => {
   event.preventDefault()
-  const { name, phone } = document.forms['whatsapp-form'].elements
+  const customerForm = document.forms['whatsapp-form']
+  if (!customerForm.reportValidity()) return
+  const { name, phone } = customerForm.elements
   const body = { kind: form.elements.kind.value, name: name.value, phone: phone.value }
   const response = await sendJson('POST', '/whatsapp/inbound-sample', body)
-  panel.querySelector('[role=alert]').textContent = response.ok
-    ? ''
-    : 'Not sent. Start the chat with a text first.'
+  const hint =
+    response.status === NO_TARGET_STATUS
+      ? 'Send a text and wait for a reply first.'
+      : 'Is the API running?'
+  panel.querySelector('[role=alert]').textContent = response.ok ? '' : `Not sent. ${hint}`
 })
