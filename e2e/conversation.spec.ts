@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { getBubbles, getConversationRow, sendReply } from './support/app'
 import { expect, test } from './support/fixtures'
 import {
@@ -82,6 +84,25 @@ test('a swiped message is quoted on WhatsApp', async ({ openApp, workspace, admi
   await expect
     .poll(() => workspace.listOutboundMessages())
     .toMatchObject([{ text: { body: 'Green' }, context: { message_id: question?.external_id } }])
+})
+
+test('a tapped quote shows its original, which stays in view when a message arrives', async ({
+  openApp,
+  workspace,
+  adminApi,
+}) => {
+  const chatPath = await createHumanChat({ workspace, adminApi }, buildNumberedTexts(35))
+  const [question] = await listStoredMessages(adminApi, chatPath, 'Question 15')
+  const data = { id: randomUUID(), type: 'text', body: 'Yes', quoted_message_id: question?.id }
+  const page = await openApp('admin')
+  await getConversationRow(page).click()
+  await adminApi.post(`${chatPath}/messages`, { data })
+
+  await page.getByRole('button', { name: 'Question 15' }).click()
+  await workspace.receiveText('Thank you')
+  await page.getByRole('button', { name: 'Jump to latest, 1 new' }).waitFor()
+
+  await expect(getBubbles(page, 'customer').getByText('Question 15')).toBeInViewport()
 })
 
 test('a colleague sees who is typing, and then the note', async ({

@@ -9,20 +9,17 @@ import Animated, {
 
 import { useTheme } from '@/theme/theme-context'
 
-import type { ScrollTarget } from './use-message-history'
-
 const HIGHLIGHT_DURATION_MS = 4000
 
-/** Marks its parent row, then fades. Each new `scrollTarget` marks it again. */
-export function MessageHighlight({ scrollTarget }: { scrollTarget: ScrollTarget }) {
+/** Marks its parent row, then fades. */
+export function MessageHighlight() {
   const { colors, getTint } = useTheme()
   const opacity = useSharedValue(1)
 
   useEffect(() => {
-    opacity.set(1)
     // Reduce Motion would otherwise skip the delay, and with it the highlight.
     opacity.set(withDelay(HIGHLIGHT_DURATION_MS, withTiming(0), ReduceMotion.Never))
-  }, [opacity, scrollTarget])
+  }, [opacity])
 
   return (
     <Animated.View

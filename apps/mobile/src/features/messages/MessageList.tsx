@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '@/theme/tokens'
@@ -27,7 +27,7 @@ export interface VisibleRange {
 
 interface MessageListProps {
   items: TimelineItem[]
-  /** Without a target, the list starts at the unread divider or at its end. */
+  /** The list starts at the target, else the unread divider. A later target scrolls to the end. */
   scrollTarget: ScrollTarget | null
   olderEdge: HistoryEdge
   newerEdge: HistoryEdge
@@ -69,13 +69,8 @@ export function MessageList({
   const [initialIndex] = useState(() => findTargetIndex(items, scrollTarget))
   const hasNewerPage = newerEdge.status !== 'complete'
 
-  const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
-    const index = findTargetIndex(items, target)
-    if (index === undefined) listRef.current?.scrollToEnd({ animated: false })
-    else void listRef.current?.scrollToIndex({ index, viewOffset: -spacing.xxl, animated: true })
-  })
   useEffect(() => {
-    if (scrollTarget && scrollTarget !== initialTarget) scrollToTarget(scrollTarget)
+    if (scrollTarget !== initialTarget) listRef.current?.scrollToEnd({ animated: false })
   }, [scrollTarget, initialTarget])
 
   // FlashList reports changes of the visible indexes, but not of the items at those indexes.
@@ -96,7 +91,7 @@ export function MessageList({
       getItemType={(item) => item.kind}
       renderItem={({ item }) => (
         <View>
-          {scrollTarget?.messageId === item.key && <MessageHighlight scrollTarget={scrollTarget} />}
+          {scrollTarget?.messageId === item.key && <MessageHighlight />}
           <TimelineRow item={item} />
         </View>
       )}

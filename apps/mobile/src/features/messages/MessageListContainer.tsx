@@ -29,8 +29,10 @@ export function MessageListContainer({
   conversation,
   initialMessageId,
 }: MessageListContainerProps) {
-  const { historyQuery, anchorMessageId, scrollTarget, showMessage, showLatest } =
-    useMessageHistory(conversation.id, initialMessageId)
+  const { historyQuery, scrollTarget, showMessage, showLatest } = useMessageHistory(
+    conversation.id,
+    initialMessageId,
+  )
   const queuedMessages = useQueuedMessages(conversation.id)
   const messages = listPageItems(historyQuery.data?.pages ?? [])
   const { hasUnread, firstUnreadMessageId } = useFirstUnreadMessage(
@@ -61,8 +63,9 @@ export function MessageListContainer({
   return (
     <MessageListProvider conversation={conversation} showMessage={showMessage}>
       <MessageList
-        // A new key makes the list choose its initial position again.
-        key={anchorMessageId ?? `has-unread-${hasUnread}`}
+        // A new key makes the list choose its initial position again. `scrollToIndex` is not
+        // used, because FlashList's automatic scroll to the end can override it.
+        key={`${hasUnread}:${scrollTarget?.messageId ? scrollTarget.requestId : 'latest'}`}
         items={items}
         scrollTarget={scrollTarget}
         olderEdge={olderEdge}

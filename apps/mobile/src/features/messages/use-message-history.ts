@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 import { useEffect, useState } from 'react'
 
 import { getErrorMessage } from '@/api/errors'
@@ -14,8 +15,9 @@ import {
 
 const ERROR_MESSAGES = { not_found: 'That message is no longer available.' }
 
-/** A request to scroll. Each request is a new object, so that one message can be shown twice. */
 export interface ScrollTarget {
+  /** Differs between two requests for the same position. */
+  requestId: string
   /** Null is the end of the conversation. */
   messageId: string | null
   /** Whether the message is outside the latest pages, and needs its own. */
@@ -24,7 +26,7 @@ export interface ScrollTarget {
 
 function createScrollTarget(conversationId: string, messageId: string | null): ScrollTarget {
   const isCached = listCachedMessages(conversationId).some(({ id }) => id === messageId)
-  return { messageId, isAnchor: messageId !== null && !isCached }
+  return { requestId: randomUUID(), messageId, isAnchor: messageId !== null && !isCached }
 }
 
 /** Loads the part of the history that contains the scroll target. */
@@ -50,7 +52,6 @@ export function useMessageHistory(conversationId: string, initialMessageId?: str
 
   return {
     historyQuery: anchorMessageId === null ? latestQuery : anchoredQuery,
-    anchorMessageId,
     scrollTarget,
     showMessage: (messageId: string) =>
       setScrollTarget(createScrollTarget(conversationId, messageId)),
