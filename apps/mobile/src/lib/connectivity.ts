@@ -15,9 +15,13 @@ export function observeDeviceState(apiUrl: string): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   )
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state !== 'background'),
-    )
+    // iOS starts the app in the background when an upload finishes after the app was closed.
+    setFocused(AppState.currentState !== 'background')
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state !== 'background')
+      // iOS does not report a network change that happened in the background.
+      if (state === 'active') void NetInfo.refresh()
+    })
     return () => subscription.remove()
   })
 }

@@ -7,6 +7,8 @@ import { Platform } from 'react-native'
 import type { FileServices, RemoteFile, UploadRequest } from './file-services'
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1
+// expo-file-system leaves these unescaped, and Android's URI parser rejects them in a path.
+const INVALID_URI_CHARACTER_PATTERN = /[[\]|^]/g
 
 function getAttachmentFile(storageKey: string): File {
   return new File(Paths.document, 'attachments', storageKey)
@@ -43,7 +45,7 @@ function uploadFile({ url, headers, fileUri, fileName, signal, onProgress }: Upl
 
 async function downloadFile({ id, name, source }: RemoteFile): Promise<File> {
   const directory = getDownloadDirectory()
-  const file = new File(directory, id, name)
+  const file = new File(directory, id, name.replace(INVALID_URI_CHARACTER_PATTERN, '_'))
   if (file.exists) return file
   // On Android an interrupted download leaves its partial content behind.
   const partialFile = new File(directory, `${id}.partial`)

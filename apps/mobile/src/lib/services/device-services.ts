@@ -5,6 +5,9 @@ import { deviceFileServices } from './device-file-services'
 import { deviceNotifications } from './device-notifications'
 import type { DeviceServices } from './services-context'
 
+// With the default, a background start on a locked iPhone would read no token and sign out.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
 // React Native's WebSocket takes a third argument that the DOM type declarations lack.
 type NativeWebSocketConstructor = new (
   url: string,
@@ -22,7 +25,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     apiUrl,
     secureStorage: {
       getItem: SecureStore.getItemAsync,
-      setItem: SecureStore.setItemAsync,
+      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
       removeItem: SecureStore.deleteItemAsync,
     },
     files: deviceFileServices,
