@@ -19,6 +19,8 @@ interface SegmentedControlProps<Value> {
   label: string
   segments: Segment<Value>[]
   value: Value
+  /** Set inside a row. Yoga measures a parent of growing children at the full available width. */
+  isContentSized?: boolean
   onChange: (value: Value) => void
 }
 
@@ -26,6 +28,7 @@ export function SegmentedControl<Value>({
   label,
   segments,
   value,
+  isContentSized,
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors } = useTheme()
@@ -42,7 +45,7 @@ export function SegmentedControl<Value>({
             aria-label={segment.label}
             aria-checked={isSelected}
             onPress={() => !isSelected && onChange(segment.value)}
-            style={styles.target}
+            style={[styles.target, !isContentSized && styles.growing]}
           >
             <View
               style={[
@@ -51,7 +54,7 @@ export function SegmentedControl<Value>({
               ]}
             >
               {segment.icon && <Icon icon={segment.icon} size={14} color={color} />}
-              <Text variant="label" color={color}>
+              <Text variant="label" color={color} isCentered style={styles.label}>
                 {segment.label}
               </Text>
             </View>
@@ -63,7 +66,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', paddingHorizontal: 2 },
+  control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
   track: {
     position: 'absolute',
     top: 5,
@@ -72,9 +75,15 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: radius.control,
   },
-  target: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, paddingVertical: 7 },
+  target: {
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 7,
+  },
+  growing: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: 30,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -82,5 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 9,
     borderRadius: radius.control - 2,
   },
+  label: { flexShrink: 1 },
   selected: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.12)' },
 })

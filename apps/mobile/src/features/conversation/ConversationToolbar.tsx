@@ -39,6 +39,7 @@ export function ConversationToolbar({ conversation, onUpdate }: ConversationTool
         label="Mode"
         segments={isCompact ? COMPACT_MODE_SEGMENTS : MODE_SEGMENTS}
         value={conversation.mode}
+        isContentSized
         onChange={(mode) => onUpdate({ mode })}
       />
       <Chip

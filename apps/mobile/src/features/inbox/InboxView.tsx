@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { ConnectionBanner } from '@/components/common/ConnectionBanner'
 import { ContentSurface } from '@/components/ui/ContentSurface'
@@ -19,7 +20,13 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
   return (
     <Screen>
       <TabHeader title="Inbox">
-        <Text variant="label" weight="regular" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="label"
+          weight="regular"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.workspaceName}
+        >
           {workspaceName}
         </Text>
         <NewChatButton />
@@ -35,3 +42,7 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  workspaceName: { flexShrink: 1 },
+})
