@@ -12,6 +12,7 @@ import { QueuedBubble } from './QueuedBubble'
 import { SystemEvent } from './SystemEvent'
 import type { TimelineItem } from './timeline'
 import { UnreadDivider } from './UnreadDivider'
+import { useEndAnchor } from './use-end-anchor'
 import type { HistoryEdge } from './use-history-edge'
 import type { ScrollTarget } from './use-message-history'
 
@@ -67,6 +68,7 @@ export function MessageList({
   const listRef = useRef<FlashListRef<TimelineItem>>(null)
   const [initialTarget] = useState(scrollTarget)
   const [initialIndex] = useState(() => findTargetIndex(items, scrollTarget))
+  const keepEndVisible = useEndAnchor(listRef)
   const hasNewerPage = newerEdge.status !== 'complete'
 
   useEffect(() => {
@@ -99,6 +101,7 @@ export function MessageList({
       maintainVisibleContentPosition={hasNewerPage ? FIXED_POSITION : FOLLOWING_POSITION}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={reportVisibleRange}
+      onLayout={keepEndVisible}
       ListHeaderComponent={<HistoryEdgeStatus edge={olderEdge} />}
       ListFooterComponent={hasNewerPage ? <HistoryEdgeStatus edge={newerEdge} /> : null}
       keyboardDismissMode="interactive"
