@@ -46,7 +46,8 @@ export function DraftButton({ conversationId }: { conversationId: string }) {
     <>
       {mutation.isPending ? (
         <ActivityIndicator
-          aria-label="Drafting a reply"
+          accessible
+          accessibilityLabel="Drafting a reply"
           color={colors.assistant}
           style={styles.indicator}
         />

@@ -45,7 +45,12 @@ export function AttachmentButton({ conversationId }: { conversationId: string })
   return (
     <>
       {isPending ? (
-        <ActivityIndicator aria-label="Preparing file" color={colors.text} style={styles.spinner} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Preparing file"
+          color={colors.text}
+          style={styles.spinner}
+        />
       ) : (
         <IconButton icon={Plus} label="Attach" onPress={() => setIsMenuOpen(true)} />
       )}

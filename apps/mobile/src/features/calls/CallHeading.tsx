@@ -1,10 +1,10 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { ContactSummary } from '@/api/generated'
 import { Avatar } from '@/components/ui/Avatar'
 import { Text } from '@/components/ui/Text'
 import { formatPhone } from '@/lib/format/phones'
+import { useAnnouncement } from '@/lib/use-announcement'
 import { spacing } from '@/theme/tokens'
 
 interface CallHeadingProps {
@@ -15,10 +15,7 @@ interface CallHeadingProps {
 }
 
 export function CallHeading({ contact, title, phone }: CallHeadingProps) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title)
-  }, [title])
-
+  useAnnouncement(title)
   return (
     <View style={styles.heading}>
       <Avatar name={contact.name} size={72} />

@@ -28,7 +28,7 @@ export function FileTile({ title, subtitle, icon = FileText, isLoading, control 
   const { colors, getTint } = useTheme()
   const { textColor, secondaryColor } = useBubbleAppearance()
   const indicator = isLoading ? (
-    <ActivityIndicator aria-label="Loading" color={colors[textColor]} />
+    <ActivityIndicator accessible accessibilityLabel="Loading" color={colors[textColor]} />
   ) : (
     <Icon icon={icon} color={textColor} />
   )

@@ -28,7 +28,8 @@ export function VideoPlayer({ media, onError }: VideoPlayerProps) {
     if (hasFailed) onError()
   }, [hasFailed, onError])
 
-  if (!source) return <ActivityIndicator aria-label="Loading" color={colors.text} />
+  if (!source)
+    return <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.text} />
   return <VideoView player={player} contentFit="contain" style={styles.video} />
 }
 

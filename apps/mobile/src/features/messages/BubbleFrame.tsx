@@ -86,16 +86,18 @@ export function BubbleFrame({
                 Edited
               </Text>
             )}
-            <Text
+            {/* VoiceOver offers the custom actions of a View, but not those of a Text. */}
+            <View
+              accessible
+              role="group"
               aria-label={`From ${senderName} at ${formatTime(timestamp)}`}
               accessibilityActions={onOpenMenu && MENU_ACTIONS}
               onAccessibilityAction={onOpenMenu}
-              variant="caption"
-              color={appearance.secondaryColor}
-              isNumeric
             >
-              {formatTime(timestamp)}
-            </Text>
+              <Text variant="caption" color={appearance.secondaryColor} isNumeric>
+                {formatTime(timestamp)}
+              </Text>
+            </View>
             {delivery && <DeliveryIndicator delivery={delivery} />}
           </View>
         </View>

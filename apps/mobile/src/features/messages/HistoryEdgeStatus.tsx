@@ -17,7 +17,8 @@ export function HistoryEdgeStatus({ edge }: { edge: HistoryEdge }) {
     <View style={styles.status}>
       {status === 'loading' && (
         <ActivityIndicator
-          aria-label={`Loading ${direction} history`}
+          accessible
+          accessibilityLabel={`Loading ${direction} history`}
           color={colors.textSecondary}
         />
       )}

@@ -15,6 +15,7 @@ import { MessageListSkeleton } from './MessageListSkeleton'
 import { buildTimeline, findLastCustomerMessage } from './timeline'
 import { useFirstUnreadMessage } from './use-first-unread-message'
 import { useHistoryEdge } from './use-history-edge'
+import { useMessageAnnouncements } from './use-message-announcements'
 import { useMessageHistory } from './use-message-history'
 import { useReadMark } from './use-read-mark'
 
@@ -55,6 +56,7 @@ export function MessageListContainer({
   const newerEdge = useHistoryEdge(historyQuery, 'newer', isNearEnd)
   useReadMark(conversation, findLastCustomerMessage(items, lastVisibleIndex))
   useEnqueueListener(conversation.id, showLatest)
+  useMessageAnnouncements(conversation)
 
   if (!historyQuery.data && (historyQuery.isFetching || queuedMessages.length === 0)) {
     return <QueryFallback query={historyQuery} skeleton={<MessageListSkeleton />} />

@@ -26,7 +26,7 @@ export function UnsentNotice({ reason, color, action, onDiscard }: UnsentNoticeP
 
   return (
     <View style={styles.notice}>
-      <Text aria-live="polite" variant="caption" color={color} style={styles.reason}>
+      <Text variant="caption" color={color} style={styles.reason}>
         {reason}
       </Text>
       <View style={styles.actions}>

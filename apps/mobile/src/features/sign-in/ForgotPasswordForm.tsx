@@ -5,6 +5,7 @@ import { requestPasswordResetMutation } from '@/api/generated/@tanstack/react-qu
 import { EmailField, INVALID_EMAIL_MESSAGE } from '@/components/common/EmailField'
 import { Button } from '@/components/ui/Button'
 import { Text } from '@/components/ui/Text'
+import { useAnnouncement } from '@/lib/use-announcement'
 
 const ERROR_MESSAGES = {
   invalid_request: INVALID_EMAIL_MESSAGE,
@@ -22,11 +23,12 @@ interface ForgotPasswordFormProps {
 export function ForgotPasswordForm({ email, onChangeEmail, onClose }: ForgotPasswordFormProps) {
   const resetRequest = useMutation(requestPasswordResetMutation())
   const requestLink = () => resetRequest.mutate({ body: { email } })
+  useAnnouncement(resetRequest.isSuccess ? 'Check your email for the link.' : null)
 
   if (resetRequest.isSuccess) {
     return (
       <>
-        <Text role="status" aria-live="polite" color="textSecondary">
+        <Text role="status" color="textSecondary">
           If <Text weight="medium">{resetRequest.variables.body.email.trim()}</Text> has an account,
           a link is on its way. Open it within an hour to choose a new password.
         </Text>
