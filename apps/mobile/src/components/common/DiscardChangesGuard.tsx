@@ -3,16 +3,18 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { useState } from 'react'
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
+import { useDeferredAction } from '@/components/ui/use-deferred-action'
 
 /** Asks before any navigation removes a screen that has unsaved input. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
+  const { deferAction, runDeferredAction } = useDeferredAction()
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action))
 
   function discardChanges(): void {
     setBlockedAction(null)
-    if (blockedAction) navigation.dispatch(blockedAction)
+    if (blockedAction) deferAction(() => navigation.dispatch(blockedAction))
   }
 
   return (
@@ -25,6 +27,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
+      onDismiss={runDeferredAction}
     />
   )
 }

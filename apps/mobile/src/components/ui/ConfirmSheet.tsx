@@ -15,6 +15,7 @@ interface ConfirmSheetProps {
   error?: string | null
   onConfirm: () => void
   onClose: () => void
+  onDismiss?: () => void
 }
 
 export function ConfirmSheet({

@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
-import { useRef } from 'react'
-import { Platform } from 'react-native'
 
 import { Icon } from './Icon'
 import { ListRow, type ListRowProps } from './ListRow'
 import { Sheet } from './Sheet'
+import { useDeferredAction } from './use-deferred-action'
 
 interface MenuItem extends Pick<
   ListRowProps,
@@ -23,18 +22,11 @@ interface MenuSheetProps {
 }
 
 export function MenuSheet({ title, items, isOpen, onClose }: MenuSheetProps) {
-  const deferredAction = useRef<(() => void) | null>(null)
+  const { deferAction, runDeferredAction } = useDeferredAction()
 
   function selectItem(onSelect: () => void): void {
     onClose()
-    // iOS cannot present a picker or another sheet until this modal is dismissed.
-    if (Platform.OS === 'ios') deferredAction.current = onSelect
-    else onSelect()
-  }
-
-  function runDeferredAction(): void {
-    deferredAction.current?.()
-    deferredAction.current = null
+    deferAction(onSelect)
   }
 
   return (

@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router'
 import { Modal } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { SheetFrame, type SheetFrameProps } from './SheetFrame'
+import { ToastHost } from './ToastHost'
 
 interface SheetProps extends SheetFrameProps {
   isOpen: boolean
@@ -10,9 +12,11 @@ interface SheetProps extends SheetFrameProps {
 }
 
 export function Sheet({ isOpen, onDismiss, ...frameProps }: SheetProps) {
+  // A modal covers every screen, including a chat that a notification opens after it.
+  const isFocused = useIsFocused()
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isFocused}
       transparent
       animationType="fade"
       statusBarTranslucent
@@ -22,6 +26,7 @@ export function Sheet({ isOpen, onDismiss, ...frameProps }: SheetProps) {
     >
       <GestureHandlerRootView>
         <SheetFrame {...frameProps} />
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   )

@@ -7,17 +7,19 @@ import { useTheme } from '@/theme/theme-context'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
 import { Text } from './Text'
-import { hideToast, useToastStore } from './toast-store'
+import { hideToast, useIsTopmostHost, useToastStore } from './toast-store'
 import { Touchable } from './Touchable'
 
 const TOAST_DURATION_MS = 5000
 // Clears the tab bar and the composer.
 const BOTTOM_OFFSET = 96
 
+/** A native modal covers the root view, so the root and each modal render their own host. */
 export function ToastHost() {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const toast = useToastStore((state) => state.toast)
+  const isTopmost = useIsTopmostHost()
 
   useEffect(() => {
     if (!toast) return
@@ -25,7 +27,7 @@ export function ToastHost() {
     return () => clearTimeout(timeoutId)
   }, [toast])
 
-  if (!toast) return null
+  if (!toast || !isTopmost) return null
   const { message, action } = toast
   return (
     <KeyboardStickyView

@@ -1,9 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import * as ImagePicker from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import { getFileExtension } from '@/lib/format/files'
 
 import { FILE_FORMATS, type PickedFile } from './attachment-rules'
+
+// The result arrives before the iOS picker has closed, and a modal cannot open until it has.
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0
 
 export type AttachmentSource = 'camera' | 'gallery' | 'file'
 
@@ -13,9 +17,12 @@ interface Picker {
   pickFile: () => Promise<PickedFile | null>
 }
 
-function convertPickerResult({ assets }: ImagePicker.ImagePickerResult): PickedFile | null {
+async function receivePickerResult({
+  assets,
+}: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
   const asset = assets?.[0]
   if (!asset) return null
+  await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS))
   const { uri, width, height } = asset
   const name = asset.fileName ?? `${asset.type}.${getFileExtension(uri)}`
   return { uri, name, mime: asset.mimeType, width, height }
@@ -23,7 +30,7 @@ function convertPickerResult({ assets }: ImagePicker.ImagePickerResult): PickedF
 
 async function capturePhoto(): Promise<PickedFile | null> {
   // The iOS camera records only QuickTime video, which WhatsApp does not accept.
-  return convertPickerResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }))
+  return receivePickerResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }))
 }
 
 async function pickFromGallery(): Promise<PickedFile | null> {
@@ -33,7 +40,7 @@ async function pickFromGallery(): Promise<PickedFile | null> {
     videoExportPreset: ImagePicker.VideoExportPreset.MediumQuality,
     shouldDownloadFromNetwork: true,
   })
-  return convertPickerResult(result)
+  return receivePickerResult(result)
 }
 
 async function pickDocument(): Promise<PickedFile | null> {

@@ -1,19 +1,35 @@
+import { useState } from 'react'
+
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
+import { useDeferredAction } from '@/components/ui/use-deferred-action'
 import { getFirstName } from '@/lib/format/names'
 
 import type { ClaimControl } from './use-claim'
 
-export function ClaimConflictSheet({ claim }: { claim: ClaimControl }) {
-  if (!claim.conflictingAssignee) return null
-  const { name } = claim.conflictingAssignee
+function ClaimConfirmation({ claim, name }: { claim: ClaimControl; name: string }) {
+  const [isOpen, setIsOpen] = useState(true)
+  const { deferAction, runDeferredAction } = useDeferredAction()
+
+  function confirmClaim(): void {
+    setIsOpen(false)
+    // A successful claim closes the assign sheet below this one.
+    deferAction(claim.confirmClaim)
+  }
+
   return (
     <ConfirmSheet
-      isOpen
+      isOpen={isOpen}
       title={`Already claimed by ${name}`}
       message={`If you take this chat, ${getFirstName(name)} will stop getting its notifications.`}
       confirmLabel="Take it anyway"
-      onConfirm={claim.confirmClaim}
+      onConfirm={confirmClaim}
       onClose={claim.dismissConflict}
+      onDismiss={runDeferredAction}
     />
   )
+}
+
+export function ClaimConflictSheet({ claim }: { claim: ClaimControl }) {
+  const assignee = claim.conflictingAssignee
+  return assignee && <ClaimConfirmation key={assignee.id} claim={claim} name={assignee.name} />
 }

@@ -4,17 +4,13 @@ import { Stack } from 'expo-router'
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { Screen } from '@/components/ui/Screen'
 import { SkeletonRows } from '@/components/ui/Skeleton'
+import { ToastHost } from '@/components/ui/ToastHost'
 import { NotificationEffects } from '@/features/notifications/NotificationEffects'
 import { AccountContext, getAccountQuery } from '@/features/session/account-context'
 import { useSessionStore } from '@/features/session/session-store'
 
+import { getScreenOptions } from './screen-options'
 import { SessionEffects } from './SessionEffects'
-
-const SHEET_OPTIONS = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  contentStyle: { backgroundColor: 'transparent' },
-} as const
 
 export function MemberLayout() {
   const token = useSessionStore((state) => state.token)
@@ -33,10 +29,15 @@ export function MemberLayout() {
       <SessionEffects token={token} />
       <NotificationEffects />
       <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
-        })}
+        screenOptions={({ route, navigation }) =>
+          getScreenOptions(route, navigation.getState().routes)
+        }
+        screenLayout={({ options, children }) => (
+          <>
+            {children}
+            {options.presentation && <ToastHost />}
+          </>
+        )}
       />
     </AccountContext>
   )
