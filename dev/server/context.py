@@ -1,3 +1,5 @@
+import os
+
 import httpx2
 
 from baton.core.context import AppContext, create_context
@@ -17,7 +19,7 @@ def create_local_client(base_url: str) -> httpx2.Client:
 
 
 def create_dev_context() -> AppContext:
-    configure_logging("warning")
+    configure_logging(os.environ.get("LOG_LEVEL", "warning"))
     settings = create_dev_settings(get_database_url())
     return create_context(
         settings, create_dev_providers(settings, create_local_client(SIMULATOR_URL))

@@ -29,6 +29,10 @@ class InboundSample(InboundMessage):
     kind: SampleKind
 
 
+class AutoStatusSetting(BaseModel):
+    is_enabled: bool
+
+
 @router.post("/inbound")
 def post_inbound_text(message: InboundText, whatsapp: WhatsAppDependency) -> Response:
     content = {"type": "text", "text": {"body": message.text}}
@@ -74,3 +78,8 @@ def get_transcript(phone: str, whatsapp: WhatsAppDependency) -> list[TranscriptE
 @router.put("/send-errors")
 async def set_send_error_codes(error_codes: list[int], whatsapp: WhatsAppDependency) -> None:
     whatsapp.send_error_codes = error_codes
+
+
+@router.put("/auto-status")
+async def set_auto_status(setting: AutoStatusSetting, whatsapp: WhatsAppDependency) -> None:
+    whatsapp.is_auto_status_enabled = setting.is_enabled
