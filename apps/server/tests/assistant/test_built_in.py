@@ -142,6 +142,19 @@ def test_message_without_one_clear_question_is_handed_off(message):
     assert find_reply(QUESTIONS, message) is None
 
 
+@pytest.mark.parametrize(
+    ("question", "expected_reply"),
+    [
+        ("Can I track my birthday parcel?", "Use your link."),
+        ("Can I cancel the tracked parcel?", None),
+    ],
+)
+def test_four_phrasings_allow_extra_words_except_an_action(question, expected_reply):
+    phrasings = "Can I track my parcel?\nTrack a parcel?\nParcel tracking?\nIs my parcel tracked?"
+
+    assert find_reply(f"{QUESTIONS}\n{phrasings}\nUse your link.", question) == expected_reply
+
+
 def test_question_that_fits_two_entries_is_handed_off():
     knowledge = "How much is a small cake?\n£10.\n\nHow much is a large cake?\n£20."
 

@@ -34,7 +34,8 @@ export function TextEditorGroup({
   ...inputProps
 }: TextEditorGroupProps) {
   const { height: windowHeight, fontScale } = useWindowDimensions()
-  const textHeight = lineCount * typography.body.lineHeight * fontScale
+  // A half-visible line shows that the text scrolls.
+  const textHeight = (lineCount + 0.5) * typography.body.lineHeight * fontScale
   const height = Math.min(textHeight, windowHeight * MAX_WINDOW_HEIGHT_RATIO)
   const length = countCharacters(inputProps.value)
   const counter = (
@@ -49,13 +50,16 @@ export function TextEditorGroup({
           <TextInput {...inputProps} aria-label={title} multiline style={styles.input} />
         </View>
       </ListGroup>
-      <ErrorText message={error} />
+      <View style={styles.error}>
+        <ErrorText message={error} />
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
+  error: { paddingHorizontal: spacing.lg },
   frame: { flexDirection: 'row', marginVertical: spacing.md },
   input: {
     paddingHorizontal: spacing.lg,

@@ -3,7 +3,7 @@ from itertools import dropwhile, takewhile
 from uuid import UUID, uuid5
 
 from sqlalchemy import Select, delete, desc, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg, insert
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.orm import Session
 
 from baton.core.errors import NotFoundError
@@ -72,7 +72,7 @@ def load_question_groups(
     rows = session.execute(
         select(
             columns.group_id.label("id"),
-            array_agg(aggregate_order_by(columns.body, columns.created_at))[1].label("text"),
+            func.array_agg(aggregate_order_by(columns.body, columns.created_at))[1].label("text"),
             func.count().label("ask_count"),
             func.max(columns.created_at).label("last_asked_at"),
         )

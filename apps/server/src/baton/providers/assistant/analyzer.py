@@ -1,5 +1,6 @@
 """Turns text into terms: stems, after synonyms are replaced and typos are corrected."""
 
+import re
 import unicodedata
 from collections.abc import Iterable, Sequence
 
@@ -16,6 +17,8 @@ MIN_TYPO_WORD_LENGTH = 4
 # In a shorter word, one different letter usually gives another word: "beans" and "jeans".
 MIN_SUBSTITUTION_WORD_LENGTH = 7
 MIN_DOUBLE_TYPO_WORD_LENGTH = 10
+# "8:30", "9 am" or a range such as "9 to 17".
+TIME_PATTERN = re.compile(r"\b\d\d?(?::\d\d| ?(?:[ap]m|h|uhr)|(?: \w{1,4} |[-–])\d\d?)\b", re.I)
 
 
 class Analyzer:
@@ -35,10 +38,12 @@ class Analyzer:
         function_words = {word for language in languages for word in language.function_words}
         question_words = {word for language in languages for word in language.question_words}
         possessive_words = {word for language in languages for word in language.possessive_words}
+        action_words = {word for language in languages for word in language.action_words}
         problem_words = {word for language in languages for word in language.problem_words}
         self.function_terms = set(self._stem_words(function_words | possessive_words))
         self.possessive_terms = set(self._stem_words(possessive_words))
         self.question_terms = set(self._stem_words(question_words))
+        self.action_terms = set(self._stem_words(action_words))
         self.problem_terms = set(self._stem_words(problem_words))
 
         synonym_words = " ".join(self._synonyms).split()
@@ -56,10 +61,11 @@ class Analyzer:
         return self._stem_words(canonical_text.split())
 
     def extract_answer_terms(self, answer: str) -> set[str]:
-        """An amount of money answers "how much", although it does not contain those words."""
+        """An amount answers "how much" and a time answers "when", without those words."""
         has_currency_symbol = any(unicodedata.category(character) == "Sc" for character in answer)
         price_word = self._language.price_word if has_currency_symbol else ""
-        return set(self.extract_terms(f"{answer} {price_word}"))
+        time_word = self._language.time_word if TIME_PATTERN.search(answer) else ""
+        return set(self.extract_terms(f"{answer} {price_word} {time_word}"))
 
     def is_question(self, text: str) -> bool:
         first_word, _, _ = remove_courtesy_phrases(text).partition(" ")

@@ -1,11 +1,10 @@
 from functools import lru_cache
 
 from baton.providers.assistant.common_phrases import find_courtesy_reply, is_person_request
-from baton.providers.assistant.confidence import estimate_confidence
 from baton.providers.assistant.interface import HANDOFF_TOKEN, AssistantRequest
 from baton.providers.assistant.knowledge_index import KnowledgeIndex
 
-MIN_CONFIDENCE = 0.87
+MIN_CONFIDENCE = 0.9
 # A longer message describes a customer's own case, which a stored answer does not cover.
 MAX_QUESTION_LENGTH = 500
 MAX_CACHED_INDEX_COUNT = 16
@@ -27,7 +26,7 @@ def find_reply(knowledge: str, question: str) -> str | None:
     if is_person_request(question):
         return None
     match = index.find_best_match(question)
-    return match.answer if match and estimate_confidence(match.features) >= MIN_CONFIDENCE else None
+    return match.answer if match and match.confidence >= MIN_CONFIDENCE else None
 
 
 @lru_cache(maxsize=MAX_CACHED_INDEX_COUNT)

@@ -5,6 +5,8 @@ from itertools import pairwise
 from baton.providers.assistant.analyzer import Analyzer
 from baton.providers.assistant.knowledge import KnowledgeEntry
 
+LEADING_TERM_COUNT = 5
+
 
 @dataclass(frozen=True, eq=False)
 class IndexedEntry:
@@ -18,6 +20,8 @@ class IndexedEntry:
     bigram_counts: Counter[tuple[str, str]]
     # The terms of the phrasings and of the answer.
     terms: set[str]
+    # The first terms of the answer, which usually name its subject.
+    leading_terms: set[str]
 
 
 def index_entries(analyzer: Analyzer, entries: list[KnowledgeEntry]) -> list[IndexedEntry]:
@@ -39,4 +43,5 @@ def index_answer(analyzer: Analyzer, answer: str, entries: list[KnowledgeEntry])
         term_counts=term_counts,
         bigram_counts=Counter(bigram for terms in term_lists for bigram in set(pairwise(terms))),
         terms=analyzer.extract_answer_terms(answer) | term_counts.keys(),
+        leading_terms=set(analyzer.extract_terms(answer)[:LEADING_TERM_COUNT]),
     )

@@ -16,10 +16,14 @@ class Language:
     # Other words that mark a question when a message starts with them.
     question_openers: frozenset[str]
     possessive_words: frozenset[str]
+    # The words that ask for an amount of money and for a time.
     price_word: str
+    time_word: str
+    # Verbs that ask for a change instead of information.
+    action_words: frozenset[str]
     # Negations and words of complaint.
     problem_words: frozenset[str]
-    # Maps each phrase of a synonym group to the group's first word.
+    # Maps each phrase of a synonym group to the group's first phrase.
     synonyms: dict[str, str]
     greetings: list[str]
     greeting_reply: str
@@ -42,6 +46,8 @@ def load_language(path: Path) -> Language:
         question_openers=frozenset(split_words(fields.get("question_openers", ""))),
         possessive_words=frozenset(split_words(fields["possessive_words"])),
         price_word=fields["price_word"],
+        time_word=fields["time_word"],
+        action_words=frozenset(split_words(fields.get("action_words", ""))),
         problem_words=frozenset(split_words(fields["problem_words"])),
         synonyms={phrase: group[0] for group in synonym_groups for phrase in group},
         greetings=split_phrases(fields["greetings"]),

@@ -9,7 +9,9 @@ MIN_MATCHED_TERMS_PER_EXTRA_TERM = 3
 
 
 def is_near_miss(analyzer: Analyzer, text: str, terms: set[str], entry: IndexedEntry) -> bool:
-    if reports_other_problem(analyzer, terms, entry):
+    # "My order never arrived" and "Cancel my order" against "When will my order arrive?".
+    categories = (analyzer.problem_terms, analyzer.action_terms)
+    if any(adds_term_category(category_terms, terms, entry) for category_terms in categories):
         return True
     if len(entry.phrasings) >= MIN_GENERALIZING_PHRASING_COUNT:
         return False
@@ -20,10 +22,9 @@ def is_near_miss(analyzer: Analyzer, text: str, terms: set[str], entry: IndexedE
     )
 
 
-def reports_other_problem(analyzer: Analyzer, terms: set[str], entry: IndexedEntry) -> bool:
-    """Example: "My order never arrived" against "When will my order arrive?"."""
-    is_about_problem = bool(analyzer.problem_terms & entry.term_counts.keys())
-    return bool(analyzer.problem_terms & (terms - entry.terms)) and not is_about_problem
+def adds_term_category(category_terms: set[str], terms: set[str], entry: IndexedEntry) -> bool:
+    extra_terms = terms - entry.terms
+    return bool(category_terms & extra_terms) and category_terms.isdisjoint(entry.term_counts)
 
 
 def has_other_question_word(analyzer: Analyzer, terms: set[str], entry: IndexedEntry) -> bool:
