@@ -62,6 +62,8 @@ class ConversationBuilder:
             self._append_event(SystemEventKind.STATUS_CHANGE, "Reopened by a new message")
         self._append_message(message, MessageSender.CUSTOMER)
         record_customer_activity(self.conversation, message)
+        if self.conversation.mode is ConversationMode.HUMAN:
+            self._record_agent_needed(message)
 
     def send_assistant_reply(self, reply: Message) -> None:
         self._append_outbound_message(reply, MessageSender.BOT)
@@ -94,7 +96,7 @@ class ConversationBuilder:
         self.conversation.mode = ConversationMode.HUMAN
         event = self._append_event(SystemEventKind.HANDOFF, "Assistant unavailable")
         event.details = {"handoff_reason": reason}
-        self.periods[-1].first_agent_needed_at = event.created_at
+        self._record_agent_needed(event)
         notice = Message(type=MessageType.TEXT, body=DEFAULT_HANDOFF_NOTICE)
         self._append_outbound_message(notice, MessageSender.SYSTEM)
 
@@ -145,6 +147,10 @@ class ConversationBuilder:
         self.conversation.assignee_member_id = None
         opened_at = self._time - MIN_MESSAGE_INTERVAL
         self.periods.append(ConversationPeriod(**self._keys, opened_at=opened_at))
+
+    def _record_agent_needed(self, cause: Message) -> None:
+        period = self.periods[-1]
+        period.first_agent_needed_at = period.first_agent_needed_at or cause.created_at
 
     def _append_event(
         self, kind: SystemEventKind, body: str, actor: Member | None = None

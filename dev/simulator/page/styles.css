@@ -78,6 +78,10 @@ button {
     15px system-ui,
     sans-serif;
 }
+select {
+  /* Padding does not move the arrow. */
+  border-right: 12px solid transparent;
+}
 button {
   background: var(--text);
   color: var(--surface);
