@@ -195,6 +195,18 @@ def test_question_queued_before_disabling_notifies_members(
     assert len(list_pushes()) == 3
 
 
+def test_enabling_assistant_answers_waiting_customer(
+    admin_api, receive_text, worker, list_sent_texts
+):
+    admin_api.patch("/workspace", json={"assistant_enabled": False})
+    receive_text("Do you sell decaf beans?")
+
+    admin_api.patch("/workspace", json={"assistant_enabled": True})
+    worker.run_jobs()
+
+    assert list_sent_texts() == ["Yes. Our Colombian decaf comes in 250 g and 1 kg bags."]
+
+
 @pytest.mark.parametrize("reply", ["", " \n", "---"])
 def test_empty_reply_hands_off(generate_reply, agent_api, receive_text, worker, reply):
     generate_reply.side_effect = [reply]

@@ -38,3 +38,15 @@ def test_assignee_is_notified(hand_off_conversation, list_pushes):
 
     pushes = [push for push in list_pushes() if push["body"] == "This chat was assigned to you"]
     assert [push["token"] for push in pushes] == ["agent@example.com"]
+
+
+def test_question_queued_before_disabling_assistant_is_assigned(
+    admin_api, update_automations, receive_text, worker
+):
+    update_automations(assignment_enabled=True)
+    conversation_id = receive_text()
+
+    admin_api.patch("/workspace", json={"assistant_enabled": False})
+    worker.run_jobs()
+
+    assert admin_api.get_conversation(conversation_id)["assignee_member_id"] is not None

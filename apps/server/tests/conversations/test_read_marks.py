@@ -29,6 +29,16 @@ def test_messages_after_read_mark_stay_unread(agent_api, conversation_id):
     assert mark_message_read(agent_api, conversation_id, "first")["unread_count"] == 1
 
 
+def test_first_unread_message_follows_read_mark(agent_api, conversation_id, receive_text):
+    receive_text("third")
+    mark_message_read(agent_api, conversation_id, "first")
+
+    response = agent_api.get(f"/conversations/{conversation_id}/first-unread-message")
+
+    [expected_message] = agent_api.list_messages(conversation_id, body="second")
+    assert response.json() == {"message_id": expected_message["id"]}
+
+
 def test_read_mark_does_not_move_backward(agent_api, conversation_id):
     mark_message_read(agent_api, conversation_id, "second")
 

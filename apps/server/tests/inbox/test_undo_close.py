@@ -1,8 +1,11 @@
 from datetime import timedelta
 
+from baton.core.clock import get_current_time
 
-def undo_close(api, conversation_id, status="open"):
-    return api.post(f"/conversations/{conversation_id}/undo-close", json={"status": status})
+
+def undo_close(api, conversation_id, status="open", **fields):
+    body = {"status": status, **fields}
+    return api.post(f"/conversations/{conversation_id}/undo-close", json=body)
 
 
 def test_undo_restores_waiting_conversation(agent_api, human_conversation_id):
@@ -10,6 +13,17 @@ def test_undo_restores_waiting_conversation(agent_api, human_conversation_id):
     agent_api.update_conversation(human_conversation_id, status="closed")
 
     response = undo_close(agent_api, human_conversation_id, status="in_progress")
+
+    assert response.json() == expected_conversation
+
+
+def test_undo_restores_snooze(agent_api, human_conversation_id):
+    until = (get_current_time() + timedelta(hours=1)).isoformat()
+    path = f"/conversations/{human_conversation_id}/snooze"
+    expected_conversation = agent_api.post(path, json={"until": until}).json()
+    agent_api.update_conversation(human_conversation_id, status="closed")
+
+    response = undo_close(agent_api, human_conversation_id, "in_progress", snoozed_until=until)
 
     assert response.json() == expected_conversation
 

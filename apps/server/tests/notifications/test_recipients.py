@@ -50,6 +50,14 @@ def test_message_in_unassigned_human_chat_notifies_all_members(
     assert list_recipients() == ["admin", "agent", "agent2"]
 
 
+def test_release_of_waiting_conversation_notifies_other_members(
+    agent_api, human_conversation_id, list_recipients
+):
+    assign_conversation(agent_api, human_conversation_id, None)
+
+    assert list_recipients() == ["admin", "agent2"]
+
+
 def test_assignment_notifies_new_assignee(admin_api, agent_api, receive_text, list_recipients):
     assign_conversation(admin_api, receive_text(), agent_api.member_id)
 

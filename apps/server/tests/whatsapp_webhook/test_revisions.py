@@ -132,6 +132,23 @@ def test_assistant_does_not_answer_deleted_message(post_webhook_file, worker, wh
     assert whatsapp.accepted_messages == []
 
 
+@pytest.mark.parametrize("names", list(permutations(["text", "revoke"])))
+def test_deletion_of_only_question_ends_waiting(post_webhook_file, get_conversation, names):
+    post_webhook_file(names[0])
+    post_webhook_file(names[1])
+
+    assert get_conversation()["awaiting_reply_since"] is None
+
+
+def test_deletion_keeps_other_question_waiting(post_webhook_file, get_conversation):
+    post_webhook_file("text")
+    post_webhook_file("text", id="wamid.second")
+
+    post_webhook_file("revoke")
+
+    assert get_conversation()["awaiting_reply_since"] is not None
+
+
 def test_customer_cannot_delete_business_message(post_webhook_file, outbound_message, get_message):
     post_webhook_file("revoke", revoke={"original_message_id": OUTBOUND_ID})
 

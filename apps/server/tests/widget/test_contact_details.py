@@ -1,5 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor, wait
 from uuid import UUID
 
+from sqlalchemy import select
+
+from baton.models.contact import Contact
 from baton.models.conversation import Conversation
 
 
@@ -78,3 +82,14 @@ def test_whatsapp_intake_does_not_match_typed_phone(
     receive_text("My WhatsApp message", phone="+447700900123")
 
     assert len({item["contact_id"] for item in agent_api.list_conversations()}) == 2
+
+
+def test_update_locks_contact_before_conversation(visitor_api, web_conversation_id, database):
+    with ThreadPoolExecutor() as executor, database.begin() as session:
+        session.execute(select(Contact.id).with_for_update())
+        request = executor.submit(visitor_api.patch, "/widget/contact", json={"name": "Ana"})
+        wait([request], timeout=0.3)
+
+        unlocked_id = session.scalar(select(Conversation.id).with_for_update(skip_locked=True))
+
+    assert unlocked_id == UUID(web_conversation_id)

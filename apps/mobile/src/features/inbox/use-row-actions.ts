@@ -62,12 +62,13 @@ export function useUndoableClose(): RowActions['onClose'] {
   })
 
   return (conversation) => {
-    const { id, status } = conversation
+    const { id, status, snoozed_until } = conversation
     if (status === 'closed') return
     updateConversation(conversation, { status: 'closed' }, () =>
       showToast('Chat closed', {
         label: 'Undo',
-        onPress: () => undoClose({ path: { conversation_id: id }, body: { status } }),
+        onPress: () =>
+          undoClose({ path: { conversation_id: id }, body: { status, snoozed_until } }),
       }),
     )
   }

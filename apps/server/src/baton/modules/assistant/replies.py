@@ -13,6 +13,7 @@ from baton.models.notification import NotificationKind
 from baton.modules.assistant.calls import call_assistant
 from baton.modules.assistant.history import load_chat_turns
 from baton.modules.assistant.unanswered_questions import record_unanswered_question
+from baton.modules.conversations.automation_requests import request_routing
 from baton.modules.conversations.handoff import HandoffReason, hand_off_conversation
 from baton.modules.conversations.jobs import AnswerMessageJob
 from baton.modules.conversations.locking import lock_message
@@ -109,6 +110,7 @@ def pass_question_to_members(
     """Handle a question that was queued before an admin turned the assistant off."""
     question.is_awaiting_assistant = False
     record_agent_needed(session, conversation, question.created_at)
+    request_routing(session, conversation)
     members = list_responsible_members(session, conversation)
     preview = build_preview(question)
     notify_members(session, members, conversation, NotificationKind.MESSAGE, preview, question.id)

@@ -14,7 +14,7 @@ from baton.modules.conversations.events import publish_conversation_event
 from baton.modules.conversations.history import append_system_event
 from baton.modules.conversations.read_receipts import request_read_receipt
 from baton.modules.conversations.state import set_mode, set_status
-from baton.modules.notifications.service import notify_members
+from baton.modules.notifications.service import list_responsible_members, notify_members
 
 
 def require_claimable(
@@ -86,10 +86,21 @@ def apply_assignment(
 
 
 def apply_release(session: Session, conversation: Conversation, actor: Member) -> None:
-    if conversation.assignee_member_id is None:
-        return
     set_assignee(session, conversation, None)
     if conversation.status is ConversationStatus.IN_PROGRESS:
         set_status(session, conversation, ConversationStatus.OPEN, actor)
     body = f"{actor.display_name} unassigned the chat"
     append_system_event(session, conversation, SystemEventKind.ASSIGNMENT, body, actor)
+
+
+def release_to_team(session: Session, conversation: Conversation, actor: Member) -> None:
+    """Release the conversation, and notify the other members if its customer is waiting."""
+    if conversation.assignee_member_id is None:
+        return
+    apply_release(session, conversation, actor)
+    # The end of a snooze sends its own notification.
+    if conversation.awaiting_reply_since and not conversation.snoozed_until:
+        members = list_responsible_members(session, conversation)
+        teammates = [member for member in members if member.id != actor.id]
+        body = f"Waiting for a reply. {actor.display_name} unassigned the chat."
+        notify_members(session, teammates, conversation, NotificationKind.HANDOFF, body)

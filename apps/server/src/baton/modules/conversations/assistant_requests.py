@@ -1,11 +1,11 @@
 """`Message.is_awaiting_assistant` permits exactly one assistant reply to that message."""
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from baton.core.jobs import enqueue_job
 from baton.models.conversation import Conversation
-from baton.models.message import Message
+from baton.models.message import Message, MessageSender
 from baton.modules.conversations.jobs import AnswerMessageJob
 
 
@@ -13,6 +13,24 @@ def request_assistant_reply(session: Session, message: Message) -> None:
     message.is_awaiting_assistant = True
     job = AnswerMessageJob(conversation_id=message.conversation_id, message_id=message.id)
     enqueue_job(session, job)
+
+
+def request_reply_to_latest_question(session: Session, conversation: Conversation) -> None:
+    """Call when the assistant may have become responsible for a waiting customer."""
+    if not (conversation.is_assistant_active and conversation.awaiting_reply_since):
+        return
+    question = session.scalar(
+        select(Message)
+        .where(
+            Message.conversation_id == conversation.id,
+            Message.sender == MessageSender.CUSTOMER,
+            Message.deleted_at.is_(None),
+        )
+        .order_by(Message.created_at.desc())
+        .limit(1)
+    )
+    if question and not question.is_awaiting_assistant:
+        request_assistant_reply(session, question)
 
 
 def cancel_assistant_replies(session: Session, conversation: Conversation) -> None:

@@ -27,3 +27,9 @@ class RouteWaitingConversationJob(Job):
 
     workspace_id: UUID
     conversation_id: UUID
+
+
+class AnswerWaitingConversationsJob(Job):
+    kind = "answer_waiting_conversations"
+
+    workspace_id: UUID

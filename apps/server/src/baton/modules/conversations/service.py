@@ -73,7 +73,7 @@ def assign_conversation(
     conversation = lock_conversation(session, member.workspace_id, conversation_id)
     assignment.require_assign_permission(conversation, member)
     if assignee_id is None:
-        assignment.apply_release(session, conversation, member)
+        assignment.release_to_team(session, conversation, member)
     else:
         assignee = get_active_member(session, member.workspace_id, assignee_id)
         assignment.apply_assignment(session, conversation, assignee, member)

@@ -4,11 +4,10 @@ from sqlalchemy.orm import Session
 
 from baton.models.conversation import Conversation, ConversationMode, ConversationStatus
 from baton.models.member import Member
-from baton.models.message import Message
 from baton.models.message_codes import SystemEventKind
 from baton.modules.conversations.assistant_requests import (
     cancel_assistant_replies,
-    request_assistant_reply,
+    request_reply_to_latest_question,
 )
 from baton.modules.conversations.history import append_system_event
 from baton.modules.conversations.periods import close_period, open_period
@@ -46,9 +45,8 @@ def set_mode(session: Session, conversation: Conversation, mode: ConversationMod
     conversation.mode = mode
     if mode is ConversationMode.HUMAN:
         cancel_assistant_replies(session, conversation)
-    elif conversation.is_assistant_active and conversation.awaiting_reply_since:
-        unanswered_message = session.get_one(Message, conversation.last_customer_message_id)
-        request_assistant_reply(session, unanswered_message)
+    else:
+        request_reply_to_latest_question(session, conversation)
 
 
 def change_status(

@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from baton.core.pagination import PageQuery
 from baton.core.schemas import RequestModel, ResponseModel
@@ -47,3 +47,6 @@ class ConversationPage(ResponseModel):
 
 class UndoCloseRequest(RequestModel):
     status: Literal["open", "in_progress"] = Field(description="The status before the close.")
+    snoozed_until: AwareDatetime | None = Field(
+        default=None, description="The snooze before the close. One that has ended is ignored."
+    )

@@ -1,9 +1,12 @@
-from sqlalchemy import func, select
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from baton.models.conversation import Conversation, ConversationStatus
 from baton.models.conversation_period import ConversationPeriod
 from baton.models.message import INTERNAL_MESSAGE_TYPES, DeliveryStatus, Message, MessageSender
+from baton.modules.conversations.events import publish_conversation_updated
 
 
 def recompute_awaiting_reply_since(session: Session, conversation: Conversation) -> None:
@@ -22,10 +25,28 @@ def recompute_awaiting_reply_since(session: Session, conversation: Conversation)
     answered_until = session.scalar(
         select(func.greatest(last_reply_at.scalar_subquery(), opened_at.scalar_subquery()))
     )
-    conversation.awaiting_reply_since = session.scalar(
+    conversation.awaiting_reply_since = find_first_question_time(
+        session, conversation, Message.created_at > answered_until
+    )
+
+
+def exclude_deleted_questions(session: Session, conversation: Conversation) -> None:
+    """Move `awaiting_reply_since` past the messages that the customer deleted."""
+    if conversation.awaiting_reply_since:
+        conversation.awaiting_reply_since = find_first_question_time(
+            session, conversation, Message.created_at >= conversation.awaiting_reply_since
+        )
+        publish_conversation_updated(session, conversation)
+
+
+def find_first_question_time(
+    session: Session, conversation: Conversation, is_unanswered: ColumnElement[bool]
+) -> datetime | None:
+    return session.scalar(
         select(func.min(Message.created_at)).where(
             Message.conversation_id == conversation.id,
             Message.sender == MessageSender.CUSTOMER,
-            Message.created_at > answered_until,
+            Message.deleted_at.is_(None),
+            is_unanswered,
         )
     )

@@ -5,16 +5,16 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Executable, RowMapping, bindparam, tuple_
+from sqlalchemy import Executable, RowMapping, bindparam, select, tuple_
 from sqlalchemy.orm import Session
 
 from baton.core.errors import NotFoundError
 from baton.core.pagination import decode_cursor, encode_cursor
 from baton.models.member import Member
-from baton.models.message import Message
+from baton.models.message import Message, MessageSender
 from baton.modules.conversations.queries import get_conversation
 from baton.modules.messages.queries import MESSAGE_STATEMENT, build_message_responses, get_message
-from baton.modules.messages.schemas import HistoryQuery, MessagePage
+from baton.modules.messages.schemas import FirstUnreadMessageResponse, HistoryQuery, MessagePage
 
 SortKey = tuple[datetime, UUID]
 
@@ -41,6 +41,23 @@ def list_messages(
         # Raises NotFoundError, which distinguishes an unknown conversation from an empty page.
         get_conversation(session, member, conversation_id)
     return page
+
+
+def get_first_unread_message(
+    session: Session, member: Member, conversation_id: UUID
+) -> FirstUnreadMessageResponse:
+    conversation = get_conversation(session, member, conversation_id)
+    message_id = session.scalar(
+        select(Message.id)
+        .where(
+            Message.conversation_id == conversation_id,
+            Message.sender == MessageSender.CUSTOMER,
+            Message.created_at > conversation.last_read_at,
+        )
+        .order_by(Message.created_at)
+        .limit(1)
+    )
+    return FirstUnreadMessageResponse(message_id=message_id)
 
 
 @dataclass(frozen=True)

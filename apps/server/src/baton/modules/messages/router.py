@@ -14,6 +14,7 @@ from baton.modules.messages.errors import (
     WindowClosedError,
 )
 from baton.modules.messages.schemas import (
+    FirstUnreadMessageResponse,
     HistoryQuery,
     MessagePage,
     MessageResponse,
@@ -33,6 +34,14 @@ def list_messages(
 ) -> MessagePage:
     with database.begin() as session:
         return history.list_messages(session, member, conversation_id, query)
+
+
+@router.get("/conversations/{conversation_id}/first-unread-message")
+def get_first_unread_message(
+    conversation_id: UUID, member: CurrentMember, database: DatabaseDependency
+) -> FirstUnreadMessageResponse:
+    with database.begin() as session:
+        return history.get_first_unread_message(session, member, conversation_id)
 
 
 @router.post(

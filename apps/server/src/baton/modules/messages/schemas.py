@@ -80,6 +80,10 @@ class HistoryQuery(PageQuery):
         return self
 
 
+class FirstUnreadMessageResponse(ResponseModel):
+    message_id: UUID | None
+
+
 class MessagePage(ResponseModel):
     items: list[MessageResponse]
     next_cursor: str | None

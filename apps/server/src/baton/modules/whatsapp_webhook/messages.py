@@ -11,6 +11,7 @@ from baton.modules.conversations.locking import lock_message
 from baton.modules.conversations.message_updates import propagate_message_update
 from baton.modules.intake.service import append_customer_message
 from baton.modules.media.inbound import create_inbound_media
+from baton.modules.messages.awaiting_reply import exclude_deleted_questions
 from baton.modules.whatsapp_webhook.content import MessageContent, parse_content
 from baton.modules.whatsapp_webhook.content_schemas import SystemContent
 from baton.modules.whatsapp_webhook.echoes import store_echo
@@ -72,6 +73,7 @@ def store_new_message(
     append_customer_message(session, conversation, message)
     if message.deleted_at:
         message.is_awaiting_assistant = False
+        exclude_deleted_questions(session, conversation)
 
 
 def replace_placeholder(

@@ -12,6 +12,7 @@ from baton.models.message import Message, MessageSender, MessageType
 from baton.models.message_revision import MessageRevision, RevisionKind
 from baton.modules.conversations.locking import lock_message
 from baton.modules.conversations.message_updates import propagate_message_update
+from baton.modules.messages.awaiting_reply import exclude_deleted_questions
 from baton.modules.whatsapp_webhook.content_schemas import (
     EditContent,
     ReactionContent,
@@ -68,6 +69,8 @@ def revise_stored_message(session: Session, conversation: Conversation, message:
     if revisions := list_revisions(session, conversation.contact_id, message):
         apply_revisions(message, revisions)
         propagate_message_update(session, conversation, message)
+    if message.deleted_at:
+        exclude_deleted_questions(session, conversation)
 
 
 def list_revisions(

@@ -84,6 +84,12 @@ def record_receipt(session: Session, visitor: Visitor, receipt: VisitorReceiptRe
 
 
 def update_contact(session: Session, visitor: Visitor, update: VisitorContactUpdate) -> None:
+    # Other transactions lock the contact first; the opposite order can deadlock.
+    session.execute(
+        select(Contact.id)
+        .filter_by(workspace_id=visitor.workspace_id, web_visitor_id=visitor.id)
+        .with_for_update(key_share=True)
+    )
     conversation = lock_visitor_conversation(session, visitor)
     contact = conversation.contact
     changed_fields = []

@@ -2,10 +2,12 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from baton.core.jobs import enqueue_job
 from baton.models.member import Member, MemberRole
 from baton.models.user import User
 from baton.models.workspace import Workspace
 from baton.modules.auth.passwords import hash_password
+from baton.modules.conversations.jobs import AnswerWaitingConversationsJob
 from baton.modules.workspaces.events import publish_workspace_updated
 from baton.modules.workspaces.knowledge import verify_knowledge
 from baton.modules.workspaces.schemas import NewWorkspace, WorkspaceResponse, WorkspaceUpdate
@@ -37,6 +39,8 @@ def update_workspace(
     if update.expected_assistant_knowledge is not None:
         verify_knowledge(session, workspace_id, update.expected_assistant_knowledge)
     workspace = session.get_one(Workspace, workspace_id)
+    if update.assistant_enabled and not workspace.assistant_enabled:
+        enqueue_job(session, AnswerWaitingConversationsJob(workspace_id=workspace_id))
     for field_name, value in update.model_dump(exclude_none=True).items():
         setattr(workspace, field_name, value)
     publish_workspace_updated(session, workspace_id)
