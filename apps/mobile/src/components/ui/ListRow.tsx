@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { Pressable, type Role, StyleSheet, View } from 'react-native'
+import { Pressable, type Role, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
 import { type ColorName, spacing } from '@/theme/tokens'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
+
+// Larger text leaves too little width for the title beside the value.
+const MAX_INLINE_VALUE_FONT_SCALE = 1.4
 
 export interface ListRowProps {
   title: string
@@ -44,6 +47,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const { colors } = useTheme()
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE
   const content = (
     <>
       {leading}
@@ -61,8 +65,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value && !isValueInline && <Text color="textSecondary">{value}</Text>}
       </View>
-      {value && (
+      {value && isValueInline && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -94,7 +94,7 @@ function TimeInput({
   const { colors, getTint } = useTheme()
   const { fontScale } = useWindowDimensions()
   return (
-    <View style={{ width: TIME_INPUT_WIDTH * fontScale }}>
+    <View style={[styles.timeFrame, { width: TIME_INPUT_WIDTH * fontScale }]}>
       <TextInput
         aria-label={label}
         value={value}
@@ -121,6 +121,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   times: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // In a column, the input's `flex` would stretch its height on a phone.
+  timeFrame: { flexDirection: 'row' },
   timeInput: { borderRadius: radius.control, textAlign: 'center' },
   note: { width: '100%', textAlign: 'right' },
 })
