@@ -18,7 +18,9 @@ class RunResult:
             message.body["biz_opaque_callback_data"]
             for message in simulator_state.whatsapp.accepted_messages
         ]
-        self._pushed_ids = {push.data["notification_id"] for push in simulator_state.pushes}
+        self._pushed_ids = {
+            push.data["notification_id"] for push in simulator_state.push_gateway.pushes
+        }
 
     def list_violations(self):
         return {
