@@ -4,6 +4,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter'
 import SearchX from 'lucide-react-native/icons/search-x'
 
 import { EmptyState } from '@/components/ui/EmptyState'
+import { SetupChecklistContainer } from '@/features/onboarding/SetupChecklistContainer'
 
 import { hasActiveFilter, type InboxFilters } from './inbox-filters'
 
@@ -33,7 +34,12 @@ export function InboxEmptyState({ filters, onClearFilters }: InboxEmptyStateProp
     )
   }
   if (!hasActiveFilter(chipFilters)) {
-    return <EmptyState icon={Inbox} message="No conversations yet — messages will appear here." />
+    return (
+      <>
+        <EmptyState icon={Inbox} message="No conversations yet — messages will appear here." />
+        <SetupChecklistContainer />
+      </>
+    )
   }
   const action = { label: 'Show all chats', onPress: onClearFilters }
   if (hasActiveFilter({ ...chipFilters, awaiting_reply: false })) {

@@ -5,7 +5,7 @@ import { subMinutes } from 'date-fns/subMinutes'
 import type { ConversationResponse } from '@/api/generated'
 import { hideToast } from '@/components/ui/toast-store'
 import { enqueueMessage } from '@/features/send-queue/send-queue-store'
-import { buildConversation, buildPage } from '@/testing/fixtures'
+import { account, buildConversation, buildPage } from '@/testing/fixtures'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { CONVERSATION_PATH } from '@/testing/render-conversation'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
@@ -42,6 +42,19 @@ it('shows the empty state', async () => {
   expect(
     await screen.findByText('No conversations yet — messages will appear here.'),
   ).toBeOnTheScreen()
+})
+
+it('shows the admin of an empty workspace which setup steps remain', async () => {
+  stubApi({
+    'GET /conversations': () => buildPage([]),
+    'GET /workspace': () => ({ ...account.workspace, assistant_knowledge: '' }),
+    'GET /channels/web': () => ({ allowed_origins: [{ origin: 'https://shop.example.com' }] }),
+  })
+
+  await renderApp('/')
+
+  expect(await screen.findByRole('button', { name: 'Connect a channel, Done' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Teach the assistant, Opening/ })).toBeOnTheScreen()
 })
 
 it('loads the list on Retry after an error', async () => {
