@@ -80,6 +80,21 @@ test.describe('without the assistant', () => {
     adminApi.patch('/workspace', { data: { assistant_enabled: false } }),
   )
 
+  test('unsent input survives closing the panel', async ({ page, shopUrl }) => {
+    await openWidget(page, shopUrl)
+    await sendVisitorText(page, 'Hello')
+    await page.getByRole('button', { name: 'Leave details' }).click()
+    await page.getByLabel('Name').fill('Ana')
+    const buffer = Buffer.from('Order 4821')
+    await attachVisitorFile(page, { name: 'order.txt', mimeType: 'text/plain', buffer })
+
+    await page.getByRole('button', { name: 'Close chat' }).click()
+    await getLauncher(page).click()
+
+    await expect(page.getByLabel('Name')).toHaveValue('Ana')
+    await expect(page.getByText('order.txt')).toBeVisible()
+  })
+
   test('replies sent during a dropped connection appear once, in order', async ({
     page,
     context,

@@ -5,9 +5,15 @@ import { isOutage } from '../api/errors'
 import type { WidgetConfig } from '../api/generated'
 import { isOnline, isPageVisible } from '../lib/browser-state'
 import { createStoredSignal } from '../lib/stored-signal'
+import type { PreparedAttachment } from './attachments'
 import { maintainConnection } from './connection'
 import { MessageHistory } from './message-history'
 import { type QueuedMessage, SendQueue } from './send-queue'
+
+export interface ContactDraft {
+  name: string
+  phone: string
+}
 
 /** The widget's state, and the effects that keep it in step with the server and other tabs. */
 export class Chat {
@@ -17,6 +23,9 @@ export class Chat {
   readonly config = signal<WidgetConfig | null>(null)
   readonly isConfigUnreachable = signal(false)
   readonly isScrolledToEnd = signal(true)
+  readonly attachment = signal<PreparedAttachment | null>(null)
+  /** Null while the contact form is closed. */
+  readonly contactDraft = signal<ContactDraft | null>(null)
   readonly hasSentMessage: Signal<boolean>
   readonly isCallbackDismissed: Signal<boolean>
   readonly isOpen: Signal<boolean>
@@ -89,7 +98,16 @@ export class Chat {
     this.draft.value = draft
   }
 
+  setAttachment(attachment: PreparedAttachment | null): void {
+    this.attachment.value = attachment
+  }
+
+  setContactDraft(contactDraft: ContactDraft | null): void {
+    this.contactDraft.value = contactDraft
+  }
+
   dismissCallbackOffer(): void {
+    this.contactDraft.value = null
     this.isCallbackDismissed.value = true
   }
 

@@ -5,7 +5,7 @@ import type { Chat } from '../chat/chat'
 import { ContactForm } from './ContactForm'
 
 export function CallbackOffer({ chat }: { chat: Chat }) {
-  const [step, setStep] = useState<'offer' | 'form' | 'saved'>('offer')
+  const draft = chat.contactDraft.value
   const isOffered = chat.history.state.value?.is_callback_offered && !chat.isCallbackDismissed.value
   const lastMessageId = chat.history.messages.value.at(-1)?.id
   // The confirmation stays until the next message.
@@ -14,10 +14,9 @@ export function CallbackOffer({ chat }: { chat: Chat }) {
   function confirmSave(): void {
     chat.dismissCallbackOffer()
     setConfirmedAfterMessageId(lastMessageId)
-    setStep('saved')
   }
 
-  if (step === 'saved' && confirmedAfterMessageId === lastMessageId) {
+  if (lastMessageId && confirmedAfterMessageId === lastMessageId) {
     return (
       <p className="day caption" role="alert">
         Thanks. Our team has your details.
@@ -25,7 +24,7 @@ export function CallbackOffer({ chat }: { chat: Chat }) {
     )
   }
   // An open form outlasts the offer, so that typed text is not lost.
-  if (!isOffered && step !== 'form') return null
+  if (!isOffered && !draft) return null
   return (
     <section className="card" aria-labelledby="callback-title">
       <div>
@@ -35,14 +34,14 @@ export function CallbackOffer({ chat }: { chat: Chat }) {
         </h3>
         <p className="hint">Leave your number, or keep chatting here.</p>
       </div>
-      {step === 'form' ? (
-        <ContactForm api={chat.api} onSaved={confirmSave} onCancel={() => setStep('offer')} />
+      {draft ? (
+        <ContactForm api={chat.api} draft={draft} onChange={(changedDraft) => chat.setContactDraft(changedDraft)} onSaved={confirmSave} onCancel={() => chat.setContactDraft(null)} />
       ) : (
         <div className="actions">
           <button className="button" onClick={() => chat.dismissCallbackOffer()}>
             No thanks
           </button>
-          <button className="button primary" onClick={() => setStep('form')}>
+          <button className="button primary" onClick={() => chat.setContactDraft({ name: '', phone: '' })}>
             Leave details
           </button>
         </div>

@@ -1,12 +1,11 @@
 import { ArrowUp, Plus, X } from 'lucide-preact'
 import type { TargetedEvent } from 'preact'
-import { useRef, useState } from 'preact/hooks'
+import { useRef } from 'preact/hooks'
 
 import type { WidgetConfig } from '../api/generated'
 import {
   ACCEPTED_FILE_TYPES,
   prepareAttachment,
-  type PreparedAttachment,
 } from '../chat/attachments'
 import type { Chat } from '../chat/chat'
 import { FileSummary } from './FileSummary'
@@ -17,7 +16,7 @@ const IME_KEY_CODE = 229
 export function Composer({ chat, config }: { chat: Chat; config: WidgetConfig }) {
   const textareaRef = useRef<HTMLTextAreaElement>(null)
   const fileInputRef = useRef<HTMLInputElement>(null)
-  const [attachment, setAttachment] = useState<PreparedAttachment | null>(null)
+  const attachment = chat.attachment.value
   const file = attachment?.file
   const draft = chat.draft.value
   const body = draft.trim()
@@ -28,7 +27,7 @@ export function Composer({ chat, config }: { chat: Chat; config: WidgetConfig })
     : attachment?.error
 
   async function attachFile(selectedFile: File): Promise<void> {
-    setAttachment(await prepareAttachment(selectedFile, config.max_upload_size_bytes))
+    chat.setAttachment(await prepareAttachment(selectedFile, config.max_upload_size_bytes))
     textareaRef.current?.focus()
   }
 
@@ -50,7 +49,7 @@ export function Composer({ chat, config }: { chat: Chat; config: WidgetConfig })
     if (!canSend) return
     if (file) void chat.queue.enqueueMessage({ body: '', file })
     if (body) void chat.queue.enqueueMessage({ body })
-    setAttachment(null)
+    chat.setAttachment(null)
     chat.setDraft('')
     textareaRef.current?.focus()
   }
@@ -78,7 +77,7 @@ export function Composer({ chat, config }: { chat: Chat; config: WidgetConfig })
             type="button"
             className="icon-button"
             aria-label="Remove attachment"
-            onClick={() => setAttachment(null)}
+            onClick={() => chat.setAttachment(null)}
           >
             <X size={18} />
           </button>

@@ -2,18 +2,20 @@ import { useLayoutEffect, useRef, useState } from 'preact/hooks'
 
 import type { WidgetApi } from '../api/client'
 import { ApiError } from '../api/errors'
+import type { ContactDraft } from '../chat/chat'
 import { useRequest } from './use-request'
 
 interface ContactFormProps {
   api: WidgetApi
+  draft: ContactDraft
+  onChange: (draft: ContactDraft) => void
   onSaved: () => void
   onCancel: () => void
 }
 
-export function ContactForm({ api, onSaved, onCancel }: ContactFormProps) {
+export function ContactForm({ api, draft, onChange, onSaved, onCancel }: ContactFormProps) {
   const nameInputRef = useRef<HTMLInputElement>(null)
-  const [name, setName] = useState('')
-  const [phone, setPhone] = useState('')
+  const { name, phone } = draft
   const [phoneError, setPhoneError] = useState<string | null>(null)
   const { isLoading, failure, runRequest } = useRequest()
 
@@ -50,7 +52,7 @@ export function ContactForm({ api, onSaved, onCancel }: ContactFormProps) {
           autoComplete="name"
           maxLength={100}
           value={name}
-          onInput={(event) => setName(event.currentTarget.value)}
+          onInput={(event) => onChange({ phone, name: event.currentTarget.value })}
         />
       </label>
       <div>
@@ -63,7 +65,7 @@ export function ContactForm({ api, onSaved, onCancel }: ContactFormProps) {
             aria-invalid={phoneError !== null}
             aria-describedby="phone-hint"
             value={phone}
-            onInput={(event) => setPhone(event.currentTarget.value)}
+            onInput={(event) => onChange({ name, phone: event.currentTarget.value })}
           />
         </label>
         <p id="phone-hint" className={phoneError ? 'hint error-text' : 'hint'} aria-live="polite">
