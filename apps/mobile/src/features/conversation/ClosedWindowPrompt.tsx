@@ -1,17 +1,16 @@
 import { usePrefetchQuery } from '@tanstack/react-query'
-import { router } from 'expo-router'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 
 import type { ConversationResponse } from '@/api/generated'
 import { Button } from '@/components/ui/Button'
 import { Text } from '@/components/ui/Text'
+import { openTemplateSheet } from '@/features/templates/template-navigation'
 import { getTemplatesQuery } from '@/features/templates/templates-query'
 import { getFirstName } from '@/lib/format/names'
 
 export function ClosedWindowPrompt({ conversation }: { conversation: ConversationResponse }) {
   // Saves the templates on the phone, so that the picker also works offline.
   usePrefetchQuery(getTemplatesQuery())
-  const params = { conversationId: conversation.id }
   const cause = conversation.last_customer_message_at
     ? 'last wrote over 24 hours ago'
     : 'has not written yet'
@@ -24,7 +23,7 @@ export function ClosedWindowPrompt({ conversation }: { conversation: Conversatio
       <Button
         label="Send template"
         icon={LayoutTemplate}
-        onPress={() => router.navigate({ pathname: '/sheets/template', params })}
+        onPress={() => openTemplateSheet(conversation.id)}
       />
     </>
   )

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native'
 
 import type { TemplateSection } from '@/api/generated'
 import { Text } from '@/components/ui/Text'
+import { BUBBLE_APPEARANCES, BubbleAppearanceContext } from '@/features/messages/bubble-appearance'
+import { MessageText } from '@/features/messages/MessageText'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-import { splitSection, type VariableValues } from './template-rendering'
+import { renderSection, type VariableValues } from './template-rendering'
 
 interface SectionProps {
   section: TemplateSection
@@ -13,20 +15,24 @@ interface SectionProps {
 }
 
 function SectionText({ section, values }: SectionProps) {
-  const isMainText = section.kind === 'header' || section.kind === 'body'
-  const variant = isMainText ? 'body' : 'caption'
+  const text = renderSection(section, values)
+  if (section.kind === 'body') {
+    return (
+      <BubbleAppearanceContext value={BUBBLE_APPEARANCES.agent}>
+        <MessageText text={text} />
+      </BubbleAppearanceContext>
+    )
+  }
+  if (section.kind === 'header') {
+    return (
+      <Text color="textInverse" weight="semibold">
+        {text}
+      </Text>
+    )
+  }
   return (
-    <Text variant={variant} isCentered={section.button_label !== null}>
-      {splitSection(section, values).map((segment, index) => (
-        <Text
-          key={index}
-          variant={variant}
-          color={isMainText ? 'textInverse' : 'textInverseSecondary'}
-          weight={segment.isVariable || section.kind === 'header' ? 'semibold' : 'regular'}
-        >
-          {segment.text}
-        </Text>
-      ))}
+    <Text variant="caption" color="textInverseSecondary" isCentered={section.button_label !== null}>
+      {text}
     </Text>
   )
 }

@@ -1,35 +1,23 @@
 import type { SendMessageRequest, TemplateResponse, TemplateSection } from '@/api/generated'
 
-const PLACEHOLDER_PATTERN = /(\{\{\w+\}\})/
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g
 
 /** The typed text of each variable, by its `key`. */
 export type VariableValues = Record<string, string>
 
 export type TemplateMessage = Omit<SendMessageRequest, 'id'>
 
-interface TextSegment {
-  text: string
-  isVariable: boolean
-}
-
 /** WhatsApp refuses a value with a newline, a tab or more than 4 consecutive spaces. */
 export function normalizeValue(value = ''): string {
   return value.replace(/\s+/g, ' ').trim()
 }
 
-/** Splits the section's text at its variables. An empty variable keeps its placeholder. */
-export function splitSection(section: TemplateSection, values: VariableValues): TextSegment[] {
-  return section.text.split(PLACEHOLDER_PATTERN).map((text) => {
-    const variable = section.variables.find(({ name }) => text === `{{${name}}}`)
-    if (!variable) return { text, isVariable: false }
-    return { text: normalizeValue(values[variable.key]) || text, isVariable: true }
-  })
-}
-
+/** An empty variable keeps its placeholder. */
 export function renderSection(section: TemplateSection, values: VariableValues): string {
-  return splitSection(section, values)
-    .map((segment) => segment.text)
-    .join('')
+  return section.text.replace(PLACEHOLDER_PATTERN, (placeholder, variableName: string) => {
+    const variable = section.variables.find(({ name }) => name === variableName)
+    return normalizeValue(variable && values[variable.key]) || placeholder
+  })
 }
 
 /** `body` is shown while the message is queued; the server renders the text that it stores. */

@@ -97,6 +97,23 @@ it('previews a named variable as it is typed', async () => {
   expect(screen.getByTestId('template-preview')).toHaveTextContent('Olá Priya')
 })
 
+it('previews formatting without its marks', async () => {
+  const sections = [buildSection('body', 'Order *{{1}}* is ready', ['1'])]
+  await openPicker({ 'GET /templates': () => buildPage([buildTemplate('ready', { sections })]) })
+  await pressButton(/^Ready/)
+
+  expect(await screen.findByTestId('template-preview')).toHaveTextContent('Order {{1}} is ready')
+})
+
+it('opens from the menu while the window is open', async () => {
+  await renderConversation({ handlers })
+
+  await pressButton('More actions')
+  await pressButton(/^Send a template/)
+
+  expect(await screen.findByRole('button', { name: /^Order shipped/ })).toBeOnTheScreen()
+})
+
 it('disables Send while a variable is blank', async () => {
   await openPicker()
 
