@@ -7,6 +7,7 @@ import {
   createHumanChat,
   getMessageText,
   listStoredMessages,
+  markChatRead,
   openNoteComposer,
   swipeMessage,
 } from './support/human-chat'
@@ -16,7 +17,8 @@ test('an older page loads without moving the visible messages', async ({
   workspace,
   adminApi,
 }) => {
-  await createHumanChat({ workspace, adminApi }, buildNumberedTexts(45))
+  const chatPath = await createHumanChat({ workspace, adminApi }, buildNumberedTexts(45))
+  await markChatRead(adminApi, chatPath)
   const page = await openApp('admin')
   let continueRequest = async () => {}
   await page.route(/messages\?cursor=/, (route) => (continueRequest = () => route.continue()))
@@ -72,6 +74,37 @@ test('messages below the screen stay unread until the jump to the latest', async
   await expect.poll(getUnreadCount).toBe(0)
 })
 
+test('a chat with several unread pages opens at the first unread message', async ({
+  openApp,
+  workspace,
+  adminApi,
+}) => {
+  await createHumanChat({ workspace, adminApi }, buildNumberedTexts(45))
+  const page = await openApp('admin')
+
+  await getConversationRow(page).click()
+
+  await expect(page.getByRole('button', { name: /Jump to latest, 3\d new/ })).toBeVisible()
+  await expect(getMessageText(page, 'Question 1')).toBeInViewport()
+})
+
+test('the list follows tall messages that arrive together', async ({
+  openApp,
+  workspace,
+  adminApi,
+}) => {
+  await createHumanChat({ workspace, adminApi }, ['Hello'])
+  const page = await openApp('admin')
+  await getConversationRow(page).click()
+  await getMessageText(page, 'Hello').waitFor()
+  const tallTexts = buildNumberedTexts(3).map((text) => `${text}\n`.repeat(20))
+
+  await Promise.all(tallTexts.map((text) => workspace.receiveText(text)))
+  await workspace.receiveText('That is all')
+
+  await expect(getMessageText(page, 'That is all')).toBeInViewport()
+})
+
 test('a swiped message is quoted on WhatsApp', async ({ openApp, workspace, adminApi }) => {
   const chatPath = await createHumanChat({ workspace, adminApi }, ['Blue or green?'])
   const [question] = await listStoredMessages(adminApi, chatPath, 'Blue or green?')
@@ -92,6 +125,7 @@ test('a tapped quote shows its original, which stays in view when a message arri
   adminApi,
 }) => {
   const chatPath = await createHumanChat({ workspace, adminApi }, buildNumberedTexts(35))
+  await markChatRead(adminApi, chatPath)
   const [question] = await listStoredMessages(adminApi, chatPath, 'Question 15')
   const data = { id: randomUUID(), type: 'text', body: 'Yes', quoted_message_id: question?.id }
   const page = await openApp('admin')

@@ -16,8 +16,7 @@ import { useEndAnchor } from './use-end-anchor'
 import type { HistoryEdge } from './use-history-edge'
 import type { ScrollTarget } from './use-message-history'
 
-const FIXED_POSITION = { startRenderingFromBottom: true }
-const FOLLOWING_POSITION = { ...FIXED_POSITION, autoscrollToBottomThreshold: 0.2 }
+const CONTENT_POSITION = { startRenderingFromBottom: true }
 // An item counts as displayed when about one line of it is on screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 0 }
 
@@ -55,7 +54,8 @@ function findTargetIndex(items: TimelineItem[], target: ScrollTarget | null): nu
   const index = items.findIndex(({ key, kind }) =>
     target ? key === target.messageId : kind === 'unread',
   )
-  return index === -1 ? undefined : index
+  if (index === -1) return undefined
+  return items[index - 1]?.kind === 'unread' ? index - 1 : index
 }
 
 export function MessageList({
@@ -68,8 +68,8 @@ export function MessageList({
   const listRef = useRef<FlashListRef<TimelineItem>>(null)
   const [initialTarget] = useState(scrollTarget)
   const [initialIndex] = useState(() => findTargetIndex(items, scrollTarget))
-  const keepEndVisible = useEndAnchor(listRef)
   const hasNewerPage = newerEdge.status !== 'complete'
+  const endAnchorProps = useEndAnchor(listRef, !hasNewerPage)
 
   useEffect(() => {
     if (scrollTarget !== initialTarget) listRef.current?.scrollToEnd({ animated: false })
@@ -98,10 +98,10 @@ export function MessageList({
         </View>
       )}
       initialScrollIndex={initialIndex}
-      maintainVisibleContentPosition={hasNewerPage ? FIXED_POSITION : FOLLOWING_POSITION}
+      maintainVisibleContentPosition={CONTENT_POSITION}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={reportVisibleRange}
-      onLayout={keepEndVisible}
+      {...endAnchorProps}
       ListHeaderComponent={<HistoryEdgeStatus edge={olderEdge} />}
       ListFooterComponent={hasNewerPage ? <HistoryEdgeStatus edge={newerEdge} /> : null}
       keyboardDismissMode="interactive"

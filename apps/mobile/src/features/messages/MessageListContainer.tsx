@@ -30,16 +30,14 @@ export function MessageListContainer({
   conversation,
   initialMessageId,
 }: MessageListContainerProps) {
-  const { historyQuery, scrollTarget, showMessage, showLatest } = useMessageHistory(
-    conversation.id,
-    initialMessageId,
-  )
+  const history = useMessageHistory(conversation.id, initialMessageId)
+  const { historyQuery, scrollTarget, showMessage, showLatest } = history
   const queuedMessages = useQueuedMessages(conversation.id)
   const messages = listPageItems(historyQuery.data?.pages ?? [])
-  const { hasUnread, firstUnreadMessageId } = useFirstUnreadMessage(
+  const { hasUnread, firstUnreadMessageId, isLocating, canMarkRead } = useFirstUnreadMessage(
     conversation,
     messages,
-    historyQuery,
+    history,
   )
   const items = buildTimeline({
     messages,
@@ -54,13 +52,14 @@ export function MessageListContainer({
   const lastVisibleIndex = items.findIndex(({ key }) => key === lastKey)
   const olderEdge = useHistoryEdge(historyQuery, 'older', isNearStart)
   const newerEdge = useHistoryEdge(historyQuery, 'newer', isNearEnd)
-  useReadMark(conversation, findLastCustomerMessage(items, lastVisibleIndex))
+  useReadMark(conversation, canMarkRead ? findLastCustomerMessage(items, lastVisibleIndex) : undefined)
   useEnqueueListener(conversation.id, showLatest)
   useMessageAnnouncements(conversation)
 
   if (!historyQuery.data && (historyQuery.isFetching || queuedMessages.length === 0)) {
     return <QueryFallback query={historyQuery} skeleton={<MessageListSkeleton />} />
   }
+  if (isLocating) return <MessageListSkeleton />
   if (items.length === 0) return <EmptyState icon={MessageCircle} message="No messages yet." />
   return (
     <MessageListProvider conversation={conversation} showMessage={showMessage}>

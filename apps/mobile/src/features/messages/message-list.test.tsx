@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 import { router } from 'expo-router'
@@ -19,6 +20,7 @@ const oldMessage = buildMessage({ id: 'old', body: 'Old', created_at: '2025-06-0
 
 function renderTwoPages(getOlderPage: () => unknown) {
   return renderConversation({
+    conversation: { last_read_at: latestMessage.created_at },
     handlers: {
       [HISTORY_ROUTE]: ({ query }) =>
         query.cursor ? getOlderPage() : buildPage([latestMessage], 'older'),
@@ -123,6 +125,27 @@ describe('the unread divider', () => {
 
     expect(screen.queryByText('Unread messages')).toBeNull()
   })
+})
+
+it('sends the read mark of a chat that was read offline and closed', async () => {
+  const handleRead = jest.fn().mockReturnValue(buildConversation())
+  await renderConversation({
+    messages: [oldMessage],
+    handlers: { [`POST ${CONVERSATION_PATH}/read`]: handleRead },
+  })
+  await screen.findByText('Old')
+  act(() => onlineManager.setOnline(false))
+  receiveEvent({ type: 'message.new', message: latestMessage })
+  await screen.findByText('Latest')
+  act(() => router.replace('/'))
+
+  act(() => onlineManager.setOnline(true))
+
+  await waitFor(() =>
+    expect(handleRead).toHaveBeenCalledWith(
+      expect.objectContaining({ body: { message_id: latestMessage.id } }),
+    ),
+  )
 })
 
 describe('older pages', () => {

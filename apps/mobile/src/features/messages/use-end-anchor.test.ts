@@ -1,41 +1,74 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { renderHook } from '@testing-library/react-native'
-import type { LayoutChangeEvent } from 'react-native'
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
 import { useEndAnchor } from './use-end-anchor'
 
 /** A viewport of 500 points on 2,000 points of content. */
-function renderList(scrollOffset: number) {
+function renderList({ initialOffset = 1500, isEndLoaded = true } = {}) {
   const scrollToEnd = jest.fn()
   const list = {
     getFirstItemOffset: () => 0,
     getChildContainerDimensions: () => ({ height: 2000 }),
-    getAbsoluteLastScrollOffset: () => scrollOffset,
+    getWindowSize: () => ({ height: 500 }),
+    getAbsoluteLastScrollOffset: () => initialOffset,
     getNativeScrollRef: () => ({ scrollToEnd }),
   } as unknown as FlashListRef<unknown>
-  const { result } = renderHook(() => useEndAnchor({ current: list }))
+  const listProps = renderHook(() => useEndAnchor({ current: list }, isEndLoaded)).result.current
 
-  function resizeList(height: number, timestamp: number): void {
-    jest.spyOn(Date, 'now').mockReturnValueOnce(timestamp)
-    result.current({ nativeEvent: { layout: { height } } } as LayoutChangeEvent)
+  function reportScroll({ offset = initialOffset, contentHeight = 2000, viewportHeight = 500 }) {
+    const nativeEvent = {
+      contentOffset: { y: offset },
+      contentSize: { height: contentHeight },
+      layoutMeasurement: { height: viewportHeight },
+    }
+    listProps.onScroll({ nativeEvent } as NativeSyntheticEvent<NativeScrollEvent>)
   }
-  resizeList(500, 1000)
-  return { resizeList, scrollToEnd }
+  listProps.onLoad()
+  reportScroll({})
+  return { listProps, reportScroll, scrollToEnd }
 }
 
 it('follows each frame of the keyboard although the scroll offset lags', () => {
-  const { resizeList, scrollToEnd } = renderList(1500)
+  const { listProps, reportScroll, scrollToEnd } = renderList()
 
-  resizeList(350, 5000)
-  resizeList(200, 5016)
+  listProps.onLayout()
+  reportScroll({ offset: 1650, viewportHeight: 200 })
+  listProps.onLayout()
 
   expect(scrollToEnd).toHaveBeenCalledTimes(2)
 })
 
-it('does not move a list that shows older messages', () => {
-  const { resizeList, scrollToEnd } = renderList(600)
+it('follows messages that arrive faster than the list scrolls', () => {
+  const { listProps, reportScroll, scrollToEnd } = renderList()
+  reportScroll({ offset: 2100, contentHeight: 3200 })
 
-  resizeList(200, 5000)
+  listProps.onContentSizeChange()
+
+  expect(scrollToEnd).toHaveBeenCalled()
+})
+
+it('stops following after a scroll up', () => {
+  const { listProps, reportScroll, scrollToEnd } = renderList()
+  reportScroll({ offset: 1480 })
+
+  listProps.onContentSizeChange()
+
+  expect(scrollToEnd).not.toHaveBeenCalled()
+})
+
+it('does not move a list that shows older messages', () => {
+  const { listProps, scrollToEnd } = renderList({ initialOffset: 600 })
+
+  listProps.onLayout()
+
+  expect(scrollToEnd).not.toHaveBeenCalled()
+})
+
+it('does not skip a newer page', () => {
+  const { listProps, scrollToEnd } = renderList({ isEndLoaded: false })
+
+  listProps.onContentSizeChange()
 
   expect(scrollToEnd).not.toHaveBeenCalled()
 })

@@ -1,36 +1,51 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useRef } from 'react'
-import type { LayoutChangeEvent } from 'react-native'
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
 const MAX_END_DISTANCE = 48
-// The keyboard resizes the list on each frame, and the reported scroll offset lags behind.
-const MAX_FRAME_INTERVAL_MS = 250
-
-function getEndDistance<Item>(list: FlashListRef<Item>, viewportHeight: number): number {
-  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height
-  return contentHeight - viewportHeight - list.getAbsoluteLastScrollOffset()
-}
+const MAX_ROUNDING_ERROR = 2
 
 /**
- * Returns an `onLayout` handler that keeps a list at its end while the keyboard or the composer
- * takes space from it. FlashList does that only for a change within its autoscroll threshold.
+ * Returns the list props that keep a list at its end, until its user scrolls up, while messages
+ * arrive or the keyboard takes space. FlashList's own autoscroll stops as soon as one change moves
+ * the end beyond its threshold.
  */
-export function useEndAnchor<Item>(listRef: RefObject<FlashListRef<Item> | null>) {
-  const lastLayout = useRef({ height: 0, timestamp: 0, isAtEnd: false })
+export function useEndAnchor<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  isEndLoaded: boolean,
+) {
+  const isAnchored = useRef(false)
+  const lastScroll = useRef({ offset: 0, contentHeight: 0 })
 
-  return ({ nativeEvent }: LayoutChangeEvent): void => {
+  function handleLoad(): void {
     const list = listRef.current
     if (!list) return
-    const { height } = nativeEvent.layout
-    const previous = lastLayout.current
-    const timestamp = Date.now()
-    const isAtEnd =
-      timestamp - previous.timestamp < MAX_FRAME_INTERVAL_MS
-        ? previous.isAtEnd
-        : previous.height > 0 && getEndDistance(list, previous.height) < MAX_END_DISTANCE
-    lastLayout.current = { height, timestamp, isAtEnd }
-    if (isAtEnd && height < previous.height) {
-      list.getNativeScrollRef()?.scrollToEnd({ animated: false })
-    }
+    const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height
+    const viewportEnd = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height
+    isAnchored.current = isEndLoaded && contentHeight - viewportEnd < MAX_END_DISTANCE
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y
+    const contentHeight = nativeEvent.contentSize.height
+    const endDistance = contentHeight - offset - nativeEvent.layoutMeasurement.height
+    // The offset also decreases when FlashList measures the items above as smaller.
+    const heightDecrease = Math.max(lastScroll.current.contentHeight - contentHeight, 0)
+    const isScrollingUp = offset < lastScroll.current.offset - heightDecrease
+    lastScroll.current = { offset, contentHeight }
+
+    if (isScrollingUp && endDistance > MAX_ROUNDING_ERROR) isAnchored.current = false
+    else if (endDistance < MAX_END_DISTANCE) isAnchored.current = isEndLoaded
+  }
+
+  function keepEndVisible(): void {
+    if (isAnchored.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+  }
+
+  return {
+    onLoad: handleLoad,
+    onScroll: handleScroll,
+    onLayout: keepEndVisible,
+    onContentSizeChange: keepEndVisible,
   }
 }

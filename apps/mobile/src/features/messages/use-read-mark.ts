@@ -6,7 +6,7 @@ import { isTransientError } from '@/api/errors'
 import type { ConversationResponse, MessageResponse } from '@/api/generated'
 import { markConversationReadMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { cacheConversation } from '@/features/conversation/conversation-cache'
-import { useIsForeground, useIsOnline } from '@/lib/connectivity'
+import { useIsForeground } from '@/lib/connectivity'
 import { compareTimestamps } from '@/lib/timestamps'
 
 /** Moves the read mark to `displayedMessage` while the member can see it. */
@@ -16,11 +16,12 @@ export function useReadMark(
 ): void {
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
-  const isOnline = useIsOnline()
   const { mutate } = useMutation({
     ...markConversationReadMutation(),
     // One request at a time, so that an older unread count cannot overwrite a newer one.
     scope: { id: `read-mark:${conversation.id}` },
+    // While offline the request waits for the reconnection, also after the chat closes.
+    networkMode: 'online',
     onSuccess: cacheConversation,
     retry: (failureCount, error) => isTransientError(error) && failureCount < 3,
   })
@@ -34,7 +35,7 @@ export function useReadMark(
     conversation.mode === 'human' &&
     displayedMessage?.delivery === 'delivered'
   const messageId =
-    (isUnread || isReceiptDue) && isFocused && isForeground && isOnline ? displayedMessage.id : null
+    (isUnread || isReceiptDue) && isFocused && isForeground ? displayedMessage.id : null
 
   useEffect(() => {
     if (messageId)
