@@ -151,3 +151,11 @@ def test_concurrent_close_and_customer_message_leave_conversation_waiting(
 
     status = agent_api.get_conversation(human_conversation_id)["status"]
     assert (close_response.status_code, status) in [(200, "open"), (409, "in_progress")]
+
+
+def test_agent_can_assign_unassigned_conversation_to_self(agent_api, receive_text):
+    path = f"/conversations/{receive_text()}/assign"
+
+    response = agent_api.post(path, json={"member_id": agent_api.member_id})
+
+    assert response.json()["assignee_member_id"] == agent_api.member_id
