@@ -18,6 +18,11 @@ export async function createHumanChat(
   return chatPath
 }
 
+export async function markChatRead(api: APIRequestContext, chatPath: string): Promise<void> {
+  const { last_customer_message_id } = await (await api.get(chatPath)).json()
+  await api.post(`${chatPath}/read`, { data: { message_id: last_customer_message_id } })
+}
+
 /** Returns the latest 100 stored messages that have `body`. */
 export async function listStoredMessages(
   api: APIRequestContext,

@@ -35,13 +35,22 @@ export function CallbackOffer({ chat }: { chat: Chat }) {
         <p className="hint">Leave your number, or keep chatting here.</p>
       </div>
       {draft ? (
-        <ContactForm api={chat.api} draft={draft} onChange={(changedDraft) => chat.setContactDraft(changedDraft)} onSaved={confirmSave} onCancel={() => chat.setContactDraft(null)} />
+        <ContactForm
+          api={chat.api}
+          draft={draft}
+          onChange={(changedDraft) => chat.setContactDraft(changedDraft)}
+          onSaved={confirmSave}
+          onCancel={() => chat.setContactDraft(null)}
+        />
       ) : (
         <div className="actions">
           <button className="button" onClick={() => chat.dismissCallbackOffer()}>
             No thanks
           </button>
-          <button className="button primary" onClick={() => chat.setContactDraft({ name: '', phone: '' })}>
+          <button
+            className="button primary"
+            onClick={() => chat.setContactDraft({ name: '', phone: '' })}
+          >
             Leave details
           </button>
         </div>

@@ -3,10 +3,7 @@ import type { TargetedEvent } from 'preact'
 import { useRef } from 'preact/hooks'
 
 import type { WidgetConfig } from '../api/generated'
-import {
-  ACCEPTED_FILE_TYPES,
-  prepareAttachment,
-} from '../chat/attachments'
+import { ACCEPTED_FILE_TYPES, prepareAttachment } from '../chat/attachments'
 import type { Chat } from '../chat/chat'
 import { FileSummary } from './FileSummary'
 

@@ -52,7 +52,10 @@ export function MessageListContainer({
   const lastVisibleIndex = items.findIndex(({ key }) => key === lastKey)
   const olderEdge = useHistoryEdge(historyQuery, 'older', isNearStart)
   const newerEdge = useHistoryEdge(historyQuery, 'newer', isNearEnd)
-  useReadMark(conversation, canMarkRead ? findLastCustomerMessage(items, lastVisibleIndex) : undefined)
+  useReadMark(
+    conversation,
+    canMarkRead ? findLastCustomerMessage(items, lastVisibleIndex) : undefined,
+  )
   useEnqueueListener(conversation.id, showLatest)
   useMessageAnnouncements(conversation)
 

@@ -35,8 +35,7 @@ export function useFirstUnreadMessage(
   const oldestLoadedId = laterMessages.findLast((message) => message.sender === 'customer')?.id
   const isReadMarkLoaded = laterMessages.length < messages.length || !historyQuery.hasNextPage
   const hasUnloadedUnread = !isReadMarkLoaded && conversation.unread_count > 0
-  const hasUnread =
-    hadUnread ?? (oldestLoadedId !== undefined || hasUnloadedUnread)
+  const hasUnread = hadUnread ?? (oldestLoadedId !== undefined || hasUnloadedUnread)
   if (hadUnread === null && historyQuery.isFetchedAfterMount && historyQuery.isSuccess) {
     setHadUnread(hasUnread)
   }

@@ -9,7 +9,9 @@ import { spacing } from '@/theme/tokens'
 
 function StepRow({ isDone, ...rowProps }: ListRowProps & { isDone: boolean }) {
   if (!isDone) return <ListRow {...rowProps} hasChevron />
-  return <ListRow {...rowProps} subtitle="Done" icon={CircleCheck} iconColor="whatsapp" hasChevron />
+  return (
+    <ListRow {...rowProps} subtitle="Done" icon={CircleCheck} iconColor="whatsapp" hasChevron />
+  )
 }
 
 interface SetupChecklistViewProps {

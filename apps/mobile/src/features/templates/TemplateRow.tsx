@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import type { TemplateResponse } from '@/api/generated'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
+import { removeFormatting } from '@/features/messages/text-formatting'
 import { useTheme } from '@/theme/theme-context'
 import { spacing } from '@/theme/tokens'
 
@@ -20,10 +21,11 @@ export function TemplateRow({ template, onSelect }: TemplateRowProps) {
   const disabledReason =
     template.unsupported_reason && UNSUPPORTED_REASON_TEXTS[template.unsupported_reason]
 
+  const body = removeFormatting(template.body)
   return (
     <Pressable
       role="button"
-      aria-label={`${name}, ${language}, ${disabledReason ?? template.body}`}
+      aria-label={`${name}, ${language}, ${disabledReason ?? body}`}
       disabled={disabledReason !== null}
       onPress={() => onSelect(template)}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceFill }]}
@@ -40,7 +42,7 @@ export function TemplateRow({ template, onSelect }: TemplateRowProps) {
         <Tag label={language} />
       </View>
       <Text variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
-        {template.body}
+        {body}
       </Text>
       {disabledReason && (
         <Text variant="caption" weight="medium" color="warning">
