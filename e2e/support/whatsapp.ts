@@ -32,5 +32,5 @@ export async function reportRevokedToken(
 
 export async function submitAccessToken(page: Page, accessToken: string): Promise<void> {
   await page.getByLabel('Access token', { exact: true }).fill(accessToken)
-  await page.getByRole('button', { name: 'Verify and save' }).click()
+  await page.getByRole('button', { name: 'Connect', exact: true }).click()
 }

@@ -5,11 +5,16 @@ import { Banner } from '@/components/ui/Banner'
 import { useIsOnline } from '@/lib/connectivity'
 import { useSocketStore } from '@/lib/realtime/use-realtime-connection'
 
-export function ConnectionBanner({ offlineMessage }: { offlineMessage: string }) {
+interface ConnectionBannerProps {
+  offlineMessage: string
+  isInset?: boolean
+}
+
+export function ConnectionBanner({ offlineMessage, isInset }: ConnectionBannerProps) {
   const isOnline = useIsOnline()
   // The first reconnection usually succeeds within a second, so it shows no banner.
   const isReconnecting = useSocketStore((state) => state.failureCount > 1)
-  if (!isOnline) return <Banner icon={WifiOff} message={offlineMessage} />
-  if (isReconnecting) return <Banner icon={RefreshCw} message="Can’t reach Baton. Reconnecting…" />
-  return null
+  if (!isOnline) return <Banner icon={WifiOff} message={offlineMessage} isInset={isInset} />
+  if (!isReconnecting) return null
+  return <Banner icon={RefreshCw} message="Can’t reach Baton. Reconnecting…" isInset={isInset} />
 }

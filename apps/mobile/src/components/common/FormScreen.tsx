@@ -1,14 +1,10 @@
 import { type PropsWithChildren, useEffect } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { ErrorText } from '@/components/ui/ErrorText'
-import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
-import { StackHeader } from '@/components/ui/StackHeader'
 import { navigateBack } from '@/lib/navigation'
-import { spacing } from '@/theme/tokens'
 
 import { DiscardChangesGuard } from './DiscardChangesGuard'
+import { StackScreen } from './StackScreen'
 
 interface FormScreenProps extends PropsWithChildren {
   title: string
@@ -41,23 +37,18 @@ export function FormScreen({
   }, [isComplete])
 
   return (
-    <Screen>
-      <StackHeader
-        title={title}
-        action={{
-          label: submitLabel,
-          isDisabled: !canSubmit,
-          isLoading: isSubmitting,
-          onPress: onSubmit,
-        }}
-      />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <ErrorText message={error} />
-        {children}
-      </ScreenScrollView>
+    <StackScreen
+      title={title}
+      action={{
+        label: submitLabel,
+        isDisabled: !canSubmit,
+        isLoading: isSubmitting,
+        onPress: onSubmit,
+      }}
+      error={error}
+    >
+      <ScreenScrollView>{children}</ScreenScrollView>
       <DiscardChangesGuard hasChanges={hasChanges && !isComplete} />
-    </Screen>
+    </StackScreen>
   )
 }
-
-const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } })

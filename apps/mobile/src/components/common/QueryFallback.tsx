@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { getErrorMessage } from '@/api/errors'
 import { EmptyState } from '@/components/ui/EmptyState'
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   query: { error: unknown; isPaused: boolean; isFetching: boolean; refetch: () => unknown }
   skeleton: ReactNode
 }

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
-import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
+import { type ColorName, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -13,15 +13,22 @@ interface BannerProps {
   icon: LucideIcon
   message: string
   color?: ColorName
+  /** Aligns the banner with the groups of a screen, instead of spanning a surface. */
+  isInset?: boolean
   onPress?: () => void
 }
 
-export function Banner({ icon, message, color = 'warning', onPress }: BannerProps) {
+export function Banner({ icon, message, color = 'warning', isInset, onPress }: BannerProps) {
   const { getTint } = useTheme()
   const banner = (
     <View
       aria-live="polite"
-      style={[styles.banner, onPress && styles.pressable, { backgroundColor: getTint(color) }]}
+      style={[
+        styles.banner,
+        isInset && styles.inset,
+        onPress && styles.pressable,
+        { backgroundColor: getTint(color) },
+      ]}
     >
       <Icon icon={icon} size={16} color={color} />
       <Text variant="label" color={color} style={styles.message}>
@@ -41,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 9,
   },
+  inset: { marginHorizontal: spacing.lg, marginBottom: spacing.sm, borderRadius: radius.field },
   pressable: { minHeight: MIN_TOUCH_SIZE },
   message: { flex: 1 },
 })

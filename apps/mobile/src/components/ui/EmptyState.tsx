@@ -18,7 +18,8 @@ export function EmptyState({ icon, message, action }: EmptyStateProps) {
   const { colors } = useTheme()
   return (
     <View style={styles.container}>
-      <View style={[styles.iconFrame, { backgroundColor: colors.surfaceFill }]}>
+      {/* A translucent fill shows on both the surface and the background. */}
+      <View style={[styles.iconFrame, { backgroundColor: colors.separator }]}>
         <Icon icon={icon} size={22} />
       </View>
       <Text color="textSecondary" isCentered style={styles.message}>

@@ -28,12 +28,31 @@ export function SkeletonBlock({ borderRadius = radius.tag, ...style }: SkeletonB
   return <View style={[style, { borderRadius, backgroundColor: colors.backgroundFill }]} />
 }
 
-export function SkeletonRows({ rowCount }: { rowCount: number }) {
+/** The outline of titled groups or labeled fields. */
+export function SkeletonGroups({ heights }: { heights: number[] }) {
+  return (
+    <Skeleton style={styles.groups}>
+      {heights.map((height, index) => (
+        <View key={index} style={styles.group}>
+          <SkeletonBlock width={96} height={14} />
+          <SkeletonBlock height={height} borderRadius={radius.group} />
+        </View>
+      ))}
+    </Skeleton>
+  )
+}
+
+interface SkeletonRowsProps {
+  rowCount: number
+  hasAvatar?: boolean
+}
+
+export function SkeletonRows({ rowCount, hasAvatar = true }: SkeletonRowsProps) {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock width={44} height={44} borderRadius={22} />
+          {hasAvatar && <SkeletonBlock width={44} height={44} borderRadius={22} />}
           <View style={styles.lines}>
             <SkeletonBlock width="40%" height={14} />
             <SkeletonBlock width="80%" height={14} />
@@ -45,6 +64,8 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
 }
 
 const styles = StyleSheet.create({
+  groups: { gap: spacing.lg },
+  group: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 })

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-interface StackHeaderProps {
+export interface StackHeaderProps {
   title: string
   action?: { label: string; onPress: () => void; isDisabled?: boolean; isLoading?: boolean }
 }

@@ -3,12 +3,12 @@ import { useState } from 'react'
 
 import type { UnansweredQuestionDetail } from '@/api/generated'
 import { getUnansweredQuestionOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { FormFallback } from '@/components/common/FormFallback'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 
 import { AddAnswerView } from './AddAnswerView'
 import { type AnswerValues, getAnswerErrors, getSelectedAnswer } from './answer-values'
 import { getAssistantErrorMessage } from './assistant-errors'
-import { FormFallback } from './FormFallback'
 import { useQuestionMutations } from './use-question-mutations'
 
 export function AddAnswerContainer({ questionId }: { questionId: string }) {
@@ -17,7 +17,7 @@ export function AddAnswerContainer({ questionId }: { questionId: string }) {
     // The form starts from this data, so a cached copy would miss a newer agent reply.
     gcTime: 0,
   })
-  if (!query.data) return <FormFallback title="Add answer" query={query} />
+  if (!query.data) return <FormFallback title="Add answer" query={query} groupHeights={[70, 152]} />
   return <AddAnswerForm question={query.data} />
 }
 

@@ -9,12 +9,12 @@ import {
   updateWorkspaceMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { DiscardChangesGuard } from '@/components/common/DiscardChangesGuard'
+import { FormFallback } from '@/components/common/FormFallback'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { showToast } from '@/components/ui/toast-store'
 import { useRealtimeEvents } from '@/lib/realtime/events'
 
 import { AssistantView } from './AssistantView'
-import { FormFallback } from './FormFallback'
 import { KnowledgeConflictSheet } from './KnowledgeConflictSheet'
 import { QuestionPreview } from './QuestionPreview'
 import { UnansweredQuestionList } from './UnansweredQuestionList'
@@ -33,7 +33,9 @@ export function AssistantContainer() {
   useRealtimeEvents((event) => {
     if (event.type === 'workspace.updated') void workspaceQuery.refetch()
   })
-  if (!workspaceQuery.data) return <FormFallback title="Assistant" query={workspaceQuery} />
+  if (!workspaceQuery.data) {
+    return <FormFallback title="Assistant" query={workspaceQuery} groupHeights={[52, 204, 60]} />
+  }
   return <AssistantForm workspace={workspaceQuery.data} />
 }
 

@@ -1,13 +1,9 @@
 import Bot from 'lucide-react-native/icons/bot'
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { PropsWithChildren } from 'react'
 
-import { ConnectionBanner } from '@/components/common/ConnectionBanner'
-import { Banner } from '@/components/ui/Banner'
+import { StackScreen } from '@/components/common/StackScreen'
 import { ListGroup } from '@/components/ui/ListGroup'
-import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
-import { StackHeader } from '@/components/ui/StackHeader'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 
 import { MAX_KNOWLEDGE_LENGTH, MAX_NOTICE_LENGTH } from './text-limits'
@@ -42,13 +38,11 @@ export function AssistantView({
   children,
 }: AssistantViewProps) {
   return (
-    <Screen>
-      <StackHeader
-        title="Assistant"
-        action={{ label: 'Save', isDisabled: !canSave, isLoading: isSaving, onPress: onSave }}
-      />
-      <ConnectionBanner offlineMessage="You’re offline. Save when you’re back online." />
-      {saveError && <Banner icon={CircleAlert} color="error" message={saveError} />}
+    <StackScreen
+      title="Assistant"
+      action={{ label: 'Save', isDisabled: !canSave, isLoading: isSaving, onPress: onSave }}
+      error={saveError}
+    >
       <ScreenScrollView>
         <ListGroup footer={isEnabled ? undefined : 'Your team is notified of every new chat.'}>
           <SwitchRow icon={Bot} title="Answer customers" isOn={isEnabled} onChange={onToggle} />
@@ -70,6 +64,6 @@ export function AssistantView({
           lineCount={3}
         />
       </ScreenScrollView>
-    </Screen>
+    </StackScreen>
   )
 }

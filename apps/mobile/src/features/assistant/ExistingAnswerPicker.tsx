@@ -24,7 +24,10 @@ export function ExistingAnswerPicker({ selectedAnswer, onSelect }: ExistingAnswe
   // A cached list could offer an answer that was since removed from the knowledge.
   const query = useQuery({ ...listKnowledgeAnswersOptions(), gcTime: 0 })
   const [searchText, setSearchText] = useState('')
-  if (!query.data) return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={3} />} />
+  if (!query.data)
+    return (
+      <QueryFallback query={query} skeleton={<SkeletonRows rowCount={3} hasAvatar={false} />} />
+    )
 
   const matches = query.data.items.filter(({ title, answer }) =>
     [title, answer].join(' ').toLowerCase().includes(searchText.trim().toLowerCase()),

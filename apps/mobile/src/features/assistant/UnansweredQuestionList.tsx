@@ -28,7 +28,7 @@ export function UnansweredQuestionList({ onAddAnswer }: UnansweredQuestionListPr
   if (!query.data) {
     return (
       <ListGroup title={TITLE}>
-        <QueryFallback query={query} skeleton={<SkeletonRows rowCount={2} />} />
+        <QueryFallback query={query} skeleton={<SkeletonRows rowCount={2} hasAvatar={false} />} />
       </ListGroup>
     )
   }

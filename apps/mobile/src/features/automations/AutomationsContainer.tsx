@@ -7,10 +7,8 @@ import {
   updateAutomationsMutation,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { DiscardChangesGuard } from '@/components/common/DiscardChangesGuard'
-import { QueryFallback } from '@/components/common/QueryFallback'
-import { Screen } from '@/components/ui/Screen'
-import { SkeletonRows } from '@/components/ui/Skeleton'
-import { StackHeader } from '@/components/ui/StackHeader'
+import { FormFallback } from '@/components/common/FormFallback'
+import { StackScreen } from '@/components/common/StackScreen'
 import { showToast } from '@/components/ui/toast-store'
 import { queryClient } from '@/lib/query/query-client'
 
@@ -45,32 +43,33 @@ export function AutomationsContainer() {
           setEditedForm((currentForm) => (currentForm === editedForm ? null : currentForm))
           showToast('Automations saved')
         },
-        onError: (error) => showToast(getErrorMessage(error)),
       },
     )
   }
 
+  if (!form) {
+    return (
+      <FormFallback title="Automations" query={automationsQuery} groupHeights={[74, 74, 148, 74]} />
+    )
+  }
   return (
-    <Screen>
-      <StackHeader
-        title="Automations"
-        action={{
-          label: 'Save',
-          onPress: saveForm,
-          isDisabled: !editedForm,
-          isLoading: saveMutation.isPending,
-        }}
+    <StackScreen
+      title="Automations"
+      action={{
+        label: 'Save',
+        onPress: saveForm,
+        isDisabled: !editedForm,
+        isLoading: saveMutation.isPending,
+      }}
+      error={saveMutation.error && getErrorMessage(saveMutation.error)}
+    >
+      <AutomationsView
+        form={form}
+        errors={errors}
+        onChange={(changes) => setEditedForm({ ...form, ...changes })}
       />
-      {form ? (
-        <AutomationsView
-          form={form}
-          errors={errors}
-          onChange={(changes) => setEditedForm({ ...form, ...changes })}
-        />
-      ) : (
-        <QueryFallback query={automationsQuery} skeleton={<SkeletonRows rowCount={5} />} />
-      )}
+
       <DiscardChangesGuard hasChanges={editedForm !== null} />
-    </Screen>
+    </StackScreen>
   )
 }

@@ -77,7 +77,10 @@ export function TimeZoneSheet({ isOpen, value, onChange, onClose }: TimeZoneShee
         />
       ))}
       {!timeZonesQuery.data && (
-        <QueryFallback query={timeZonesQuery} skeleton={<SkeletonRows rowCount={1} />} />
+        <QueryFallback
+          query={timeZonesQuery}
+          skeleton={<SkeletonRows rowCount={1} hasAvatar={false} />}
+        />
       )}
       {timeZonesQuery.data && names.length === 0 && (
         <EmptyState icon={SearchX} message="No time zone found. Try your capital city." />

@@ -1,22 +1,18 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 
 import type { WhatsAppConnectionRequest } from '@/api/generated'
 import {
   connectWhatsappMutation,
   getWhatsappChannelOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
-import { QueryFallback } from '@/components/common/QueryFallback'
-import { Screen } from '@/components/ui/Screen'
-import { SkeletonRows } from '@/components/ui/Skeleton'
-import { StackHeader } from '@/components/ui/StackHeader'
+import { FormFallback } from '@/components/common/FormFallback'
 import { showToast } from '@/components/ui/toast-store'
-import { navigateBack } from '@/lib/navigation'
 
 import { cacheWhatsAppChannel } from './channel-cache'
 import { type ConnectionErrors, describeConnectionError } from './connection-errors'
 import { normalizeConnection, validateConnection } from './connection-validation'
-import { ConnectionFormView } from './ConnectionFormView'
+import { CONNECTION_FORM_TITLE, ConnectionFormView } from './ConnectionFormView'
 
 export function ConnectionFormContainer() {
   const channelQuery = useQuery(getWhatsappChannelOptions())
@@ -30,11 +26,6 @@ export function ConnectionFormContainer() {
     onError: (error) => setErrors(describeConnectionError(error)),
   })
 
-  // An effect, so that the form's discard guard is off before the screen closes.
-  useEffect(() => {
-    if (connectMutation.isSuccess) navigateBack()
-  }, [connectMutation.isSuccess])
-
   function submitConnection(values: WhatsAppConnectionRequest): void {
     const body = normalizeConnection(values)
     const validationErrors = validateConnection(body)
@@ -42,20 +33,22 @@ export function ConnectionFormContainer() {
     if (!validationErrors) connectMutation.mutate({ body })
   }
 
+  if (!channelQuery.data) {
+    return (
+      <FormFallback
+        title={CONNECTION_FORM_TITLE}
+        query={channelQuery}
+        groupHeights={[48, 48, 48]}
+      />
+    )
+  }
   return (
-    <Screen>
-      <StackHeader title="Connect WhatsApp" />
-      {channelQuery.data ? (
-        <ConnectionFormView
-          connection={channelQuery.data.connection}
-          errors={errors}
-          isSaving={connectMutation.isPending}
-          isSaved={connectMutation.isSuccess}
-          onSubmit={submitConnection}
-        />
-      ) : (
-        <QueryFallback query={channelQuery} skeleton={<SkeletonRows rowCount={3} />} />
-      )}
-    </Screen>
+    <ConnectionFormView
+      connection={channelQuery.data.connection}
+      errors={errors}
+      isSaving={connectMutation.isPending}
+      isSaved={connectMutation.isSuccess}
+      onSubmit={submitConnection}
+    />
   )
 }

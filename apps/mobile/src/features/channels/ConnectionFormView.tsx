@@ -2,15 +2,14 @@ import { useRef, useState } from 'react'
 import type { TextInput } from 'react-native'
 
 import type { WhatsAppConnection, WhatsAppConnectionRequest } from '@/api/generated'
-import { DiscardChangesGuard } from '@/components/common/DiscardChangesGuard'
-import { Button } from '@/components/ui/Button'
-import { ErrorText } from '@/components/ui/ErrorText'
+import { FormScreen } from '@/components/common/FormScreen'
 import { PasswordField } from '@/components/ui/PasswordField'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/TextField'
 
 import type { ConnectionErrors } from './connection-errors'
+
+export const CONNECTION_FORM_TITLE = 'Connect WhatsApp'
 
 interface ConnectionFormViewProps {
   connection: WhatsAppConnection | null
@@ -46,7 +45,16 @@ export function ConnectionFormView({
   }
 
   return (
-    <ScreenScrollView>
+    <FormScreen
+      title={CONNECTION_FORM_TITLE}
+      submitLabel="Connect"
+      hasChanges={hasChanges}
+      canSubmit
+      isSubmitting={isSaving}
+      isComplete={isSaved}
+      error={errors.form}
+      onSubmit={submitForm}
+    >
       <Text color="textSecondary">Both IDs are in your Meta app, under WhatsApp, API Setup.</Text>
       <TextField
         label="Phone number ID"
@@ -82,9 +90,6 @@ export function ConnectionFormView({
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <ErrorText message={errors.form} />
-      <Button label="Verify and save" isLoading={isSaving} onPress={submitForm} />
-      <DiscardChangesGuard hasChanges={hasChanges && !isSaved} />
-    </ScreenScrollView>
+    </FormScreen>
   )
 }

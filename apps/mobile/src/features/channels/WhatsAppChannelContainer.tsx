@@ -7,11 +7,10 @@ import {
   getWhatsappChannelOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { SkeletonGroups } from '@/components/ui/Skeleton'
 import { showToast } from '@/components/ui/toast-store'
 import { copyText } from '@/lib/clipboard'
 import { useRealtimeEvents } from '@/lib/realtime/events'
-import { radius } from '@/theme/tokens'
 
 import { cacheWhatsAppChannel } from './channel-cache'
 import { CHANNEL_FAILURE_TEXTS } from './channel-failures'
@@ -36,12 +35,7 @@ export function WhatsAppChannelContainer() {
   })
 
   if (!channelQuery.data) {
-    const skeleton = (
-      <Skeleton>
-        <SkeletonBlock height={320} borderRadius={radius.group} />
-      </Skeleton>
-    )
-    return <QueryFallback query={channelQuery} skeleton={skeleton} />
+    return <QueryFallback query={channelQuery} skeleton={<SkeletonGroups heights={[290]} />} />
   }
   return (
     <>

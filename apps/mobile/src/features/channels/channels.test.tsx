@@ -40,7 +40,7 @@ async function submitForm(phoneNumberId: string, respond: () => unknown = () => 
   await renderApp('/settings/whatsapp')
   fireEvent.changeText(await screen.findByLabelText('Phone number ID'), phoneNumberId)
   fireEvent.changeText(screen.getByLabelText('Access token'), 'new-token\n')
-  fireEvent.press(screen.getByRole('button', { name: 'Verify and save' }))
+  fireEvent.press(screen.getByRole('button', { name: 'Connect' }))
   return requests
 }
 

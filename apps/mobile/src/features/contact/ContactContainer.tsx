@@ -53,7 +53,10 @@ export function ContactContainer({ contactId }: { contactId: string }) {
           <PeriodRow key={period.id} period={period} onPress={() => openPeriod(period)} />
         ))}
         {isPageMissing && (
-          <QueryFallback query={periodsQuery} skeleton={<SkeletonRows rowCount={1} />} />
+          <QueryFallback
+            query={periodsQuery}
+            skeleton={<SkeletonRows rowCount={1} hasAvatar={false} />}
+          />
         )}
         {!isPageMissing && periodsQuery.hasNextPage && (
           <ListRow title="Show older" color="unread" onPress={periodsQuery.fetchNextPage} />

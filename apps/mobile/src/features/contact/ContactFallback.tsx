@@ -1,14 +1,11 @@
-import type { ComponentProps } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { QueryFallback } from '@/components/common/QueryFallback'
-import { Screen } from '@/components/ui/Screen'
+import { QueryFallback, type QueryFallbackProps } from '@/components/common/QueryFallback'
+import { StackScreen } from '@/components/common/StackScreen'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
-import { StackHeader } from '@/components/ui/StackHeader'
 import { radius, spacing } from '@/theme/tokens'
 
-/** The contact screens while the contact has not loaded. */
-export function ContactFallback({ query }: Pick<ComponentProps<typeof QueryFallback>, 'query'>) {
+export function ContactFallback({ query }: Pick<QueryFallbackProps, 'query'>) {
   const skeleton = (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock width={80} height={80} borderRadius={40} alignSelf="center" />
@@ -18,10 +15,9 @@ export function ContactFallback({ query }: Pick<ComponentProps<typeof QueryFallb
     </Skeleton>
   )
   return (
-    <Screen>
-      <StackHeader title="Contact" />
+    <StackScreen title="Contact">
       <QueryFallback query={query} skeleton={skeleton} />
-    </Screen>
+    </StackScreen>
   )
 }
 

@@ -7,12 +7,11 @@ import { StyleSheet, View } from 'react-native'
 
 import type { ContactResponse } from '@/api/generated'
 import { SOURCE_APPEARANCES } from '@/components/common/conversation-appearance'
+import { StackScreen } from '@/components/common/StackScreen'
 import { Avatar } from '@/components/ui/Avatar'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
-import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
-import { StackHeader } from '@/components/ui/StackHeader'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { formatPhone } from '@/lib/format/phones'
@@ -27,8 +26,7 @@ export function ContactView({ contact, onEdit, children }: ContactViewProps) {
   const source = SOURCE_APPEARANCES[contact.source]
   const isPhoneUnverified = contact.source === 'web' && contact.phone !== null
   return (
-    <Screen>
-      <StackHeader title="Contact" action={{ label: 'Edit', onPress: onEdit }} />
+    <StackScreen title="Contact" action={{ label: 'Edit', onPress: onEdit }}>
       <ScreenScrollView>
         <View style={styles.identity}>
           <Avatar name={contact.name} size={80} fill="backgroundFill" />
@@ -63,7 +61,7 @@ export function ContactView({ contact, onEdit, children }: ContactViewProps) {
         </ListGroup>
         {children}
       </ScreenScrollView>
-    </Screen>
+    </StackScreen>
   )
 }
 

@@ -1,10 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 
 import { updateContactMutation } from '@/api/generated/@tanstack/react-query.gen'
-import { DiscardChangesGuard } from '@/components/common/DiscardChangesGuard'
+import { FormFallback } from '@/components/common/FormFallback'
 import { showToast } from '@/components/ui/toast-store'
-import { navigateBack } from '@/lib/navigation'
 import { queryClient } from '@/lib/query/query-client'
 
 import {
@@ -15,7 +14,6 @@ import {
   hasContactChanges,
 } from './contact-form'
 import { getContactQuery } from './contact-queries'
-import { ContactFallback } from './ContactFallback'
 import { EditContactView } from './EditContactView'
 
 export function EditContactContainer({ contactId }: { contactId: string }) {
@@ -29,26 +27,20 @@ export function EditContactContainer({ contactId }: { contactId: string }) {
     },
   })
 
-  // Navigation waits for the render that disables `DiscardChangesGuard`.
-  useEffect(() => {
-    if (isSuccess) navigateBack()
-  }, [isSuccess])
-
   const contact = contactQuery.data
-  if (!contact) return <ContactFallback query={contactQuery} />
-  const hasChanges = !isSuccess && hasContactChanges(contact, edits)
+  if (!contact) {
+    return <FormFallback title="Edit contact" query={contactQuery} groupHeights={[48, 98]} />
+  }
   return (
-    <>
-      <EditContactView
-        values={getFormValues(contact, edits)}
-        errors={getContactErrors(error)}
-        isPhoneEditable={contact.source === 'web'}
-        hasChanges={hasChanges}
-        isSaving={isPending}
-        onChange={(changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes }))}
-        onSave={() => mutate({ path: { contact_id: contactId }, body: buildContactUpdate(edits) })}
-      />
-      <DiscardChangesGuard hasChanges={hasChanges} />
-    </>
+    <EditContactView
+      values={getFormValues(contact, edits)}
+      errors={getContactErrors(error)}
+      isPhoneEditable={contact.source === 'web'}
+      hasChanges={hasContactChanges(contact, edits)}
+      isSaving={isPending}
+      isSaved={isSuccess}
+      onChange={(changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes }))}
+      onSave={() => mutate({ path: { contact_id: contactId }, body: buildContactUpdate(edits) })}
+    />
   )
 }

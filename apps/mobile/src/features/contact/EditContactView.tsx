@@ -1,8 +1,5 @@
+import { FormScreen } from '@/components/common/FormScreen'
 import { PhoneField } from '@/components/common/PhoneField'
-import { ErrorText } from '@/components/ui/ErrorText'
-import { Screen } from '@/components/ui/Screen'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
-import { StackHeader } from '@/components/ui/StackHeader'
 import { TextField } from '@/components/ui/TextField'
 
 import type { ContactEdits, ContactErrors } from './contact-form'
@@ -13,6 +10,7 @@ interface EditContactViewProps {
   isPhoneEditable: boolean
   hasChanges: boolean
   isSaving: boolean
+  isSaved: boolean
   onChange: (edits: ContactEdits) => void
   onSave: () => void
 }
@@ -23,46 +21,47 @@ export function EditContactView({
   isPhoneEditable,
   hasChanges,
   isSaving,
+  isSaved,
   onChange,
   onSave,
 }: EditContactViewProps) {
   return (
-    <Screen>
-      <StackHeader
-        title="Edit contact"
-        action={{ label: 'Save', isDisabled: !hasChanges, isLoading: isSaving, onPress: onSave }}
+    <FormScreen
+      title="Edit contact"
+      hasChanges={hasChanges}
+      isSubmitting={isSaving}
+      isComplete={isSaved}
+      error={errors.form}
+      onSubmit={onSave}
+    >
+      <TextField
+        label="Name"
+        value={values.name}
+        error={errors.name}
+        onChangeText={(name) => onChange({ name })}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
       />
-      <ScreenScrollView>
-        <ErrorText message={errors.form} />
-        <TextField
-          label="Name"
-          value={values.name}
-          error={errors.name}
-          onChangeText={(name) => onChange({ name })}
-          autoCapitalize="words"
+      {isPhoneEditable && (
+        <PhoneField
+          label="Phone"
+          value={values.phone}
+          error={errors.phone}
+          hint="Add a number to call this visitor from the chat."
+          onChangeText={(phone) => onChange({ phone })}
           autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
         />
-        {isPhoneEditable && (
-          <PhoneField
-            label="Phone"
-            value={values.phone}
-            error={errors.phone}
-            hint="Add a number to call this visitor from the chat."
-            onChangeText={(phone) => onChange({ phone })}
-            autoComplete="off"
-          />
-        )}
-        <TextField
-          label="Notes"
-          value={values.notes}
-          error={errors.notes}
-          hint="Only your team can see notes."
-          onChangeText={(notes) => onChange({ notes })}
-          multiline
-        />
-      </ScreenScrollView>
-    </Screen>
+      )}
+      <TextField
+        label="Notes"
+        value={values.notes}
+        error={errors.notes}
+        hint="Only your team can see notes."
+        onChangeText={(notes) => onChange({ notes })}
+        multiline
+      />
+    </FormScreen>
   )
 }

@@ -3,13 +3,13 @@ import { useState } from 'react'
 
 import { getReportSummaryOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { Screen } from '@/components/ui/Screen'
+import { StackScreen } from '@/components/common/StackScreen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
-import { StackHeader } from '@/components/ui/StackHeader'
+import { SkeletonGroups } from '@/components/ui/Skeleton'
 import { getDeviceTimeZone } from '@/lib/time-zone'
 
-import { ReportsSkeleton, ReportsView } from './ReportsView'
+import { ReportsView } from './ReportsView'
 
 const PERIOD_SEGMENTS = [
   { value: 1, label: 'Today' },
@@ -23,8 +23,10 @@ export function ReportsContainer() {
     getReportSummaryOptions({ query: { period_days: periodDays, time_zone: getDeviceTimeZone() } }),
   )
   return (
-    <Screen>
-      <StackHeader title="Reports" />
+    <StackScreen
+      title="Reports"
+      offlineMessage="You’re offline. Figures update when you reconnect."
+    >
       <ScreenScrollView>
         <SegmentedControl
           label="Period"
@@ -35,9 +37,12 @@ export function ReportsContainer() {
         {summaryQuery.data ? (
           <ReportsView summary={summaryQuery.data} />
         ) : (
-          <QueryFallback query={summaryQuery} skeleton={<ReportsSkeleton />} />
+          <QueryFallback
+            query={summaryQuery}
+            skeleton={<SkeletonGroups heights={[152, 176, 152]} />}
+          />
         )}
       </ScreenScrollView>
-    </Screen>
+    </StackScreen>
   )
 }

@@ -5,7 +5,6 @@ import type { ReportSummary } from '@/api/generated'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
@@ -73,16 +72,6 @@ function FigureCard({ label, value }: { label: string; value: string }) {
   )
 }
 
-export function ReportsSkeleton() {
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={152} borderRadius={radius.group} />
-      <SkeletonBlock height={200} borderRadius={radius.group} />
-      <SkeletonBlock height={152} borderRadius={radius.group} />
-    </Skeleton>
-  )
-}
-
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: -spacing.sm },
   card: {
@@ -94,5 +83,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.group,
   },
-  skeleton: { gap: spacing.lg },
 })

@@ -2,9 +2,8 @@ import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { Screen } from '@/components/ui/Screen'
+import { StackScreen } from '@/components/common/StackScreen'
 import { SkeletonRows } from '@/components/ui/Skeleton'
-import { StackHeader } from '@/components/ui/StackHeader'
 
 import { getSavedRepliesQuery } from './saved-reply-cache'
 import { SavedRepliesView } from './SavedRepliesView'
@@ -16,8 +15,7 @@ function openEditor(savedReplyId?: string): void {
 export function SavedRepliesContainer() {
   const savedRepliesQuery = useQuery(getSavedRepliesQuery())
   return (
-    <Screen>
-      <StackHeader title="Saved replies" action={{ label: 'Add', onPress: openEditor }} />
+    <StackScreen title="Saved replies" action={{ label: 'Add', onPress: openEditor }}>
       {savedRepliesQuery.data ? (
         <SavedRepliesView
           savedReplies={savedRepliesQuery.data.items}
@@ -25,8 +23,11 @@ export function SavedRepliesContainer() {
           onOpen={openEditor}
         />
       ) : (
-        <QueryFallback query={savedRepliesQuery} skeleton={<SkeletonRows rowCount={5} />} />
+        <QueryFallback
+          query={savedRepliesQuery}
+          skeleton={<SkeletonRows rowCount={5} hasAvatar={false} />}
+        />
       )}
-    </Screen>
+    </StackScreen>
   )
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 
 import { getErrorCode, getErrorMessage } from '@/api/errors'
 import {
@@ -8,10 +8,8 @@ import {
   type SavedReplyRequest,
   updateSavedReply,
 } from '@/api/generated'
-import { DiscardChangesGuard } from '@/components/common/DiscardChangesGuard'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { showToast } from '@/components/ui/toast-store'
-import { navigateBack } from '@/lib/navigation'
 
 import { getSavedRepliesQuery, refetchSavedReplies } from './saved-reply-cache'
 import { type SavedReplyErrors, validateSavedReply } from './saved-reply-validation'
@@ -26,7 +24,7 @@ export function SavedReplyEditorContainer({ savedReplyId }: { savedReplyId?: str
     ({ id }) => id === savedReplyId,
   )
   const [editedValues, setEditedValues] = useState<SavedReplyRequest | null>(null)
-  const [fieldErrors, setFieldErrors] = useState<SavedReplyErrors>({})
+  const [errors, setErrors] = useState<SavedReplyErrors & { form?: string }>({})
   const [isDeleteOpen, setIsDeleteOpen] = useState(false)
   const storedValues = { shortcut: savedReply?.shortcut ?? '', body: savedReply?.body ?? '' }
   const values = editedValues ?? storedValues
@@ -40,8 +38,8 @@ export function SavedReplyEditorContainer({ savedReplyId }: { savedReplyId?: str
     onSuccess: ({ data }) => showToast(`Saved /${data.shortcut}`),
     onError: (error) => {
       if (getErrorCode(error) === 'duplicate_shortcut') {
-        setFieldErrors({ shortcut: 'Another saved reply has this shortcut.' })
-      } else setFieldErrors({ body: getErrorMessage(error, ERROR_MESSAGES) })
+        setErrors({ shortcut: 'Another saved reply has this shortcut.' })
+      } else setErrors({ form: getErrorMessage(error, ERROR_MESSAGES) })
     },
     onSettled: () => void refetchSavedReplies(),
   })
@@ -49,37 +47,35 @@ export function SavedReplyEditorContainer({ savedReplyId }: { savedReplyId?: str
     mutationFn: (id: string) => deleteSavedReply({ path: { saved_reply_id: id } }),
     onSettled: () => void refetchSavedReplies(),
   })
-  const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess
-
-  // Navigation follows the render that disables the guard.
-  useEffect(() => {
-    if (isFinished) navigateBack()
-  }, [isFinished])
+  const isComplete = saveMutation.isSuccess || deleteMutation.isSuccess
 
   function changeValues(changedValues: SavedReplyRequest): void {
     setEditedValues(changedValues)
-    setFieldErrors({})
+    setErrors({})
   }
 
   function saveValues(): void {
-    const errors = validateSavedReply(values)
-    setFieldErrors(errors)
-    if (!errors.shortcut && !errors.body) saveMutation.mutate(values)
+    const validationErrors = validateSavedReply(values)
+    setErrors(validationErrors)
+    if (!validationErrors.shortcut && !validationErrors.body) saveMutation.mutate(values)
   }
 
   return (
     <>
       <SavedReplyEditorView
         values={values}
-        errors={fieldErrors}
-        isSaving={saveMutation.isPending}
+        errors={errors}
+        hasChanges={hasChanges}
+        isSubmitting={saveMutation.isPending}
+        isComplete={isComplete}
+        error={errors.form}
         onChange={changeValues}
-        onSave={saveValues}
+        onSubmit={saveValues}
         onDelete={savedReply && (() => setIsDeleteOpen(true))}
       />
       {savedReply && (
         <ConfirmSheet
-          isOpen={isDeleteOpen && !isFinished}
+          isOpen={isDeleteOpen && !isComplete}
           title={`Delete /${savedReply.shortcut}?`}
           message="It will be removed for your whole team."
           confirmLabel="Delete"
@@ -90,7 +86,6 @@ export function SavedReplyEditorContainer({ savedReplyId }: { savedReplyId?: str
           onClose={() => setIsDeleteOpen(false)}
         />
       )}
-      <DiscardChangesGuard hasChanges={hasChanges && !isFinished} />
     </>
   )
 }

@@ -7,10 +7,10 @@ import {
   listMembersOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
+import { StackScreen } from '@/components/common/StackScreen'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Screen } from '@/components/ui/Screen'
-import { SkeletonRows } from '@/components/ui/Skeleton'
-import { StackHeader } from '@/components/ui/StackHeader'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { SkeletonGroups } from '@/components/ui/Skeleton'
 import { useAccount } from '@/features/session/account-context'
 import { useRealtimeEvents } from '@/lib/realtime/events'
 
@@ -26,7 +26,7 @@ function TeamContent() {
 
   if (!membersQuery.data || !invitationsQuery.data) {
     const emptyQuery = membersQuery.data ? invitationsQuery : membersQuery
-    return <QueryFallback query={emptyQuery} skeleton={<SkeletonRows rowCount={4} />} />
+    return <QueryFallback query={emptyQuery} skeleton={<SkeletonGroups heights={[62, 184]} />} />
   }
   return (
     <TeamView
@@ -40,13 +40,14 @@ function TeamContent() {
 export function TeamContainer() {
   const isAdmin = useAccount().member.role === 'admin'
   return (
-    <Screen>
-      <StackHeader title="Team" />
+    <StackScreen title="Team">
       {isAdmin ? (
-        <TeamContent />
+        <ScreenScrollView>
+          <TeamContent />
+        </ScreenScrollView>
       ) : (
         <EmptyState icon={Lock} message="Only admins can manage the team." />
       )}
-    </Screen>
+    </StackScreen>
   )
 }

@@ -1,10 +1,8 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 
 import type { InvitationResponse, MemberResponse } from '@/api/generated'
-import { ConnectionBanner } from '@/components/common/ConnectionBanner'
 import { Button } from '@/components/ui/Button'
 import { ListGroup } from '@/components/ui/ListGroup'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 
 import { InvitationRow } from './InvitationRow'
 import { MemberRow } from './MemberRow'
@@ -19,8 +17,7 @@ export function TeamView({ members, invitations, onInvite }: TeamViewProps) {
   const admins = members.filter((member) => member.role === 'admin')
   const agents = members.filter((member) => member.role === 'agent')
   return (
-    <ScreenScrollView>
-      <ConnectionBanner offlineMessage="You’re offline. Reconnect to change the team." />
+    <>
       <Button label="Invite a teammate" icon={UserRoundPlus} onPress={onInvite} />
       <ListGroup title="Admins">
         {admins.map((member) => (
@@ -41,6 +38,6 @@ export function TeamView({ members, invitations, onInvite }: TeamViewProps) {
           ))}
         </ListGroup>
       )}
-    </ScreenScrollView>
+    </>
   )
 }

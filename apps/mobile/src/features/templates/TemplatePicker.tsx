@@ -9,6 +9,7 @@ import { QueryFallback } from '@/components/common/QueryFallback'
 import { Banner } from '@/components/ui/Banner'
 import { IconButton } from '@/components/ui/IconButton'
 import { SheetFrame } from '@/components/ui/SheetFrame'
+import { SkeletonRows } from '@/components/ui/Skeleton'
 import { Tag } from '@/components/ui/Tag'
 import { playLightHaptic } from '@/lib/haptics'
 import { navigateBack } from '@/lib/navigation'
@@ -21,7 +22,6 @@ import { buildTemplateMessage, type TemplateMessage } from './template-rendering
 import { TemplateFilterBar } from './TemplateFilterBar'
 import { TemplateForm, type TemplateFormProps } from './TemplateForm'
 import { TemplateList } from './TemplateList'
-import { TemplateListSkeleton } from './TemplateListSkeleton'
 import { getTemplatesQuery } from './templates-query'
 import type { TemplateDraft } from './use-template-draft'
 
@@ -110,7 +110,10 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
           onSelect={draft.selectTemplate}
         />
       ) : (
-        <QueryFallback query={templatesQuery} skeleton={<TemplateListSkeleton />} />
+        <QueryFallback
+          query={templatesQuery}
+          skeleton={<SkeletonRows rowCount={8} hasAvatar={false} />}
+        />
       )}
     </SheetFrame>
   )

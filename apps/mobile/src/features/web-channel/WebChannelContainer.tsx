@@ -4,9 +4,8 @@ import { useState } from 'react'
 import type { AllowedOriginResponse } from '@/api/generated'
 import { getWebChannelOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { SkeletonGroups } from '@/components/ui/Skeleton'
 import { copyText } from '@/lib/clipboard'
-import { radius } from '@/theme/tokens'
 
 import { AddOriginSheet } from './AddOriginSheet'
 import { RemoveOriginSheet } from './RemoveOriginSheet'
@@ -18,12 +17,7 @@ export function WebChannelContainer() {
   const [originToRemove, setOriginToRemove] = useState<AllowedOriginResponse | null>(null)
 
   if (!channelQuery.data) {
-    const skeleton = (
-      <Skeleton>
-        <SkeletonBlock height={240} borderRadius={radius.group} />
-      </Skeleton>
-    )
-    return <QueryFallback query={channelQuery} skeleton={skeleton} />
+    return <QueryFallback query={channelQuery} skeleton={<SkeletonGroups heights={[140, 52]} />} />
   }
   const originCount = channelQuery.data.allowed_origins.length
   return (
