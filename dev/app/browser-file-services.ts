@@ -52,6 +52,10 @@ async function saveFile({ name, source }: RemoteFile): Promise<void> {
 }
 
 export const browserFileServices: FileServices = {
+  // A browser's file chooser needs no permission, so `localStorage` simulates a denial.
+  requestPermission: async () => ({
+    granted: localStorage.getItem('dev-media-permission') !== 'blocked',
+  }),
   getFileSize: async (uri) => (await fetchBlob({ uri })).size,
   storeAttachment,
   getAttachmentUri,

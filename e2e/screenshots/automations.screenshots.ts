@@ -40,6 +40,9 @@ test('reports', async ({ page, openApp }) => {
   await page.getByRole('radio', { name: '30 days' }).click()
   await captureScreen(page, 'reports-30-days')
 
+  await page.getByRole('radio', { name: 'Today' }).click()
+  await captureScreen(page, 'reports-today')
+
   const emptyPage = await openApp('admin')
   await emptyPage.goto('/settings/reports')
   await emptyPage.getByText('No conversations in this period').waitFor()

@@ -31,7 +31,7 @@ test('call sheet', async ({ openApp, workspace, simulator, adminApi }) => {
   await page.getByRole('button', { name: 'Try again' }).click()
   await page.getByRole('timer').waitFor()
   await captureScreen(page, 'call-connected')
-  await page.keyboard.press('Escape')
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } })
   await captureScreen(page, 'call-sheet-dismissed')
 })
 

@@ -5,6 +5,8 @@ import type { Page } from '@playwright/test'
 import { REPOSITORY_DIRECTORY } from '../support/environment'
 
 const ANIMATION_DURATION_MS = 350
+const BOARD_STYLE =
+  'main { display: flex; align-items: start; gap: 12px; width: max-content; background: #888 }'
 // The last variant restores the default viewport and theme.
 const VARIANTS = [
   { colorScheme: 'dark', width: 390, height: 844 },
@@ -13,23 +15,33 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ] as const
 
-/** Saves `screenshots/<name>.png`: the page in dark and light, at 390 and 320 pt, side by side. */
+export async function captureImageTag(page: Page): Promise<string> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS)
+  return `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`
+}
+
+/** Lays out the HTML `elements` with the CSS `style`, and saves `screenshots/<name>.png`. */
+export async function saveBoard(
+  page: Page,
+  name: string,
+  elements: string[],
+  style: string,
+): Promise<void> {
+  const boardPage = await page.context().newPage()
+  await boardPage.setContent(`<style>${style}</style><main>${elements.join('')}</main>`)
+  await boardPage
+    .getByRole('main')
+    .screenshot({ path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${name}.png`) })
+  await boardPage.close()
+}
+
+/** Saves a board of the page in dark and light, at 390 and 320 pt, side by side. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const imageTags: string[] = []
   for (const { colorScheme, ...viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme })
     await page.setViewportSize(viewport)
-    await page.waitForTimeout(ANIMATION_DURATION_MS)
-    imageTags.push(
-      `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`,
-    )
+    imageTags.push(await captureImageTag(page))
   }
-
-  const boardPage = await page.context().newPage()
-  const style = 'display: flex; align-items: start; gap: 12px; width: max-content; background: #888'
-  await boardPage.setContent(`<main style="${style}">${imageTags.join('')}</main>`)
-  await boardPage
-    .getByRole('main')
-    .screenshot({ path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${name}.png`) })
-  await boardPage.close()
+  await saveBoard(page, name, imageTags, BOARD_STYLE)
 }

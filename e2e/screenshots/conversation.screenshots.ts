@@ -138,10 +138,28 @@ test('saved replies', async ({ openApp, workspace, adminApi }) => {
   await page.getByRole('button', { name: '/returns' }).click()
   await page.getByRole('textbox', { name: 'Shortcut' }).fill('hours')
   await page.getByRole('button', { name: 'Save', exact: true }).click()
-  await page.getByText('Another saved reply has this shortcut.').waitFor()
+  await page.getByText('Another saved reply has this shortcut').waitFor()
   await captureScreen(page, 'saved-reply-editor')
 
   await page.goto(chatPath)
   await page.getByRole('textbox', { name: 'Message' }).fill('/')
   await captureScreen(page, 'conversation-saved-replies')
+})
+
+test('menus', async ({ openApp, workspace, adminApi }) => {
+  await createHumanChat({ workspace, adminApi })
+  const page = await openApp('agent')
+  await getConversationRow(page).click()
+  await page.getByRole('button', { name: 'More actions' }).click()
+  await captureScreen(page, 'conversation-menu')
+
+  await page.keyboard.press('Escape')
+  await page.getByRole('button', { name: /^Status:/ }).click()
+  await captureScreen(page, 'conversation-status-menu')
+
+  await page.keyboard.press('Escape')
+  await page.getByRole('button', { name: /^Assignee/ }).click()
+  await page.getByRole('button', { name: 'Claim for me' }).click()
+  await page.getByRole('button', { name: 'Take it anyway' }).waitFor()
+  await captureScreen(page, 'assign-already-claimed')
 })

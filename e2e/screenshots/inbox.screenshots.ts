@@ -1,5 +1,6 @@
 import { getConversationRow } from '../support/app'
 import { test } from '../support/fixtures'
+import { buildNumberedTexts } from '../support/human-chat'
 import { dragRow, selectFilter } from '../support/inbox'
 import { signInWithEmail } from '../support/workspace'
 import { captureScreen } from './capture-screen'
@@ -62,4 +63,21 @@ test('contact', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Notes' }).fill('Prefers a call before noon.')
   await page.getByRole('button', { name: 'Save', exact: true }).click()
   await captureScreen(page, 'contact-edit-error')
+})
+
+test('a long name and a count over 99', async ({ openApp, workspace, adminApi }) => {
+  const name = 'Alexandra Konstantinopoulou-Featherstonehaugh (Harbourside Wholesale) ☕'
+  await adminApi.patch('/workspace', { data: { assistant_enabled: false } })
+  for (const text of buildNumberedTexts(100)) await workspace.receiveText(text, { name })
+  const page = await openApp('admin')
+  await page.getByText('99+').waitFor()
+  await captureScreen(page, 'inbox-long-name')
+
+  await getConversationRow(page, name).click()
+  await page.getByRole('button', { name: /^Assign/ }).click()
+  await captureScreen(page, 'assign-unassigned')
+
+  await page.goBack()
+  await page.getByRole('link', { name }).click()
+  await captureScreen(page, 'contact-long-name')
 })

@@ -61,6 +61,18 @@ test('choosing an attachment', async ({ openApp, workspace }) => {
   await page.getByRole('button', { name: 'Send a smaller copy' }).click()
   await page.getByRole('textbox', { name: 'Caption' }).fill('Is the crack like this one?')
   await captureScreen(page, 'attachment-photo-preview')
+
+  await page.getByRole('button', { name: 'Cancel' }).click()
+  await attachFile(page, 'Gallery', readSampleFile('video.mp4'))
+  await page.getByText('Send video').waitFor()
+  await captureScreen(page, 'attachment-video-preview')
+
+  await page.getByRole('button', { name: 'Cancel' }).click()
+  await page.evaluate(() => localStorage.setItem('dev-media-permission', 'blocked'))
+  await page.getByRole('button', { name: 'Attach' }).click()
+  await page.getByRole('button', { name: 'Camera' }).click()
+  await page.getByText('Allow camera access').waitFor()
+  await captureScreen(page, 'attachment-permission-denied')
 })
 
 test('uploading attachments', async ({ openApp, workspace }) => {
@@ -84,4 +96,14 @@ test('uploading attachments', async ({ openApp, workspace }) => {
 
   await confirmAttachment(page)
   await captureScreen(page, 'attachment-uploading')
+})
+
+test('viewer error', async ({ openApp, simulator, workspace }) => {
+  await receiveFile(simulator, workspace, readSampleFile('video.mp4'))
+  const page = await openApp('agent')
+  await page.route(`${API_URL}/media/*`, (route) => route.abort())
+  await getConversationRow(page).click()
+  await page.getByRole('button', { name: 'Play video' }).click()
+  await page.getByText('This video could not be loaded').waitFor()
+  await captureScreen(page, 'media-viewer-error')
 })

@@ -36,3 +36,12 @@ test('notification permission', async ({ openApp, workspace }) => {
   await page.getByText('Notifications are off').waitFor()
   await captureScreen(page, 'notifications-blocked')
 })
+
+test('sign-out', async ({ openApp }) => {
+  const page = await openApp('agent')
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await captureScreen(page, 'settings-agent')
+
+  await page.getByRole('button', { name: 'Sign out' }).click()
+  await captureScreen(page, 'settings-sign-out')
+})

@@ -10,6 +10,7 @@ export const MEGABYTE = 1024 * 1024
 
 const SAMPLE_MIME_TYPES = {
   'photo.jpg': 'image/jpeg',
+  'coffee-bag.jpg': 'image/jpeg',
   'video.mp4': 'video/mp4',
   'voice-note.ogg': 'audio/ogg',
   'sticker.webp': 'image/webp',

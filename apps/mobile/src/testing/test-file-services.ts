@@ -2,6 +2,7 @@ import type { FileServices } from '@/lib/services/file-services'
 
 export function createTestFileServices(overrides: Partial<FileServices> = {}): FileServices {
   return {
+    requestPermission: async () => ({ granted: true }),
     getFileSize: async () => 1024,
     storeAttachment: jest.fn(async () => {}),
     getAttachmentUri: async (storageKey) => `file:///attachments/${storageKey}`,

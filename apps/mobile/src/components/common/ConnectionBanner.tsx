@@ -6,11 +6,14 @@ import { useIsOnline } from '@/lib/connectivity'
 import { useSocketStore } from '@/lib/realtime/use-realtime-connection'
 
 interface ConnectionBannerProps {
-  offlineMessage: string
+  offlineMessage?: string
   isInset?: boolean
 }
 
-export function ConnectionBanner({ offlineMessage, isInset }: ConnectionBannerProps) {
+export function ConnectionBanner({
+  offlineMessage = 'You’re offline. Reconnect to make changes.',
+  isInset,
+}: ConnectionBannerProps) {
   const isOnline = useIsOnline()
   // The first reconnection usually succeeds within a second, so it shows no banner.
   const isReconnecting = useSocketStore((state) => state.failureCount > 1)

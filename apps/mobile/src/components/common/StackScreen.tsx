@@ -15,12 +15,7 @@ interface StackScreenProps extends StackHeaderProps, PropsWithChildren {
 }
 
 /** A pushed screen: its header, its connection and error banners, and its content. */
-export function StackScreen({
-  offlineMessage = 'You’re offline. Reconnect to make changes.',
-  error,
-  children,
-  ...headerProps
-}: StackScreenProps) {
+export function StackScreen({ offlineMessage, error, children, ...headerProps }: StackScreenProps) {
   useAnnouncement(error)
   return (
     <Screen>

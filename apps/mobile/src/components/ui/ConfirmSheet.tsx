@@ -1,4 +1,5 @@
 import { Button } from './Button'
+import { ButtonStack } from './ButtonStack'
 import { ErrorText } from './ErrorText'
 import { Sheet } from './Sheet'
 import { Text } from './Text'
@@ -32,13 +33,15 @@ export function ConfirmSheet({
     <Sheet {...sheetProps}>
       <Text color="textSecondary">{message}</Text>
       <ErrorText message={error} />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
+      <ButtonStack>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
+      </ButtonStack>
     </Sheet>
   )
 }

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.lg,
     padding: spacing.xl,
   },
   iconFrame: { padding: 11, borderRadius: radius.field },

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 7,
   },
-  growing: { flexGrow: 1 },
+  growing: { flex: 1 },
   segment: {
     minHeight: 30,
     flexDirection: 'row',

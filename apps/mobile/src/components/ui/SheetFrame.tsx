@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   handle: { alignSelf: 'center', width: 36, height: 5, marginBottom: spacing.xs, borderRadius: 3 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   list: { paddingHorizontal: 2 },
 })

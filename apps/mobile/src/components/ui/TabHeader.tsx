@@ -23,7 +23,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    // An icon button has its own padding, which completes the margin.
+    paddingRight: spacing.xs,
   },
   accessories: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 })

@@ -33,10 +33,11 @@ export function ToastHost() {
     <KeyboardStickyView
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.inert]}
     >
-      <View role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
-        <Text color="textInverse" style={styles.message}>
-          {message}
-        </Text>
+      <View
+        role="status"
+        style={[styles.toast, { backgroundColor: colors.selectedFill, borderColor: colors.border }]}
+      >
+        <Text style={styles.message}>{message}</Text>
         {action && (
           <Touchable
             onPress={() => {
@@ -45,9 +46,7 @@ export function ToastHost() {
             }}
             style={styles.action}
           >
-            <Text weight="semibold" color="textInverse">
-              {action.label}
-            </Text>
+            <Text weight="semibold">{action.label}</Text>
           </Touchable>
         )}
       </View>
@@ -56,14 +55,22 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   inert: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radius.field,
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: radius.sheet,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  message: { flexShrink: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
 })

@@ -52,7 +52,7 @@ export function AssistantView({
           title="Knowledge"
           placeholder={KNOWLEDGE_PLACEHOLDER}
           maxLength={MAX_KNOWLEDGE_LENGTH}
-          lineCount={8}
+          lineCount={10}
         />
         {children}
         <TextEditorGroup

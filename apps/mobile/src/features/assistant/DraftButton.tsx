@@ -6,11 +6,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import type { AssistantReplyResponse } from '@/api/generated'
 import { draftReplyMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { Button } from '@/components/ui/Button'
+import { ButtonStack } from '@/components/ui/ButtonStack'
 import { IconButton } from '@/components/ui/IconButton'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { showToast } from '@/components/ui/toast-store'
 import { getDraft, setDraft } from '@/features/composer/draft-store'
+import { Bubble } from '@/features/messages/Bubble'
 import { useTheme } from '@/theme/theme-context'
 import { MIN_TOUCH_SIZE } from '@/theme/tokens'
 
@@ -60,17 +62,21 @@ export function DraftButton({ conversationId }: { conversationId: string }) {
         />
       )}
       <Sheet title="Assistant’s draft" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <Text>{suggestedText}</Text>
-        <Button
-          label="Add to my text"
-          onPress={() => applyText(`${getDraft(conversationId).trimEnd()}\n${suggestedText}`)}
-        />
-        <Button
-          label="Replace my text"
-          variant="secondary"
-          onPress={() => applyText(suggestedText)}
-        />
-        <Button label="Cancel" variant="plain" onPress={() => setIsSheetOpen(false)} />
+        <Bubble variant="bot">
+          <Text>{suggestedText}</Text>
+        </Bubble>
+        <ButtonStack>
+          <Button
+            label="Add to my text"
+            onPress={() => applyText(`${getDraft(conversationId).trimEnd()}\n${suggestedText}`)}
+          />
+          <Button
+            label="Replace my text"
+            variant="secondary"
+            onPress={() => applyText(suggestedText)}
+          />
+          <Button label="Cancel" variant="plain" onPress={() => setIsSheetOpen(false)} />
+        </ButtonStack>
       </Sheet>
     </>
   )

@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button'
+import { ButtonStack } from '@/components/ui/ButtonStack'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 
@@ -19,9 +20,11 @@ export function KnowledgeConflictSheet({
       <Text color="textSecondary">
         Another admin saved changes while you were editing. Yours are not saved yet.
       </Text>
-      <Button label="Combine and review" onPress={onMerge} />
-      <Button label="Replace their changes" variant="destructive" onPress={onOverwrite} />
-      <Button label="Keep editing" variant="plain" onPress={sheetProps.onClose} />
+      <ButtonStack>
+        <Button label="Combine and review" onPress={onMerge} />
+        <Button label="Replace their changes" variant="destructive" onPress={onOverwrite} />
+        <Button label="Keep editing" variant="plain" onPress={sheetProps.onClose} />
+      </ButtonStack>
     </Sheet>
   )
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
-import { useTheme } from '@/theme/theme-context'
+import { Bubble } from '@/features/messages/Bubble'
 import { radius, spacing } from '@/theme/tokens'
 
 interface PreviewResultProps {
@@ -15,21 +15,20 @@ interface PreviewResultProps {
 }
 
 export function PreviewResult({ question, reply, isLoading, error }: PreviewResultProps) {
-  const { colors, getTint } = useTheme()
   return (
     <View aria-live="polite" style={styles.container}>
-      <View style={[styles.bubble, styles.question, { backgroundColor: colors.surfaceFill }]}>
+      <Bubble variant="customer">
         <Text>{question}</Text>
-      </View>
+      </Bubble>
       {isLoading && (
         <Skeleton>
           <SkeletonBlock width="60%" height={38} borderRadius={radius.group} alignSelf="flex-end" />
         </Skeleton>
       )}
       {reply && (
-        <View style={[styles.bubble, styles.reply, { backgroundColor: getTint('assistant') }]}>
+        <Bubble variant="bot">
           <Text>{reply}</Text>
-        </View>
+        </Bubble>
       )}
       {reply === null && (
         <Text variant="label" weight="regular" color="textSecondary" isCentered>
@@ -43,12 +42,4 @@ export function PreviewResult({ question, reply, isLoading, error }: PreviewResu
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, padding: spacing.md },
-  bubble: {
-    maxWidth: '84%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.group,
-  },
-  question: { alignSelf: 'flex-start', borderBottomLeftRadius: radius.tag },
-  reply: { alignSelf: 'flex-end', borderBottomRightRadius: radius.tag },
 })

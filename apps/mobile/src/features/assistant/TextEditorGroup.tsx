@@ -34,9 +34,9 @@ export function TextEditorGroup({
   ...inputProps
 }: TextEditorGroupProps) {
   const { height: windowHeight, fontScale } = useWindowDimensions()
-  // A half-visible line shows that the text scrolls.
-  const textHeight = (lineCount + 0.5) * typography.body.lineHeight * fontScale
-  const height = Math.min(textHeight, windowHeight * MAX_WINDOW_HEIGHT_RATIO)
+  const lineHeight = typography.body.lineHeight * fontScale
+  const maxLineCount = Math.floor((windowHeight * MAX_WINDOW_HEIGHT_RATIO) / lineHeight)
+  const height = Math.min(lineCount, maxLineCount) * lineHeight
   const length = countCharacters(inputProps.value)
   const counter = (
     <Text variant="label" weight="regular" color={error ? 'error' : 'textSecondary'} isNumeric>
@@ -50,9 +50,11 @@ export function TextEditorGroup({
           <TextInput {...inputProps} aria-label={title} multiline style={styles.input} />
         </View>
       </ListGroup>
-      <View style={styles.error}>
-        <ErrorText message={error} />
-      </View>
+      {error && (
+        <View style={styles.error}>
+          <ErrorText message={error} />
+        </View>
+      )}
     </View>
   )
 }

@@ -9,7 +9,7 @@ export interface AnswerValues {
 
 export type AnswerErrors = Record<'question' | 'answer', string | null>
 
-const MISSING_ANSWER_ERRORS = { new: 'Write the answer.', existing: 'Choose an answer.' }
+const MISSING_ANSWER_ERRORS = { new: 'Write the answer', existing: 'Choose an answer' }
 
 export function getSelectedAnswer(values: AnswerValues): string {
   return values.answerSource === 'new' ? values.newAnswer : values.existingAnswer
@@ -20,7 +20,7 @@ export function getAnswerErrors(values: AnswerValues): AnswerErrors {
   return {
     question: values.question.trim()
       ? getLengthError(values.question, MAX_QUESTION_LENGTH)
-      : 'Write the question.',
+      : 'Write the question',
     answer: answer.trim()
       ? getLengthError(answer, MAX_ANSWER_LENGTH)
       : MISSING_ANSWER_ERRORS[values.answerSource],

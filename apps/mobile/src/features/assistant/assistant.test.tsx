@@ -144,7 +144,7 @@ describe('Add answer screen', () => {
     fireEvent.changeText(screen.getByLabelText('Answer'), ' ')
     pressButton('Save')
 
-    expect(screen.getByText('Write the answer.')).toBeOnTheScreen()
+    expect(screen.getByText('Write the answer')).toBeOnTheScreen()
   })
 
   it('attaches the question to an existing answer', async () => {

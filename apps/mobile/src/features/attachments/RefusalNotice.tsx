@@ -1,6 +1,7 @@
 import { openSettings } from 'expo-linking'
 
 import { Button } from '@/components/ui/Button'
+import { ButtonStack } from '@/components/ui/ButtonStack'
 import { Text } from '@/components/ui/Text'
 
 import type { PickedFile } from './attachment-rules'
@@ -24,19 +25,21 @@ export function RefusalNotice({ refusal, isResizing, onResize, onClose }: Refusa
   return (
     <>
       <Text color="textSecondary">{message}</Text>
-      {isPermissionDenied && <Button label="Open settings" onPress={openPhoneSettings} />}
-      {oversizedPhoto && (
-        <Button
-          label="Send a smaller copy"
-          isLoading={isResizing}
-          onPress={() => onResize(oversizedPhoto)}
-        />
-      )}
-      {isPermissionDenied || oversizedPhoto ? (
-        <Button label="Cancel" variant="plain" onPress={onClose} />
-      ) : (
-        <Button label="OK" variant="secondary" onPress={onClose} />
-      )}
+      <ButtonStack>
+        {isPermissionDenied && <Button label="Open settings" onPress={openPhoneSettings} />}
+        {oversizedPhoto && (
+          <Button
+            label="Send a smaller copy"
+            isLoading={isResizing}
+            onPress={() => onResize(oversizedPhoto)}
+          />
+        )}
+        {isPermissionDenied || oversizedPhoto ? (
+          <Button label="Cancel" variant="plain" onPress={onClose} />
+        ) : (
+          <Button label="OK" variant="secondary" onPress={onClose} />
+        )}
+      </ButtonStack>
     </>
   )
 }

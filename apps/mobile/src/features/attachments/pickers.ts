@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker'
 import { Platform } from 'react-native'
 
 import { getFileExtension } from '@/lib/format/files'
+import type { MediaPermission } from '@/lib/services/file-services'
 
 import { FILE_FORMATS, type PickedFile } from './attachment-rules'
 
@@ -12,7 +13,7 @@ const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0
 export type AttachmentSource = 'camera' | 'gallery' | 'file'
 
 interface Picker {
-  permission?: { request: () => Promise<{ granted: boolean }>; title: string; message: string }
+  permission?: { name: MediaPermission; title: string; message: string }
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>
 }
@@ -54,7 +55,7 @@ export const PICKERS: Record<AttachmentSource, Picker> = {
   camera: {
     pickFile: capturePhoto,
     permission: {
-      request: () => ImagePicker.requestCameraPermissionsAsync(),
+      name: 'camera',
       title: 'Allow camera access',
       message: 'To take a photo, turn on Camera for Baton in your phone’s settings.',
     },
@@ -62,7 +63,7 @@ export const PICKERS: Record<AttachmentSource, Picker> = {
   gallery: {
     pickFile: pickFromGallery,
     permission: {
-      request: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
+      name: 'mediaLibrary',
       title: 'Allow photo access',
       message: 'To send photos and videos, turn on Photos for Baton in your phone’s settings.',
     },

@@ -49,7 +49,7 @@ export async function selectAttachment(
   source: AttachmentSource,
 ): Promise<Selection | null> {
   const { permission, pickFile } = PICKERS[source]
-  if (permission && !(await permission.request()).granted) {
+  if (permission && !(await files.requestPermission(permission.name)).granted) {
     const { title, message } = permission
     return { status: 'refused', title, message, isPermissionDenied: true }
   }

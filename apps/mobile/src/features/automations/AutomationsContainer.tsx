@@ -21,6 +21,10 @@ import {
 } from './automations-form'
 import { AutomationsView } from './AutomationsView'
 
+function hasErrors(errors: FormErrors): boolean {
+  return Object.values(errors).some(Boolean)
+}
+
 export function AutomationsContainer() {
   const automationsQuery = useQuery(getAutomationsOptions())
   const saveMutation = useMutation(updateAutomationsMutation())
@@ -32,8 +36,7 @@ export function AutomationsContainer() {
     if (!editedForm) return
     const formErrors = validateForm(editedForm)
     setErrors(formErrors)
-    if (Object.values(formErrors).some(Boolean))
-      return showToast('Not saved. Check the fields marked in red.')
+    if (hasErrors(formErrors)) return
     saveMutation.mutate(
       { body: buildRequestBody(editedForm) },
       {
@@ -52,6 +55,7 @@ export function AutomationsContainer() {
       <FormFallback title="Automations" query={automationsQuery} groupHeights={[74, 74, 148, 74]} />
     )
   }
+  const saveError = saveMutation.error && getErrorMessage(saveMutation.error)
   return (
     <StackScreen
       title="Automations"
@@ -61,7 +65,7 @@ export function AutomationsContainer() {
         isDisabled: !editedForm,
         isLoading: saveMutation.isPending,
       }}
-      error={saveMutation.error && getErrorMessage(saveMutation.error)}
+      error={hasErrors(errors) ? 'Not saved. Check the fields below.' : saveError}
     >
       <AutomationsView
         form={form}

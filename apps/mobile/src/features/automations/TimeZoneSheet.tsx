@@ -26,10 +26,14 @@ function extractLetters(text: string): string {
     .replace(/[^a-z]/g, '')
 }
 
+/** Cities that start with `query` come first. */
 function searchTimeZones(names: string[], query: string): string[] {
   const letters = extractLetters(query)
+  const rankName = (name: string) =>
+    extractLetters(name.slice(name.lastIndexOf('/') + 1)).startsWith(letters) ? 0 : 1
   return names
     .filter((name) => letters && extractLetters(name).includes(letters))
+    .sort((first, second) => rankName(first) - rankName(second))
     .slice(0, MAX_RESULT_COUNT)
 }
 

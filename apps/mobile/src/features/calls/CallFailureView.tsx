@@ -1,12 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { StyleSheet, View } from 'react-native'
-
 import type { ContactSummary } from '@/api/generated'
 import { Button } from '@/components/ui/Button'
-import { Icon } from '@/components/ui/Icon'
+import { ButtonStack } from '@/components/ui/ButtonStack'
 import { Text } from '@/components/ui/Text'
-import { useTheme } from '@/theme/theme-context'
-import { radius, spacing } from '@/theme/tokens'
 
 import { formatCallTitle } from './call-texts'
 import { CallHeading } from './CallHeading'
@@ -19,7 +14,6 @@ interface CallFailureViewProps {
 }
 
 export function CallFailureView({ contact, reason, action, onClose }: CallFailureViewProps) {
-  const { getTint } = useTheme()
   return (
     <>
       <CallHeading
@@ -27,25 +21,13 @@ export function CallFailureView({ contact, reason, action, onClose }: CallFailur
         title={formatCallTitle('failed', contact.name)}
         phone={contact.phone}
       />
-      <View style={[styles.card, { backgroundColor: getTint('error') }]}>
-        <Icon icon={CircleAlert} color="error" />
-        <Text role="alert" color="error" style={styles.reason}>
-          {reason}
-        </Text>
-      </View>
-      <Button {...action} />
-      <Button label="Close" variant="plain" onPress={onClose} />
+      <Text role="alert" color="error" isCentered>
+        {reason}
+      </Text>
+      <ButtonStack>
+        <Button {...action} />
+        <Button label="Close" variant="plain" onPress={onClose} />
+      </ButtonStack>
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radius.group,
-  },
-  reason: { flex: 1 },
-})

@@ -90,13 +90,13 @@ it('removes invisible characters from pasted values', async () => {
 it('refuses a phone number in place of its id', async () => {
   await submitForm('+1 202-555-0100')
 
-  expect(screen.getByText('Enter the ID’s digits, not the phone number.')).toBeOnTheScreen()
+  expect(screen.getByText('Enter the ID’s digits, not the phone number')).toBeOnTheScreen()
 })
 
 it('says when another workspace uses the number', async () => {
   await submitForm('100000000000002', () => createErrorResponse(409, 'phone_number_in_use'))
 
-  expect(await screen.findByText('Another workspace already uses this number.')).toBeOnTheScreen()
+  expect(await screen.findByText('Another workspace already uses this number')).toBeOnTheScreen()
 })
 
 it('opens Channels from an admin’s outage banner', async () => {

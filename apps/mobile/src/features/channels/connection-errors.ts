@@ -9,10 +9,10 @@ const FIELD_ERRORS_BY_CODE: Record<string, ConnectionErrors> = {
       'WhatsApp refused this token. Check that it hasn’t expired and has the messaging and management permissions.',
   },
   business_account_not_found: {
-    business_account_id: 'This token can’t open an account with this ID.',
+    business_account_id: 'This token can’t open an account with this ID',
   },
-  phone_number_not_found: { phone_number_id: 'That account has no number with this ID.' },
-  phone_number_in_use: { phone_number_id: 'Another workspace already uses this number.' },
+  phone_number_not_found: { phone_number_id: 'That account has no number with this ID' },
+  phone_number_in_use: { phone_number_id: 'Another workspace already uses this number' },
 }
 
 export function describeVerificationError(error: unknown): string {

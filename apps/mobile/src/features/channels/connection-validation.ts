@@ -22,12 +22,11 @@ export function normalizeConnection(values: WhatsAppConnectionRequest): WhatsApp
 export function validateConnection(values: WhatsAppConnectionRequest): ConnectionErrors | null {
   const errors: ConnectionErrors = {}
   if (!ID_PATTERN.test(values.phone_number_id)) {
-    errors.phone_number_id = 'Enter the ID’s digits, not the phone number.'
+    errors.phone_number_id = 'Enter the ID’s digits, not the phone number'
   }
   if (!ID_PATTERN.test(values.business_account_id)) {
-    errors.business_account_id = 'Enter the account ID’s digits.'
+    errors.business_account_id = 'Enter the account ID’s digits'
   }
-  if (!TOKEN_PATTERN.test(values.access_token))
-    errors.access_token = 'Paste the whole access token.'
+  if (!TOKEN_PATTERN.test(values.access_token)) errors.access_token = 'Paste the whole access token'
   return Object.keys(errors).length > 0 ? errors : null
 }

@@ -46,13 +46,10 @@ export function ComposerView({
   onMoveCursor,
   onSend,
 }: ComposerViewProps) {
-  const { colors, getTint } = useTheme()
+  const { colors } = useTheme()
   const { inputLabel, sendButton } = COMPOSER_APPEARANCES[variant]
   const excessLength = countExcessCharacters(text)
-  const frameColors =
-    variant === 'note'
-      ? { backgroundColor: getTint('warning'), borderColor: colors.warning }
-      : { backgroundColor: colors.surface, borderColor: colors.separator }
+  const borderColor = variant === 'note' ? colors.warning : colors.separator
   return (
     <>
       {excessLength > 0 && (
@@ -60,7 +57,7 @@ export function ComposerView({
           message={`Too long to send. Remove ${formatCount(excessLength, 'character')}.`}
         />
       )}
-      <View style={[styles.composer, frameColors]}>
+      <View style={[styles.composer, { backgroundColor: colors.surface, borderColor }]}>
         {header}
         <View style={styles.inputRow}>
           <View style={styles.leadingActions}>{leadingActions}</View>

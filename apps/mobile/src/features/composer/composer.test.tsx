@@ -207,8 +207,8 @@ describe('a saved reply', () => {
   })
 
   it.each([
-    ['say hello', 'Enter one word, such as “hours”.'],
-    ['hello', 'Another saved reply has this shortcut.'],
+    ['say hello', 'Enter one word, such as “hours”'],
+    ['hello', 'Another saved reply has this shortcut'],
   ])('with shortcut=%j is refused with its reason', async (shortcut, expectedError) => {
     stubApi({ 'POST /saved-replies': () => createErrorResponse(409, 'duplicate_shortcut') })
 

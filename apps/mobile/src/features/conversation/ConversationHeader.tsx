@@ -21,6 +21,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const windowStatus = useClockValue((now) => formatWindowStatus(conversation, now))
   const isCompact = useIsCompact()
   const sourceLabel = isCompact && windowStatus ? null : source.label
+  const subtitle = [sourceLabel, windowStatus].filter(Boolean).join(' · ')
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
@@ -37,7 +38,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         <View style={styles.subtitle}>
           <Icon icon={source.icon} color={source.color} size={13} />
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
-            {[sourceLabel, windowStatus].filter(Boolean).join(' · ')}
+            {subtitle.charAt(0).toUpperCase() + subtitle.slice(1)}
           </Text>
         </View>
       </ContactLink>

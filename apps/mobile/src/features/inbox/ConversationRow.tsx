@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, textAlign: 'left' },
-  footer: { marginTop: spacing.xs },
+  footer: { alignItems: 'flex-start', marginTop: spacing.xs },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   unassigned: { width: 20, height: 20, borderRadius: 10, borderWidth: 1.5, borderStyle: 'dashed' },
 })

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import {
   MODE_APPEARANCES,
@@ -7,6 +7,7 @@ import {
   STATUS_APPEARANCES,
 } from '@/components/common/conversation-appearance'
 import { Chip } from '@/components/ui/Chip'
+import { ChipRow } from '@/components/ui/ChipRow'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { formatBadgeCount } from '@/lib/format/counts'
@@ -32,12 +33,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow>
         <Chip
           label="Mine"
           isSelected={filters.assigned_to_me}
@@ -79,7 +75,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
           value={filters.mode}
           onChange={(mode) => onChange({ ...filters, mode })}
         />
-      </ScrollView>
+      </ChipRow>
       {hasActiveFilter(filters) && (
         <View style={styles.clearButton}>
           <IconButton icon={X} label="Clear filters" onPress={() => onChange({})} />
@@ -91,6 +87,5 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  chips: { gap: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.sm },
   clearButton: { paddingRight: spacing.xs },
 })

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text'
 import { ChannelFailureBanner } from '@/features/channels/ChannelFailureBanner'
 import { NewChatButton } from '@/features/new-chat/NewChatButton'
 import { PermissionPrompt } from '@/features/notifications/PermissionPrompt'
+import { spacing } from '@/theme/tokens'
 
 interface InboxViewProps extends PropsWithChildren {
   workspaceName: string
@@ -44,5 +45,5 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
 }
 
 const styles = StyleSheet.create({
-  workspaceName: { flexShrink: 1 },
+  workspaceName: { flexShrink: 1, marginRight: spacing.md },
 })

@@ -7,6 +7,7 @@ import {
   STATUS_APPEARANCES,
 } from '@/components/common/conversation-appearance'
 import { formatBadgeCount } from '@/lib/format/counts'
+import { isolateDirection } from '@/lib/format/text-direction'
 
 export function formatWaitTime(awaitingReplySince: string, now: Date): string {
   const minutes = Math.max(1, differenceInMinutes(now, awaitingReplySince))
@@ -19,9 +20,9 @@ export function formatPreview(conversation: InboxConversation, memberId: string)
   const { last_message_sender: sender, last_preview: preview, search_match: match } = conversation
   if (match && match.field !== 'name')
     return match.snippet.prefix + match.snippet.match + match.snippet.suffix
-  if (sender === 'bot') return `Bot: ${preview}`
+  if (sender === 'bot') return `Bot: ${isolateDirection(preview)}`
   if (sender === 'agent')
-    return `${conversation.last_message_member_id === memberId ? 'You' : 'Team'}: ${preview}`
+    return `${conversation.last_message_member_id === memberId ? 'You' : 'Team'}: ${isolateDirection(preview)}`
   return preview
 }
 

@@ -6,9 +6,9 @@ import type { DeliveryStatus } from '@/api/generated'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { formatTime } from '@/lib/format/dates'
-import { useTheme } from '@/theme/theme-context'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
+import { Bubble } from './Bubble'
 import {
   BUBBLE_APPEARANCES,
   BubbleAppearanceContext,
@@ -49,20 +49,14 @@ export function BubbleFrame({
   onOpenMenu,
   children,
 }: BubbleFrameProps) {
-  const { colors, getTint } = useTheme()
   const appearance = BUBBLE_APPEARANCES[variant]
-  const backgroundColor = appearance.isTinted ? getTint(appearance.fill) : colors[appearance.fill]
   return (
     <BubbleAppearanceContext value={appearance}>
       <View style={styles.row}>
-        <View
+        <Bubble
+          variant={variant}
           testID={`${variant}-bubble`}
-          style={[
-            styles.bubble,
-            hasMedia && styles.mediaBubble,
-            variant === 'customer' ? styles.incoming : styles.outgoing,
-            { backgroundColor },
-          ]}
+          style={hasMedia && styles.mediaBubble}
         >
           {senderLabel && (
             <View style={styles.line}>
@@ -100,7 +94,7 @@ export function BubbleFrame({
             </View>
             {delivery && <DeliveryIndicator delivery={delivery} />}
           </View>
-        </View>
+        </Bubble>
         {footer}
       </View>
     </BubbleAppearanceContext>
@@ -109,16 +103,7 @@ export function BubbleFrame({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  bubble: {
-    maxWidth: '84%',
-    gap: 2,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.group,
-  },
   mediaBubble: { gap: 6 },
-  incoming: { alignSelf: 'flex-start', borderBottomLeftRadius: radius.tag },
-  outgoing: { alignSelf: 'flex-end', borderBottomRightRadius: radius.tag },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
   metadata: { alignSelf: 'flex-end' },

@@ -8,12 +8,12 @@ import { spacing } from '@/theme/tokens'
 export function DaySeparator({ timestamp }: { timestamp: string }) {
   const day = useClockValue((now) => formatDay(timestamp, now))
   return (
-    <Text role="heading" variant="caption" color="textSecondary" isCentered style={styles.day}>
+    <Text role="heading" variant="caption" weight="semibold" isCentered style={styles.day}>
       {day}
     </Text>
   )
 }
 
 const styles = StyleSheet.create({
-  day: { paddingVertical: spacing.sm },
+  day: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
 })

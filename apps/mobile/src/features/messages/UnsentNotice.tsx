@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  reason: { flexShrink: 1, paddingVertical: 2, textAlign: 'right' },
+  // The actions move to their own line only when the reason would be narrower than its basis.
+  reason: { flexGrow: 1, flexBasis: 150, paddingVertical: 6, textAlign: 'right' },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 })

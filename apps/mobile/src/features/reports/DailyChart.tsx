@@ -10,8 +10,14 @@ import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/theme/theme-context'
 import { type ColorName, spacing } from '@/theme/tokens'
 
-const CHART_HEIGHT = 110
+const CHART_HEIGHT = 132
+const COUNT_LABEL_HEIGHT = 28
+const MAX_LABEL_SCALE = 1.3
 const MAX_LABELED_DAY_COUNT = 7
+
+function countConversations(day: DayReport): number {
+  return day.assistant_count + day.team_count
+}
 
 function describeDay(day: DayReport): string {
   return `${format(parseISO(day.date), 'EEE d MMM')}: ${day.assistant_count} by the assistant, ${day.team_count} by the team`
@@ -20,7 +26,7 @@ function describeDay(day: DayReport): string {
 export function DailyChart({ days }: { days: DayReport[] }) {
   const [selectedDate, setSelectedDate] = useState<string | null>(null)
   const describedDay = days.find((day) => day.date === selectedDate) ?? days.at(-1)
-  const maxCount = Math.max(1, ...days.map((day) => day.assistant_count + day.team_count))
+  const maxCount = Math.max(1, ...days.map(countConversations))
   const isDense = days.length > MAX_LABELED_DAY_COUNT
   const labeledDays = isDense
     ? days.filter((_, index) => index === 0 || index === days.length - 1)
@@ -29,7 +35,12 @@ export function DailyChart({ days }: { days: DayReport[] }) {
   return (
     <ListGroup
       title="Per day"
-      titleAccessory={<Legend />}
+      titleAccessory={
+        <>
+          <LegendItem color="assistant" label="Assistant" />
+          <LegendItem color="text" label="Team" />
+        </>
+      }
       footer={describedDay && describeDay(describedDay)}
     >
       <View style={styles.chart}>
@@ -46,6 +57,17 @@ export function DailyChart({ days }: { days: DayReport[] }) {
                 selectedDate !== null && day.date !== selectedDate && styles.dimmed,
               ]}
             >
+              {!isDense && (
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                  isCentered
+                  isNumeric
+                >
+                  {countConversations(day)}
+                </Text>
+              )}
               <Bar color="text" share={day.team_count / maxCount} />
               <Bar color="assistant" share={day.assistant_count / maxCount} />
             </Pressable>
@@ -57,7 +79,7 @@ export function DailyChart({ days }: { days: DayReport[] }) {
               key={day.date}
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               isCentered
               style={!isDense && styles.dayLabel}
             >
@@ -78,28 +100,34 @@ function Bar({ color, share }: { color: ColorName; share: number }) {
   )
 }
 
-function Legend() {
+function LegendItem({ color, label }: { color: ColorName; label: string }) {
   return (
-    <>
-      <Dot color="assistant" />
+    <View style={styles.legendItem}>
+      <Dot color={color} />
       <Text variant="caption" color="textSecondary">
-        Assistant
+        {label}
       </Text>
-      <Dot color="text" />
-      <Text variant="caption" color="textSecondary">
-        Team
-      </Text>
-    </>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.sm, paddingHorizontal: 10, paddingTop: spacing.xl, paddingBottom: 14 },
-  columns: { height: CHART_HEIGHT + 2, flexDirection: 'row', justifyContent: 'center' },
+  chart: { gap: spacing.sm, paddingHorizontal: 10, paddingTop: spacing.sm, paddingBottom: 14 },
+  columns: {
+    height: CHART_HEIGHT + COUNT_LABEL_HEIGHT,
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
   column: { flex: 1, maxWidth: 80, justifyContent: 'flex-end', gap: 2, paddingHorizontal: 5 },
   denseColumn: { paddingHorizontal: 1.5 },
   dimmed: { opacity: 0.35 },
   bar: { minHeight: 2, borderRadius: 4 },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  legendItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: spacing.xs,
+  },
   dayLabel: { flex: 1 },
 })

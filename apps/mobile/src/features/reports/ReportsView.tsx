@@ -22,7 +22,7 @@ export function ReportsView({ summary }: { summary: ReportSummary }) {
     return (
       <EmptyState
         icon={ChartColumn}
-        message="No conversations in this period. Figures appear when customers write."
+        message="No conversations in this period. Figures appear as chats arrive."
       />
     )
   }

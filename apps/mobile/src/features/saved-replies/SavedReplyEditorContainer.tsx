@@ -38,7 +38,7 @@ export function SavedReplyEditorContainer({ savedReplyId }: { savedReplyId?: str
     onSuccess: ({ data }) => showToast(`Saved /${data.shortcut}`),
     onError: (error) => {
       if (getErrorCode(error) === 'duplicate_shortcut') {
-        setErrors({ shortcut: 'Another saved reply has this shortcut.' })
+        setErrors({ shortcut: 'Another saved reply has this shortcut' })
       } else setErrors({ form: getErrorMessage(error, ERROR_MESSAGES) })
     },
     onSettled: () => void refetchSavedReplies(),

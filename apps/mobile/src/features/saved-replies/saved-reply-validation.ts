@@ -8,14 +8,14 @@ const SHORTCUT_PATTERN = /^\/?[^\s/]+$/
 export type SavedReplyErrors = Partial<Record<keyof SavedReplyRequest, string>>
 
 function validateShortcut(shortcut: string): string | undefined {
-  if (!SHORTCUT_PATTERN.test(shortcut)) return 'Enter one word, such as “hours”.'
-  if (shortcut.length > MAX_SHORTCUT_LENGTH) return `Use up to ${MAX_SHORTCUT_LENGTH} characters.`
+  if (!SHORTCUT_PATTERN.test(shortcut)) return 'Enter one word, such as “hours”'
+  if (shortcut.length > MAX_SHORTCUT_LENGTH) return `Use up to ${MAX_SHORTCUT_LENGTH} characters`
   return undefined
 }
 
 function validateBody(body: string): string | undefined {
   const excessCount = countExcessCharacters(body)
-  if (body === '') return 'Enter the reply.'
+  if (body === '') return 'Enter the reply'
   return excessCount > 0 ? `Too long. Remove ${formatCount(excessCount, 'character')}.` : undefined
 }
 

@@ -38,7 +38,7 @@ export function ProfileGroup({ account: { member, workspace } }: { account: Acco
       <ProfileSwitch
         field="available"
         title="Available"
-        subtitle="Get automatically assigned chats"
+        subtitle="For automatic assignment"
         icon={CircleCheck}
       />
     </ListGroup>

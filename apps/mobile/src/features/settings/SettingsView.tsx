@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { View } from 'react-native'
 
 import type { AccountResponse } from '@/api/generated'
+import { ConnectionBanner } from '@/components/common/ConnectionBanner'
 import { GroupTitle } from '@/components/ui/GroupTitle'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
@@ -37,6 +38,7 @@ export function SettingsView({
   return (
     <Screen>
       <TabHeader title="Settings" />
+      <ConnectionBanner isInset />
       <ScreenScrollView>
         <ProfileGroup account={account} />
         <NotificationGroup />

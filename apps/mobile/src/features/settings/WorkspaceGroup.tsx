@@ -17,8 +17,6 @@ export function WorkspaceGroup() {
     <ListGroup title="Workspace">
       {isAdmin && <TeamRow />}
       {isAdmin && <AssistantRow />}
-      {isAdmin && <ChannelsRow />}
-      <SavedRepliesSettingsRow />
       {isAdmin && (
         <ListRow
           title="Automations"
@@ -35,6 +33,8 @@ export function WorkspaceGroup() {
           onPress={() => router.navigate('/settings/reports')}
         />
       )}
+      <SavedRepliesSettingsRow />
+      {isAdmin && <ChannelsRow />}
     </ListGroup>
   )
 }

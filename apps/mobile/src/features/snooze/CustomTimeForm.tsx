@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays'
 import { useState } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Chip } from '@/components/ui/Chip'
+import { ChipRow } from '@/components/ui/ChipRow'
 import { TextField } from '@/components/ui/TextField'
 import { INVALID_TIME_MESSAGE, parseTime } from '@/lib/time-input'
 import { spacing } from '@/theme/tokens'
@@ -31,12 +32,7 @@ export function CustomTimeForm({ now, isSaving, onSubmit }: CustomTimeFormProps)
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.days}
-      >
+      <ChipRow style={styles.days}>
         {DAY_OFFSETS.map((offset) => (
           <Chip
             key={offset}
@@ -45,7 +41,7 @@ export function CustomTimeForm({ now, isSaving, onSubmit }: CustomTimeFormProps)
             onPress={() => setSelectedOffset(offset)}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       <TextField
         label="Time"
         value={timeText}
@@ -62,5 +58,5 @@ export function CustomTimeForm({ now, isSaving, onSubmit }: CustomTimeFormProps)
 }
 
 const styles = StyleSheet.create({
-  days: { gap: spacing.sm },
+  days: { marginHorizontal: -spacing.lg },
 })

@@ -1,10 +1,12 @@
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off'
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import { useState } from 'react'
 
-import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
-import { ListGroup } from '@/components/ui/ListGroup'
 import { ListRow } from '@/components/ui/ListRow'
 import { SheetFrame } from '@/components/ui/SheetFrame'
+import { SheetStepHeader } from '@/components/ui/SheetStepHeader'
+import { Text } from '@/components/ui/Text'
 
 import { CustomTimeForm } from './CustomTimeForm'
 import { formatSnoozeEnd, listSnoozePresets } from './snooze-times'
@@ -28,29 +30,47 @@ export function SnoozeView({
   onClose,
 }: SnoozeViewProps) {
   const [isCustom, setIsCustom] = useState(false)
-  return (
-    <SheetFrame title="Snooze this chat" onClose={onClose}>
-      <ErrorText message={error} />
-      {isCustom ? (
+
+  if (isCustom) {
+    const header = <SheetStepHeader title="Choose a time" onBack={() => setIsCustom(false)} />
+    return (
+      <SheetFrame header={header} onClose={onClose}>
+        <ErrorText message={error} />
         <CustomTimeForm now={now} isSaving={isSaving} onSubmit={onSnooze} />
-      ) : (
-        <ListGroup footer="The chat leaves Waiting. It returns with a notification at this time, or when the customer writes.">
-          {listSnoozePresets(now).map(({ label, until }) => (
-            <ListRow
-              key={label}
-              title={label}
-              value={formatSnoozeEnd(until, now)}
-              isDisabled={isSaving}
-              onPress={() => onSnooze(until)}
-            />
-          ))}
-          <ListRow title="Choose a time" hasChevron onPress={() => setIsCustom(true)} />
-        </ListGroup>
-      )}
+      </SheetFrame>
+    )
+  }
+
+  const description = (
+    <>
+      <Text color="textSecondary">
+        It leaves Waiting, and returns with a notification at this time or when the customer writes.
+      </Text>
+      <ErrorText message={error} />
+    </>
+  )
+  return (
+    <SheetFrame title="Snooze this chat" header={description} isList onClose={onClose}>
+      {listSnoozePresets(now).map(({ label, icon, until }) => (
+        <ListRow
+          key={label}
+          title={label}
+          icon={icon}
+          value={formatSnoozeEnd(until, now)}
+          isDisabled={isSaving}
+          onPress={() => onSnooze(until)}
+        />
+      ))}
+      <ListRow
+        title="Choose a time"
+        icon={CalendarClock}
+        hasChevron
+        onPress={() => setIsCustom(true)}
+      />
       {isSnoozed && (
-        <Button
-          label="End snooze"
-          variant="secondary"
+        <ListRow
+          title="End snooze"
+          icon={AlarmClockOff}
           isDisabled={isSaving}
           onPress={() => onSnooze(null)}
         />

@@ -3,6 +3,11 @@ import { addHours } from 'date-fns/addHours'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { nextMonday } from 'date-fns/nextMonday'
+import type { LucideIcon } from 'lucide-react-native'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import Clock1 from 'lucide-react-native/icons/clock-1'
+import Clock3 from 'lucide-react-native/icons/clock-3'
+import Sunrise from 'lucide-react-native/icons/sunrise'
 
 export const MORNING_TIME = '09:00'
 
@@ -11,12 +16,16 @@ export function combineDayAndTime(day: Date, time: string): Date {
   return new Date(`${format(day, 'yyyy-MM-dd')}T${time}`)
 }
 
-export function listSnoozePresets(now: Date): { label: string; until: Date }[] {
+export function listSnoozePresets(now: Date): { label: string; icon: LucideIcon; until: Date }[] {
   return [
-    { label: 'In 1 hour', until: addHours(now, 1) },
-    { label: 'In 3 hours', until: addHours(now, 3) },
-    { label: 'Tomorrow', until: combineDayAndTime(addDays(now, 1), MORNING_TIME) },
-    { label: 'Next week', until: combineDayAndTime(nextMonday(now), MORNING_TIME) },
+    { label: 'In 1 hour', icon: Clock1, until: addHours(now, 1) },
+    { label: 'In 3 hours', icon: Clock3, until: addHours(now, 3) },
+    { label: 'Tomorrow', icon: Sunrise, until: combineDayAndTime(addDays(now, 1), MORNING_TIME) },
+    {
+      label: 'Next week',
+      icon: CalendarDays,
+      until: combineDayAndTime(nextMonday(now), MORNING_TIME),
+    },
   ]
 }
 

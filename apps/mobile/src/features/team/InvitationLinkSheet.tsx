@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { Share, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { ButtonStack } from '@/components/ui/ButtonStack'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/theme/theme-context'
@@ -37,14 +38,16 @@ export function InvitationLinkSheet({ email, link, isOpen, onClose }: Invitation
           {link}
         </Text>
       </View>
-      <Button label="Share link" icon={ShareIcon} onPress={shareLink} />
-      <Button
-        label={isCopied ? 'Copied' : 'Copy link'}
-        icon={isCopied ? Check : Copy}
-        variant="secondary"
-        onPress={copyLink}
-      />
-      <Button label="Done" variant="plain" onPress={onClose} />
+      <ButtonStack>
+        <Button label="Share link" icon={ShareIcon} onPress={shareLink} />
+        <Button
+          label={isCopied ? 'Copied' : 'Copy link'}
+          icon={isCopied ? Check : Copy}
+          variant="secondary"
+          onPress={copyLink}
+        />
+        <Button label="Done" variant="plain" onPress={onClose} />
+      </ButtonStack>
     </Sheet>
   )
 }

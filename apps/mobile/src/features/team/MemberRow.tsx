@@ -36,6 +36,7 @@ export function MemberRow({ member, isLastAdmin }: MemberRowProps) {
       <ListRow
         title={isSelf ? `${member.display_name} (you)` : member.display_name}
         subtitle={member.email}
+        subtitleLineCount={1}
         leading={<Avatar name={member.display_name} size={40} isInverted={isSelf} />}
         hasChevron
         onPress={() => setOpenSheet('menu')}

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Chip } from '@/components/ui/Chip'
+import { ChipRow } from '@/components/ui/ChipRow'
 import { SearchField } from '@/components/ui/SearchField'
 import { spacing } from '@/theme/tokens'
 
@@ -16,7 +17,7 @@ interface TemplateFilterBarProps {
 export function TemplateFilterBar({ filter, languages, onChange }: TemplateFilterBarProps) {
   return (
     <View style={styles.bar}>
-      <View style={styles.inset}>
+      <View style={styles.search}>
         <SearchField
           value={filter.searchQuery}
           placeholder="Search templates"
@@ -24,12 +25,7 @@ export function TemplateFilterBar({ filter, languages, onChange }: TemplateFilte
         />
       </View>
       {(languages.length > 1 || filter.language !== null) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.inset}
-        >
+        <ChipRow>
           {[null, ...languages].map((language) => (
             <Chip
               key={language}
@@ -38,7 +34,7 @@ export function TemplateFilterBar({ filter, languages, onChange }: TemplateFilte
               onPress={() => onChange({ ...filter, language })}
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
     </View>
   )
@@ -46,5 +42,5 @@ export function TemplateFilterBar({ filter, languages, onChange }: TemplateFilte
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs, paddingBottom: spacing.xs },
-  inset: { gap: 6, paddingHorizontal: spacing.lg },
+  search: { paddingHorizontal: spacing.lg },
 })

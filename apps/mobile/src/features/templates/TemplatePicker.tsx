@@ -9,13 +9,13 @@ import { QueryFallback } from '@/components/common/QueryFallback'
 import { Banner } from '@/components/ui/Banner'
 import { IconButton } from '@/components/ui/IconButton'
 import { SheetFrame } from '@/components/ui/SheetFrame'
+import { SheetStepHeader } from '@/components/ui/SheetStepHeader'
 import { SkeletonRows } from '@/components/ui/Skeleton'
 import { Tag } from '@/components/ui/Tag'
 import { playLightHaptic } from '@/lib/haptics'
 import { navigateBack } from '@/lib/navigation'
 import { queryClient } from '@/lib/query/query-client'
 
-import { PickerHeader } from './PickerHeader'
 import { listLanguages, type TemplateFilter } from './template-filter'
 import { formatIdentifier, formatLanguage } from './template-labels'
 import { buildTemplateMessage, type TemplateMessage } from './template-rendering'
@@ -52,12 +52,12 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
 
   if (template) {
     const header = (
-      <PickerHeader
+      <SheetStepHeader
         title={formatIdentifier(template.name)}
         onBack={() => draft.selectTemplate(null)}
       >
         <Tag label={formatLanguage(template.language)} />
-      </PickerHeader>
+      </SheetStepHeader>
     )
     return (
       <SheetFrame header={header} onClose={navigateBack}>
@@ -76,7 +76,7 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
   }
 
   const header = (
-    <PickerHeader title="Choose a template" onBack={onBack}>
+    <SheetStepHeader title="Choose a template" onBack={onBack}>
       <IconButton
         icon={RefreshCw}
         label="Refresh templates"
@@ -84,7 +84,7 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
         isDisabled={syncMutation.isPending}
         onPress={() => syncMutation.mutate({})}
       />
-    </PickerHeader>
+    </SheetStepHeader>
   )
   return (
     <SheetFrame header={header} isFullHeight onClose={navigateBack}>
@@ -98,6 +98,8 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
       {syncMutation.error && (
         <Banner
           icon={CircleAlert}
+          color="error"
+          isInset
           message={getErrorMessage(syncMutation.error, SYNC_ERROR_MESSAGES)}
         />
       )}

@@ -12,7 +12,7 @@ import { showToast } from '@/components/ui/toast-store'
 import { cacheWebChannel } from './web-channel-cache'
 
 const ERROR_MESSAGES = {
-  invalid_request: 'Enter one website’s full address, like shop.example.com.',
+  invalid_request: 'Enter one website’s full address, like shop.example.com',
   too_many_origins: 'You can allow up to 20 websites. Remove one first.',
 }
 

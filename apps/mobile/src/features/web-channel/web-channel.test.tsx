@@ -57,7 +57,7 @@ it('keeps an invalid address beside its error', async () => {
 
   await addWebsite('my shop')
 
-  await screen.findByText('Enter one website’s full address, like shop.example.com.')
+  await screen.findByText('Enter one website’s full address, like shop.example.com')
   expect(screen.getByLabelText('Website address')).toHaveDisplayValue('my shop')
 })
 

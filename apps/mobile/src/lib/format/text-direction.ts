@@ -10,3 +10,8 @@ export function getDirectionStyle(text: string): typeof RIGHT_TO_LEFT_STYLE | un
   const firstLetter = FIRST_LETTER_PATTERN.exec(text)?.[0] ?? ''
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? RIGHT_TO_LEFT_STYLE : undefined
 }
+
+/** Keeps the punctuation of right-to-left `text` in order after a left-to-right prefix. */
+export function isolateDirection(text: string): string {
+  return getDirectionStyle(text) ? `\u2067${text}\u2069` : text
+}

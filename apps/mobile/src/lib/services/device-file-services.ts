@@ -1,5 +1,9 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
 import { Image } from 'expo-image'
+import {
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
@@ -76,6 +80,10 @@ async function clearDownloads(): Promise<void> {
 }
 
 export const deviceFileServices: FileServices = {
+  requestPermission: (permission) =>
+    permission === 'camera'
+      ? requestCameraPermissionsAsync()
+      : requestMediaLibraryPermissionsAsync(),
   getFileSize: async (uri) => new File(uri).size,
   storeAttachment: (uri, storageKey) => moveFile(new File(uri), getAttachmentFile(storageKey)),
   getAttachmentUri,

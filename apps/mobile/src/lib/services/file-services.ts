@@ -20,7 +20,10 @@ export interface UploadRequest {
   onProgress: (fraction: number) => void
 }
 
+export type MediaPermission = 'camera' | 'mediaLibrary'
+
 export interface FileServices {
+  requestPermission: (permission: MediaPermission) => Promise<{ granted: boolean }>
   getFileSize: (uri: string) => Promise<number>
   /** Moves a picked file to storage that the system never purges. */
   storeAttachment: (uri: string, storageKey: string) => Promise<void>

@@ -2,17 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { IconButton } from '@/components/ui/IconButton'
-import { Text } from '@/components/ui/Text'
 import { spacing } from '@/theme/tokens'
 
-interface PickerHeaderProps extends PropsWithChildren {
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+
+interface SheetStepHeaderProps extends PropsWithChildren {
   title: string
   onBack?: () => void
 }
 
-/** The title of one step of the picker. `children` are aligned to the right. */
-export function PickerHeader({ title, onBack, children }: PickerHeaderProps) {
+/** The title of one step of a sheet. `children` are aligned to the right. */
+export function SheetStepHeader({ title, onBack, children }: SheetStepHeaderProps) {
   return (
     <View style={[styles.header, onBack && styles.withBackButton]}>
       {onBack && <IconButton icon={ChevronLeft} label="Previous step" onPress={onBack} />}
