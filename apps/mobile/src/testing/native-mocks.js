@@ -19,6 +19,7 @@ jest.mock('@react-native-community/netinfo', () =>
 )
 jest.mock('expo-notifications', () => require('./expo-notifications-mock'))
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }))
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   useAudioPlayer: jest.fn(),
