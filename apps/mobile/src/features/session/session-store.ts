@@ -11,7 +11,7 @@ import { clearMemberStores } from './member-store'
 
 const TOKEN_KEY = 'session-token'
 
-export const useSessionStore = create<{ token?: string }>(() => ({}))
+export const useSessionStore = create<{ token?: string; isExpired?: boolean }>(() => ({}))
 
 /** The member whose drafts and unsent messages are stored on this phone. */
 const dataOwnerStore = createPersistedStore<{ memberId: string | null }>('data-owner', {
@@ -37,16 +37,21 @@ export async function startSession(
   useSessionStore.setState({ token })
 }
 
-/** Returns to sign-in, keeping drafts and unsent messages for the same member's next session. */
-export async function expireSession(services: DeviceServices): Promise<void> {
-  useSessionStore.setState({ token: undefined })
+async function clearSessionData(services: DeviceServices): Promise<void> {
   await services.secureStorage.removeItem(TOKEN_KEY)
   await clearQueries()
   await services.notifications.clearNotifications()
 }
 
+/** Returns to sign-in, keeping drafts and unsent messages for the same member's next session. */
+export async function expireSession(services: DeviceServices): Promise<void> {
+  useSessionStore.setState({ token: undefined, isExpired: true })
+  await clearSessionData(services)
+}
+
 /** Returns to sign-in and removes all of the member's data from this phone. */
 export async function endSession(services: DeviceServices): Promise<void> {
-  await expireSession(services)
+  useSessionStore.setState({ token: undefined, isExpired: false })
+  await clearSessionData(services)
   clearMemberStores()
 }

@@ -86,7 +86,7 @@ describe('end of a session', () => {
 
     await renderApp('/')
 
-    expect(await screen.findByText('Sign in to Baton')).toBeOnTheScreen()
+    expect(await screen.findByText(/You were signed out. Sign in again/)).toBeOnTheScreen()
   })
 
   it.each([

@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import type { LoginRequest } from '@/api/generated'
 import { createSessionMutation } from '@/api/generated/@tanstack/react-query.gen'
-import { startSession } from '@/features/session/session-store'
+import { startSession, useSessionStore } from '@/features/session/session-store'
 import { useServices } from '@/lib/services/services-context'
 
 import { describeSignInError, type SignInErrors, validateCredentials } from './sign-in-errors'
@@ -11,6 +11,7 @@ import { SignInView } from './SignInView'
 
 export function SignInContainer() {
   const services = useServices()
+  const isSessionExpired = useSessionStore((session) => session.isExpired === true)
   const [errors, setErrors] = useState<SignInErrors>({})
   const signInMutation = useMutation({
     ...createSessionMutation(),
@@ -27,6 +28,7 @@ export function SignInContainer() {
   return (
     <SignInView
       errors={errors}
+      isSessionExpired={isSessionExpired}
       isSubmitting={signInMutation.isPending}
       onSubmit={submitCredentials}
     />

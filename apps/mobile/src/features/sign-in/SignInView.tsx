@@ -18,11 +18,12 @@ import type { SignInErrors } from './sign-in-errors'
 
 interface SignInViewProps {
   errors: SignInErrors
+  isSessionExpired: boolean
   isSubmitting: boolean
   onSubmit: (credentials: LoginRequest) => void
 }
 
-export function SignInView({ errors, isSubmitting, onSubmit }: SignInViewProps) {
+export function SignInView({ errors, isSessionExpired, isSubmitting, onSubmit }: SignInViewProps) {
   const [email, setEmail] = useState('')
   const [password, setPassword] = useState('')
   const [isResetOpen, setIsResetOpen] = useState(false)
@@ -38,7 +39,7 @@ export function SignInView({ errors, isSubmitting, onSubmit }: SignInViewProps) 
           <Text role="heading" variant="screenTitle">
             Sign in to Baton
           </Text>
-          <Text color="textSecondary">Your team’s WhatsApp and web chats.</Text>
+          <Text color="textSecondary">{isSessionExpired ? 'You were signed out. Sign in again to continue.' : 'Your team’s WhatsApp and web chats.'}</Text>
         </View>
         <EmailField
           label="Email"
