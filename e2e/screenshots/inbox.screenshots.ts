@@ -34,6 +34,7 @@ test('inbox', async ({ page, context }) => {
 
 test('empty inbox', async ({ page }) => {
   await signInWithEmail(page, 'empty@example.com')
+  await page.getByRole('button', { name: /^Teach the assistant/ }).waitFor()
   await captureScreen(page, 'inbox-empty')
 })
 

@@ -39,7 +39,11 @@ export function SignInView({ errors, isSessionExpired, isSubmitting, onSubmit }:
           <Text role="heading" variant="screenTitle">
             Sign in to Baton
           </Text>
-          <Text color="textSecondary">{isSessionExpired ? 'You were signed out. Sign in again to continue.' : 'Your team’s WhatsApp and web chats.'}</Text>
+          <Text color="textSecondary">
+            {isSessionExpired
+              ? 'You were signed out. Sign in again to continue.'
+              : 'Your team’s WhatsApp and web chats.'}
+          </Text>
         </View>
         <EmailField
           label="Email"
