@@ -7,7 +7,8 @@ import structlog
 from celery import Celery
 from kombu import Queue
 from kombu.transport import pgmq
-from pgmq import PGMQueue
+from pgmq import PGMQueue, QueueRecord
+from psycopg.rows import class_row
 from psycopg_pool import ConnectionPool
 
 from baton.core.jobs import JobQueue
@@ -19,11 +20,17 @@ logger = structlog.get_logger()
 
 
 class PooledQueueClient(PGMQueue):
-    """Closes the pool that it was given, which the base class leaves open."""
+    pool: ConnectionPool
 
     def close(self) -> None:
-        if self.pool is not None:
-            self.pool.close()
+        """The base class leaves a pool that it did not create open."""
+        self.pool.close()
+
+    def list_queues(self, *_args: Any, **_kwargs: Any) -> list[QueueRecord]:
+        """The base method warns on each call, and kombu's warning filter is not thread-safe."""
+        with self.pool.connection() as connection:
+            cursor = connection.cursor(row_factory=class_row(QueueRecord))
+            return cursor.execute("SELECT * FROM pgmq.list_queues()").fetchall()
 
 
 class PostgresTransport(pgmq.Transport):
