@@ -5,6 +5,7 @@ import shutil
 import signal
 import subprocess
 import sys
+from threading import Thread
 from typing import Annotated
 
 import typer
@@ -15,8 +16,10 @@ from dev.server.context import create_dev_context
 from dev.server.databases import create_database_if_absent, drop_database
 from dev.server.seed.logins import LOGIN_DESCRIPTIONS, PASSWORD
 from dev.server.seed.sample_data import seed_database_once
+from dev.server.simulator import serve_simulator
 
-PROCESS_MODULES = ["dev.server.simulator", "dev.server.api", "dev.server.worker"]
+PROCESS_MODULES = ["dev.server.api", "dev.server.worker"]
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def print_addresses() -> None:
@@ -26,17 +29,33 @@ def print_addresses() -> None:
         print(f"  {email:<25}{description}", flush=True)
 
 
+def terminate_processes(processes: list[subprocess.Popen[bytes]]) -> None:
+    for process in processes:
+        process.terminate()
+
+
+def run_simulator(processes: list[subprocess.Popen[bytes]]) -> None:
+    try:
+        serve_simulator()
+    finally:
+        terminate_processes(processes)
+
+
 def run_processes() -> None:
-    """Run until a signal arrives or one process exits, then stop the others."""
+    """Run until a signal arrives or one component exits, then stop the others."""
     processes = [subprocess.Popen([sys.executable, "-m", module]) for module in PROCESS_MODULES]
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
+    # Ctrl-C stops all processes at once. In a thread, the simulator serves until its callers exit.
+    Thread(target=run_simulator, args=[processes], daemon=True).start()
+    for signal_number in STOP_SIGNALS:
         signal.signal(signal_number, lambda *_: sys.exit(0))
     try:
         os.wait()
         sys.exit(1)
     finally:
-        for process in processes:
-            process.terminate()
+        # The terminal and npm each send the signal, and the second must not interrupt the wait.
+        for signal_number in STOP_SIGNALS:
+            signal.signal(signal_number, signal.SIG_IGN)
+        terminate_processes(processes)
         for process in processes:
             process.wait()
 

@@ -43,5 +43,9 @@ def create_dev_simulator_app() -> FastAPI:
     return app
 
 
-if __name__ == "__main__":
+def serve_simulator() -> None:
     serve_app(create_dev_simulator_app(), "127.0.0.1", SIMULATOR_PORT)
+
+
+if __name__ == "__main__":
+    serve_simulator()
