@@ -2,10 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, tuple_
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session, aliased, joinedload
 
-from baton.core.pagination import PageQuery, decode_cursor, encode_cursor
+from baton.core.pagination import (
+    PageQuery,
+    encode_next_cursor,
+    select_newest_page,
+)
 from baton.models.conversation import Conversation, ConversationStatus
 from baton.models.conversation_period import ConversationPeriod
 from baton.models.message import INTERNAL_MESSAGE_TYPES, Message, MessageSender
@@ -61,14 +65,12 @@ def list_conversation_periods(
         .outerjoin(FirstMessage, FirstMessage.id == FIRST_MESSAGE_ID)
         .options(joinedload(FirstMessage.media))
         .where(Conversation.contact_id == contact.id)
-        .order_by(ConversationPeriod.opened_at.desc(), ConversationPeriod.id.desc())
-        .limit(query.limit + 1)
     )
-    if query.cursor:
-        sort_key = tuple_(ConversationPeriod.opened_at, ConversationPeriod.id)
-        statement = statement.where(sort_key < decode_cursor(query.cursor))
-    rows = session.execute(statement).all()
-    items = [build_period_response(*row) for row in rows[: query.limit]]
-    has_next_page = len(rows) > query.limit
-    next_cursor = encode_cursor(items[-1].opened_at, items[-1].id) if has_next_page else None
-    return ConversationPeriodPage(items=items, next_cursor=next_cursor)
+    rows = session.execute(
+        select_newest_page(statement, ConversationPeriod.opened_at, ConversationPeriod.id, query)
+    )
+    periods = [build_period_response(*row) for row in rows]
+    sort_keys = [(period.opened_at, period.id) for period in periods]
+    return ConversationPeriodPage(
+        items=periods[: query.limit], next_cursor=encode_next_cursor(sort_keys, query.limit)
+    )

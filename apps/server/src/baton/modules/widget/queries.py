@@ -3,11 +3,15 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from baton.core.errors import NotFoundError
-from baton.core.pagination import PageQuery, decode_cursor, encode_cursor
+from baton.core.pagination import (
+    PageQuery,
+    encode_next_cursor,
+    select_newest_page,
+)
 from baton.models.contact import Contact
 from baton.models.conversation import Conversation, ConversationSource, ConversationStatus
 from baton.models.media import Media
@@ -145,15 +149,11 @@ def build_visitor_messages(
 
 
 def list_messages(session: Session, visitor: Visitor, query: PageQuery) -> VisitorMessagePage:
-    statement = select_messages(visitor).order_by(Message.created_at.desc(), Message.id.desc())
-    if query.cursor:
-        sort_key = tuple_(Message.created_at, Message.id)
-        statement = statement.where(sort_key < decode_cursor(query.cursor))
-    messages = session.scalars(statement.limit(query.limit + 1)).all()
-    items = build_visitor_messages(session, visitor, messages[: query.limit])
-    has_next_page = len(messages) > query.limit
+    statement = select_newest_page(select_messages(visitor), Message.created_at, Message.id, query)
+    messages = session.scalars(statement).all()
+    sort_keys = [(message.created_at, message.id) for message in messages]
     return VisitorMessagePage(
-        items=items,
-        next_cursor=encode_cursor(items[-1].created_at, items[-1].id) if has_next_page else None,
+        items=build_visitor_messages(session, visitor, messages[: query.limit]),
+        next_cursor=encode_next_cursor(sort_keys, query.limit),
         state=load_conversation_state(session, visitor),
     )
