@@ -2,19 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from baton.core.context import AppContext
 from baton.models.conversation import ConversationSource
 from baton.models.member import Member
-from baton.models.message import Message, MessageSender
+from baton.models.message import Message
 from baton.models.workspace import Workspace
 from baton.modules.assistant.calls import call_assistant
 from baton.modules.assistant.errors import AssistantUnavailableError
 from baton.modules.assistant.history import load_chat_turns
 from baton.modules.assistant.schemas import AssistantReplyResponse, PreviewRequest
 from baton.modules.conversations.handoff import HandoffReason
-from baton.modules.conversations.queries import get_conversation
+from baton.modules.conversations.queries import find_latest_customer_message, get_conversation
 from baton.providers.assistant.interface import AssistantRequest, ChatTurn
 
 
@@ -35,16 +33,8 @@ def draft_reply(
     """Draft a reply to the customer's latest message that has text."""
     with context.database.begin() as session:
         conversation = get_conversation(session, member, conversation_id)
-        question = session.scalar(
-            select(Message)
-            .where(
-                Message.conversation_id == conversation_id,
-                Message.sender == MessageSender.CUSTOMER,
-                Message.body != "",
-                Message.deleted_at.is_(None),
-            )
-            .order_by(Message.created_at.desc())
-            .limit(1)
+        question = find_latest_customer_message(
+            session, conversation_id, Message.body != "", Message.deleted_at.is_(None)
         )
         if question is None:
             return AssistantReplyResponse(reply=None)

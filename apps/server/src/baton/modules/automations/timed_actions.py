@@ -3,13 +3,15 @@
 from sqlalchemy.orm import Session
 
 from baton.models.conversation import Conversation, ConversationStatus
-from baton.models.member import MemberRole
 from baton.models.message_codes import SystemEventKind
 from baton.models.notification import NotificationKind
 from baton.modules.conversations.history import append_system_event
 from baton.modules.conversations.state import set_status
-from baton.modules.members.service import list_active_members
-from baton.modules.notifications.service import list_responsible_members, notify_members
+from baton.modules.notifications.service import (
+    list_admins,
+    list_responsible_members,
+    notify_members,
+)
 
 
 def remind_assignee(session: Session, conversation: Conversation) -> None:
@@ -24,8 +26,7 @@ def remind_assignee(session: Session, conversation: Conversation) -> None:
 
 
 def remind_admins(session: Session, conversation: Conversation) -> None:
-    members = list_active_members(session, conversation.workspace_id)
-    admins = [member for member in members if member.role is MemberRole.ADMIN]
+    admins = list_admins(session, conversation.workspace_id)
     append_system_event(
         session, conversation, SystemEventKind.AUTOMATION, "Reminder sent to the admins"
     )

@@ -1,12 +1,13 @@
 """`Message.is_awaiting_assistant` permits exactly one assistant reply to that message."""
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from baton.core.jobs import enqueue_job
 from baton.models.conversation import Conversation
-from baton.models.message import Message, MessageSender
+from baton.models.message import Message
 from baton.modules.conversations.jobs import AnswerMessageJob
+from baton.modules.conversations.queries import find_latest_customer_message
 
 
 def request_assistant_reply(session: Session, message: Message) -> None:
@@ -19,16 +20,7 @@ def request_reply_to_latest_question(session: Session, conversation: Conversatio
     """Call when the assistant may have become responsible for a waiting customer."""
     if not (conversation.is_assistant_active and conversation.awaiting_reply_since):
         return
-    question = session.scalar(
-        select(Message)
-        .where(
-            Message.conversation_id == conversation.id,
-            Message.sender == MessageSender.CUSTOMER,
-            Message.deleted_at.is_(None),
-        )
-        .order_by(Message.created_at.desc())
-        .limit(1)
-    )
+    question = find_latest_customer_message(session, conversation.id, Message.deleted_at.is_(None))
     if question and not question.is_awaiting_assistant:
         request_assistant_reply(session, question)
 

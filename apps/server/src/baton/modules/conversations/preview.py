@@ -1,4 +1,4 @@
-from baton.core.text import truncate_text
+from baton.core.text import collapse_whitespace, truncate_text
 from baton.models.message import Message, MessageType
 
 MAX_PREVIEW_LENGTH = 140
@@ -20,7 +20,7 @@ def build_preview(message: Message) -> str:
     if message.deleted_at:
         return DELETED_MESSAGE_PREVIEW
     text = message.body or describe_media(message)
-    parts = [TYPE_LABELS.get(message.type), " ".join(text.split())]
+    parts = [TYPE_LABELS.get(message.type), collapse_whitespace(text)]
     return truncate_text(" · ".join(filter(None, parts)), MAX_PREVIEW_LENGTH)
 
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, and_, bindparam, func, literal_column, select
+from sqlalchemy import ColumnElement, RowMapping, and_, bindparam, func, literal_column, select
 from sqlalchemy.orm import Session, aliased
 
 from baton.core.errors import NotFoundError
@@ -89,3 +89,18 @@ def get_conversation(
     if not conversations:
         raise NotFoundError(f"conversation_id={conversation_id} does not exist")
     return conversations[member.id]
+
+
+def find_latest_customer_message(
+    session: Session, conversation_id: UUID, *conditions: ColumnElement[bool]
+) -> Message | None:
+    return session.scalar(
+        select(Message)
+        .where(
+            Message.conversation_id == conversation_id,
+            Message.sender == MessageSender.CUSTOMER,
+            *conditions,
+        )
+        .order_by(Message.created_at.desc())
+        .limit(1)
+    )

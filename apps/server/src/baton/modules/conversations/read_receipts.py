@@ -4,10 +4,11 @@ from sqlalchemy.orm import Session
 from baton.core.jobs import enqueue_job
 from baton.models.conversation import Conversation, ConversationMode, ConversationSource
 from baton.models.member import Member
-from baton.models.message import DeliveryStatus, Message, MessageSender
+from baton.models.message import DeliveryStatus, Message
 from baton.models.read_mark import ReadMark
 from baton.modules.conversations.events import publish_conversation_event
 from baton.modules.conversations.jobs import MessageJob
+from baton.modules.conversations.queries import find_latest_customer_message
 
 
 class SendReadReceiptJob(MessageJob):
@@ -25,15 +26,8 @@ def request_read_receipt(session: Session, conversation: Conversation, member: M
     last_read_at = select(ReadMark.last_read_at).filter_by(
         member_id=member.id, conversation_id=conversation.id
     )
-    message = session.scalar(
-        select(Message)
-        .where(
-            Message.conversation_id == conversation.id,
-            Message.sender == MessageSender.CUSTOMER,
-            Message.created_at <= last_read_at.scalar_subquery(),
-        )
-        .order_by(Message.created_at.desc())
-        .limit(1)
+    message = find_latest_customer_message(
+        session, conversation.id, Message.created_at <= last_read_at.scalar_subquery()
     )
     if message is None or message.delivery is DeliveryStatus.READ:
         return

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from baton.core.jobs import enqueue_job
 from baton.models.conversation import Conversation
-from baton.models.member import Member
+from baton.models.member import Member, MemberRole
 from baton.models.notification import Notification, NotificationKind
 from baton.modules.members.service import list_active_members
 from baton.modules.notifications.channels import NotificationChannel, get_notification_channel
@@ -31,6 +31,11 @@ def list_responsible_members(session: Session, conversation: Conversation) -> li
     if conversation.is_assistant_active:
         return []
     return list_active_members(session, conversation.workspace_id)
+
+
+def list_admins(session: Session, workspace_id: UUID) -> list[Member]:
+    members = list_active_members(session, workspace_id)
+    return [member for member in members if member.role is MemberRole.ADMIN]
 
 
 def send_notification(session: Session, members: list[Member], notification: Notification) -> None:

@@ -1,3 +1,5 @@
+"""Each write locks the workspace, so that the count and shortcut checks cannot race."""
+
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -5,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from baton.core.errors import NotFoundError
 from baton.models.saved_reply import SavedReply
-from baton.models.workspace import Workspace
 from baton.modules.saved_replies.errors import DuplicateShortcutError, SavedReplyLimitError
 from baton.modules.saved_replies.events import publish_saved_replies_updated
 from baton.modules.saved_replies.schemas import (
@@ -13,6 +14,7 @@ from baton.modules.saved_replies.schemas import (
     SavedReplyRequest,
     SavedReplyResponse,
 )
+from baton.modules.workspaces.locking import lock_workspace
 
 # Each phone stores the whole list for offline use.
 MAX_SAVED_REPLY_COUNT = 200
@@ -30,7 +32,7 @@ def list_saved_replies(session: Session, workspace_id: UUID) -> SavedReplyPage:
 def create_saved_reply(
     session: Session, workspace_id: UUID, request: SavedReplyRequest
 ) -> SavedReplyResponse:
-    lock_saved_replies(session, workspace_id)
+    lock_workspace(session, workspace_id)
     count_statement = select(func.count()).where(SavedReply.workspace_id == workspace_id)
     if session.scalars(count_statement).one() >= MAX_SAVED_REPLY_COUNT:
         raise SavedReplyLimitError(
@@ -42,22 +44,15 @@ def create_saved_reply(
 def update_saved_reply(
     session: Session, workspace_id: UUID, saved_reply_id: UUID, request: SavedReplyRequest
 ) -> SavedReplyResponse:
-    lock_saved_replies(session, workspace_id)
+    lock_workspace(session, workspace_id)
     saved_reply = get_saved_reply(session, workspace_id, saved_reply_id)
     return store_saved_reply(session, saved_reply, request)
 
 
 def delete_saved_reply(session: Session, workspace_id: UUID, saved_reply_id: UUID) -> None:
-    lock_saved_replies(session, workspace_id)
+    lock_workspace(session, workspace_id)
     session.delete(get_saved_reply(session, workspace_id, saved_reply_id))
     publish_saved_replies_updated(session, workspace_id)
-
-
-def lock_saved_replies(session: Session, workspace_id: UUID) -> None:
-    """Serialize one workspace's writes, so that the count and shortcut checks cannot race."""
-    session.execute(
-        select(Workspace.id).where(Workspace.id == workspace_id).with_for_update(key_share=True)
-    )
 
 
 def get_saved_reply(session: Session, workspace_id: UUID, saved_reply_id: UUID) -> SavedReply:

@@ -5,6 +5,7 @@ from urllib.parse import quote
 
 from sqlalchemy.orm import Session
 
+from baton.core.text import collapse_whitespace
 from baton.models.conversation import Conversation, ConversationSource
 from baton.models.message import Message
 from baton.modules.templates.errors import (
@@ -75,7 +76,7 @@ def normalize_section_values(
 ) -> dict[str, str]:
     """Return the section's values by variable name, in parameter order."""
     # WhatsApp refuses a parameter with a newline, a tab or more than 4 consecutive spaces.
-    values = {item.name: " ".join(values_by_key[item.key].split()) for item in section.variables}
+    values = {item.name: collapse_whitespace(values_by_key[item.key]) for item in section.variables}
     if section.kind is TemplateSectionKind.URL_BUTTON:
         return {name: quote(value, safe=URL_SAFE_CHARACTERS) for name, value in values.items()}
     return values

@@ -14,6 +14,7 @@ from baton.models.workspace import Workspace
 from baton.modules.templates.jobs import SyncTemplatesJob
 from baton.modules.templates.sections import build_sections
 from baton.modules.workspaces.credentials import get_whatsapp_credentials
+from baton.modules.workspaces.locking import lock_workspace
 from baton.providers.whatsapp.templates import ListedTemplate
 
 # These webhooks do not carry the whole template, so each one causes a new listing.
@@ -48,7 +49,7 @@ def store_listing(
     session: Session, workspace_id: UUID, templates: list[ListedTemplate], listed_at: datetime
 ) -> None:
     # Without this lock, two listings in different orders could deadlock on the template rows.
-    session.get_one(Workspace, workspace_id, with_for_update={"key_share": True})
+    lock_workspace(session, workspace_id)
     is_outdated = Template.listed_at < listed_at
     for template in templates:
         values = build_column_values(template) | {"listed_at": listed_at}

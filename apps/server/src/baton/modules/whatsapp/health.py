@@ -7,13 +7,11 @@ from sqlalchemy.orm import Session
 
 from baton.core.clock import get_current_time
 from baton.models.conversation import Conversation
-from baton.models.member import MemberRole
 from baton.models.message import Message
 from baton.models.message_codes import DeliveryFailure
 from baton.models.notification import Notification, NotificationKind
 from baton.models.workspace import ChannelFailure, Workspace
-from baton.modules.members.service import list_active_members
-from baton.modules.notifications.service import send_notification
+from baton.modules.notifications.service import list_admins, send_notification
 from baton.modules.workspaces.events import publish_workspace_updated
 
 CHANNEL_FAILURES = {DeliveryFailure(failure.value): failure for failure in ChannelFailure}
@@ -39,14 +37,13 @@ def record_channel_failure(session: Session, workspace_id: UUID, cause: Delivery
     if updated_id is None:
         return
     publish_workspace_updated(session, workspace_id)
-    members = list_active_members(session, workspace_id)
+    admins = list_admins(session, workspace_id)
     notification = Notification(
         workspace_id=workspace_id,
         kind=NotificationKind.CHANNEL_FAILURE,
         title=NOTIFICATION_TITLES[failure],
         body="Replies are not being sent. Open Settings, then Channels, to fix it.",
     )
-    admins = [member for member in members if member.role is MemberRole.ADMIN]
     send_notification(session, admins, notification)
 
 

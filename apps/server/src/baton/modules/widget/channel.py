@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 from baton.core.errors import NotFoundError
 from baton.core.settings import Settings
 from baton.models.allowed_origin import AllowedOrigin
-from baton.models.workspace import Workspace
 from baton.modules.widget.errors import TooManyOriginsError
 from baton.modules.widget.origins import list_allowed_origins, remove_www_label
 from baton.modules.widget.schemas import WebChannelResponse
+from baton.modules.workspaces.locking import lock_workspace
 
 MAX_ORIGIN_COUNT = 20
 
@@ -27,7 +27,7 @@ def get_web_channel(session: Session, settings: Settings, workspace_id: UUID) ->
 
 def add_allowed_origin(session: Session, workspace_id: UUID, origin: str) -> None:
     # The row lock serializes concurrent additions.
-    session.get_one(Workspace, workspace_id, with_for_update={"key_share": True})
+    lock_workspace(session, workspace_id)
     origins = [remove_www_label(row.origin) for row in list_allowed_origins(session, workspace_id)]
     if remove_www_label(origin) in origins:
         return

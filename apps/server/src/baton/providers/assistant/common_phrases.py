@@ -1,5 +1,6 @@
 """Recognizes greetings, thanks and requests for a person, in every listed language."""
 
+from baton.core.text import collapse_whitespace
 from baton.providers.assistant.language import LANGUAGES
 from baton.providers.assistant.words import compile_phrase_pattern, normalize_text
 
@@ -21,7 +22,7 @@ PERSON_REQUEST_PATTERN = compile_phrase_pattern(
 
 def remove_courtesy_phrases(text: str) -> str:
     """Return normalized `text` without its greetings and thanks."""
-    return " ".join(COURTESY_PATTERN.sub("", normalize_text(text)).split())
+    return collapse_whitespace(COURTESY_PATTERN.sub("", normalize_text(text)))
 
 
 def find_courtesy_reply(text: str) -> str | None:

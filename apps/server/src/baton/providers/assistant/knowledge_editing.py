@@ -1,11 +1,12 @@
 """Adds questions to a knowledge text in a form that `parse_knowledge` reads back."""
 
+from baton.core.text import collapse_whitespace
 from baton.providers.assistant.knowledge import KnowledgeEntry, parse_knowledge
 
 
 def add_question(knowledge: str, question: str, answer: str) -> str:
     """Attach `question` to the entry that has `answer`, or append a new entry."""
-    question = " ".join(question.split())
+    question = collapse_whitespace(question)
     entries = parse_knowledge(knowledge)
     entry = next((entry for entry in entries if entry.answer == answer), None)
     if entry:

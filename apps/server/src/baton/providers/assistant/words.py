@@ -15,7 +15,7 @@ def split_words(text: str) -> list[str]:
     # `\w` excludes the vowel marks of Indic scripts, so the Unicode category decides.
     word_text = "".join(
         character if unicodedata.category(character)[0] in "LMN" else " "
-        for character in folded_text.replace("\N{VARIATION SELECTOR-16}", "")
+        for character in folded_text
     )
     return UNSPACED_SCRIPT_PATTERN.sub(split_into_bigrams, word_text).split()
 
