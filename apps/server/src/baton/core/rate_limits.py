@@ -5,14 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from hashlib import sha256
 from http import HTTPStatus
-from ipaddress import IPv6Address, IPv6Network
 from math import ceil
-from typing import Annotated
 
-from fastapi import Depends
 from sqlalchemy import case, select
 from sqlalchemy.dialects.postgresql import insert
-from starlette.requests import HTTPConnection
 
 from baton.core.clock import get_current_time
 from baton.core.database import Database
@@ -88,20 +84,3 @@ def require_rate_limit_capacity(
         limit = limits_by_key[counter.key]
         if counter.request_count >= limit.max_request_count:
             raise limit.build_error(counter.expires_at)
-
-
-def get_client_network(host: str) -> str:
-    """An IPv6 client controls a whole /64 network, so that network counts as one address."""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
-
-
-def get_client_address(connection: HTTPConnection) -> str:
-    """Uvicorn takes the address from `X-Forwarded-For` for proxies in `FORWARDED_ALLOW_IPS`."""
-    return get_client_network(connection.client.host if connection.client else "")
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]

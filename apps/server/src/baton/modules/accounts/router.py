@@ -2,9 +2,10 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
+from baton.core.client_address import ClientAddress
 from baton.core.context import ContextDependency, DatabaseDependency
 from baton.core.errors import UnauthenticatedError, describe_errors
-from baton.core.rate_limits import ClientAddress, RateLimitedError
+from baton.core.rate_limits import RateLimitedError
 from baton.modules.accounts import service
 from baton.modules.accounts.credentials import verify_credentials
 from baton.modules.accounts.errors import InvalidCredentialsError, NoWorkspaceError

@@ -38,13 +38,13 @@ def select_recent_questions(workspace_id: UUID) -> Select[UUID, str]:
     )
 
 
-def is_teachable(text: str) -> bool:
+def is_knowledge_candidate(text: str) -> bool:
     has_letter = any(character.isalpha() for character in text)
     return has_letter and len(text) <= MAX_QUESTION_LENGTH and not is_person_request(text)
 
 
 def record_unanswered_question(session: Session, question: Message) -> None:
-    if not is_teachable(question.body):
+    if not is_knowledge_candidate(question.body):
         return
     recent_questions = session.execute(select_recent_questions(question.workspace_id))
     group_ids_by_text = {text: group_id for group_id, text in recent_questions}

@@ -32,7 +32,7 @@ def route_waiting_conversation(context: AppContext, job: RouteWaitingConversatio
         if automations.away_message_enabled:
             send_away_message(session, conversation, automations)
         if automations.assignment_enabled and conversation.assignee_member_id is None:
-            assign_least_busy_member(session, conversation)
+            assign_least_loaded_member(session, conversation)
 
 
 def send_away_message(
@@ -49,7 +49,7 @@ def send_away_message(
         send_notice(session, conversation, automations.away_message)
 
 
-def assign_least_busy_member(session: Session, conversation: Conversation) -> None:
+def assign_least_loaded_member(session: Session, conversation: Conversation) -> None:
     # This lock makes simultaneous handoffs count each other's assignments.
     session.get_one(AutomationSettings, conversation.workspace_id, with_for_update=True)
     members = list_active_members(session, conversation.workspace_id)

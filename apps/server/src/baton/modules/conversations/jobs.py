@@ -33,3 +33,7 @@ class AnswerWaitingConversationsJob(Job):
     kind = "answer_waiting_conversations"
 
     workspace_id: UUID
+
+
+class SendReadReceiptJob(MessageJob):
+    kind = "send_read_receipt"

@@ -7,12 +7,8 @@ from baton.models.member import Member
 from baton.models.message import DeliveryStatus, Message
 from baton.models.read_mark import ReadMark
 from baton.modules.conversations.events import publish_conversation_event
-from baton.modules.conversations.jobs import MessageJob
+from baton.modules.conversations.jobs import SendReadReceiptJob
 from baton.modules.conversations.queries import find_latest_customer_message
-
-
-class SendReadReceiptJob(MessageJob):
-    kind = "send_read_receipt"
 
 
 def request_read_receipt(session: Session, conversation: Conversation, member: Member) -> None:

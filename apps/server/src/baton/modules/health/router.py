@@ -1,23 +1,12 @@
-from http import HTTPStatus
-from typing import Literal
-
 from fastapi import APIRouter, Request
 
 from baton.core.context import ContextDependency
-from baton.core.errors import ApiError, describe_errors
-from baton.core.schemas import ResponseModel
+from baton.core.errors import describe_errors
+from baton.modules.health.errors import NotReadyError
 from baton.modules.health.readiness import list_failed_checks
+from baton.modules.health.schemas import HealthResponse
 
 router = APIRouter(prefix="/health", tags=["health"])
-
-
-class HealthResponse(ResponseModel):
-    status: Literal["ok"] = "ok"
-
-
-class NotReadyError(ApiError):
-    status = HTTPStatus.SERVICE_UNAVAILABLE
-    code = "not_ready"
 
 
 @router.get("")

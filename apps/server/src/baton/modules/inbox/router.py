@@ -12,8 +12,9 @@ from baton.modules.auth.dependencies import (
 )
 from baton.modules.conversations.schemas import ConversationResponse
 from baton.modules.inbox import service
+from baton.modules.inbox.errors import UndoUnavailableError
 from baton.modules.inbox.schemas import ConversationPage, InboxQuery, UndoCloseRequest
-from baton.modules.inbox.undo_close import UndoUnavailableError, undo_close
+from baton.modules.inbox.undo_close import undo_close
 
 router = APIRouter(tags=["inbox"], responses=AUTHENTICATED_ROUTE_ERRORS)
 

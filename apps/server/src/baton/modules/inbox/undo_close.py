@@ -1,14 +1,12 @@
 """Reverts a close. Reopening instead would start a new period and drop the chat from Waiting."""
 
 from datetime import timedelta
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from baton.core.clock import get_current_time
-from baton.core.errors import ApiError
 from baton.models.conversation import Conversation, ConversationStatus
 from baton.models.conversation_period import ConversationPeriod
 from baton.models.member import Member
@@ -18,17 +16,13 @@ from baton.modules.conversations.history import append_system_event
 from baton.modules.conversations.locking import lock_conversation
 from baton.modules.conversations.queries import get_conversation
 from baton.modules.conversations.schemas import ConversationResponse
+from baton.modules.inbox.errors import UndoUnavailableError
 from baton.modules.inbox.schemas import UndoCloseRequest
 from baton.modules.messages.awaiting_reply import recompute_awaiting_reply_since
 from baton.modules.snooze.schemas import is_valid_snooze_end
 from baton.modules.snooze.service import schedule_snooze_end
 
 UNDO_TIMEOUT = timedelta(minutes=1)
-
-
-class UndoUnavailableError(ApiError):
-    status = HTTPStatus.CONFLICT
-    code = "undo_unavailable"
 
 
 def resume_last_period(session: Session, conversation: Conversation, member: Member) -> None:

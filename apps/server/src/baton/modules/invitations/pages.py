@@ -4,8 +4,8 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
+from baton.core.client_address import ClientAddress
 from baton.core.context import DatabaseDependency
-from baton.core.rate_limits import ClientAddress
 from baton.modules.accounts.errors import InvalidCredentialsError
 from baton.modules.invitations.acceptance import accept_invitation, verify_or_build_user
 from baton.modules.invitations.errors import AlreadyMemberError

@@ -7,12 +7,12 @@ from fastapi import Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 
+from baton.core.client_address import get_client_address
 from baton.core.context import get_database
 from baton.core.rate_limits import (
     RateLimit,
     RateLimitedError,
     enforce_rate_limit,
-    get_client_address,
     require_rate_limit_capacity,
 )
 from baton.modules.auth.link_tokens import InvalidLinkError

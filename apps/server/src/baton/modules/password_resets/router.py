@@ -2,9 +2,10 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
+from baton.core.client_address import ClientAddress
 from baton.core.context import ContextDependency
 from baton.core.errors import describe_errors
-from baton.core.rate_limits import ClientAddress, RateLimitedError
+from baton.core.rate_limits import RateLimitedError
 from baton.modules.password_resets import pages, service
 from baton.modules.password_resets.errors import MailNotConfiguredError
 from baton.modules.password_resets.schemas import PasswordResetRequest

@@ -3,7 +3,7 @@ import structlog
 from baton.core.context import AppContext
 from baton.models.message import Message
 from baton.models.workspace import Workspace
-from baton.modules.conversations.read_receipts import SendReadReceiptJob
+from baton.modules.conversations.jobs import SendReadReceiptJob
 from baton.modules.whatsapp.error_codes import get_rejection_failure
 from baton.modules.whatsapp.health import record_channel_failure
 from baton.modules.workspaces.credentials import get_whatsapp_credentials

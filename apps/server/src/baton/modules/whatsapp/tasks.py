@@ -1,6 +1,5 @@
 from baton.core.tasks import Task
-from baton.modules.conversations.jobs import DispatchMessageJob
-from baton.modules.conversations.read_receipts import SendReadReceiptJob
+from baton.modules.conversations.jobs import DispatchMessageJob, SendReadReceiptJob
 from baton.modules.whatsapp.dispatch import (
     dispatch_message,
     expire_dispatch,

@@ -35,7 +35,7 @@ class MessageContent:
     media: MediaContent | None = None
 
 
-def join_present(separator: str, *parts: str | None) -> str:
+def join_nonempty_parts(separator: str, *parts: str | None) -> str:
     return separator.join(filter(None, parts))
 
 
@@ -50,7 +50,7 @@ def parse_media(message_type: MessageType, content: Any) -> MessageContent:
 
 def parse_location(content: Any) -> MessageContent:
     location = SharedLocation.model_validate(LocationContent.model_validate(content))
-    body = join_present(", ", location.name, location.address)
+    body = join_nonempty_parts(", ", location.name, location.address)
     return MessageContent(MessageType.LOCATION, body, MessageDetails(location=location))
 
 
@@ -65,9 +65,9 @@ def build_contact_card(card: CardContent) -> ContactCard:
 
 def parse_contact_cards(content: Any) -> MessageContent:
     cards = [build_contact_card(card) for card in CARD_LIST_ADAPTER.validate_python(content)]
-    summaries = [join_present(", ", card.name, *card.phones, *card.emails) for card in cards]
+    summaries = [join_nonempty_parts(", ", card.name, *card.phones, *card.emails) for card in cards]
     details = MessageDetails(contact_cards=cards)
-    return MessageContent(MessageType.CONTACTS, join_present("; ", *summaries), details)
+    return MessageContent(MessageType.CONTACTS, join_nonempty_parts("; ", *summaries), details)
 
 
 def parse_order(content: Any) -> MessageContent:
@@ -75,12 +75,14 @@ def parse_order(content: Any) -> MessageContent:
     items = [OrderItem.model_validate(item) for item in order.product_items]
     summary = ", ".join(f"{item.quantity} × {item.product_id}" for item in items)
     details = MessageDetails(order_items=items, order_note=order.text)
-    return MessageContent(MessageType.ORDER, join_present("\n", summary, order.text), details)
+    return MessageContent(
+        MessageType.ORDER, join_nonempty_parts("\n", summary, order.text), details
+    )
 
 
 def parse_button_reply(content: Any) -> MessageContent:
     reply = ButtonReplyContent.model_validate(content)
-    body = join_present("\n", reply.title, reply.description)
+    body = join_nonempty_parts("\n", reply.title, reply.description)
     return MessageContent(MessageType.TEXT, body, MessageDetails(is_button_reply=True))
 
 

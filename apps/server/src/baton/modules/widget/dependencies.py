@@ -6,9 +6,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
+from baton.core.client_address import get_client_address
 from baton.core.context import AppContext, ContextDependency, DatabaseDependency
 from baton.core.errors import NotFoundError, UnauthenticatedError, describe_errors
-from baton.core.rate_limits import enforce_rate_limit, get_client_address
+from baton.core.rate_limits import enforce_rate_limit
 from baton.models.workspace import Workspace
 from baton.modules.widget import limits
 from baton.modules.widget.errors import OriginNotAllowedError

@@ -26,7 +26,7 @@ from baton.modules.widget.schemas import (
 from baton.modules.widget.tokens import Visitor
 
 
-def resolve_contact(session: Session, visitor: Visitor) -> Contact:
+def find_or_create_contact(session: Session, visitor: Visitor) -> Contact:
     identity = {"workspace_id": visitor.workspace_id, "web_visitor_id": visitor.id}
     statement = select(Contact).filter_by(**identity)
     if contact := session.scalar(statement):
@@ -39,7 +39,7 @@ def resolve_contact(session: Session, visitor: Visitor) -> Contact:
 
 
 def receive_message(session: Session, visitor: Visitor, message: Message) -> VisitorMessage:
-    contact = resolve_contact(session, visitor)
+    contact = find_or_create_contact(session, visitor)
     stored_message = receive_customer_message(session, contact, ConversationSource.WEB, message)
     return queries.build_visitor_messages(session, visitor, [stored_message])[0]
 

@@ -1,16 +1,10 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from baton.core.errors import ApiError
 from baton.models.workspace import Workspace
-
-
-class KnowledgeChangedError(ApiError):
-    status = HTTPStatus.CONFLICT
-    code = "knowledge_changed"
+from baton.modules.workspaces.errors import KnowledgeChangedError
 
 
 def lock_knowledge(session: Session, workspace_id: UUID) -> str:
@@ -19,7 +13,9 @@ def lock_knowledge(session: Session, workspace_id: UUID) -> str:
     return session.scalars(statement.with_for_update(key_share=True)).one()
 
 
-def verify_knowledge(session: Session, workspace_id: UUID, expected_knowledge: str) -> None:
+def require_expected_knowledge(
+    session: Session, workspace_id: UUID, expected_knowledge: str
+) -> None:
     # Request strings are trimmed, so the saved text is compared trimmed too.
     if lock_knowledge(session, workspace_id).strip() != expected_knowledge.strip():
         raise KnowledgeChangedError("assistant_knowledge differs from expected_assistant_knowledge")

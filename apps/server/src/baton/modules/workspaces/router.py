@@ -4,7 +4,7 @@ from baton.core.context import DatabaseDependency
 from baton.core.errors import describe_errors
 from baton.modules.auth.dependencies import AUTHENTICATED_ROUTE_ERRORS, CurrentAdmin
 from baton.modules.workspaces import service
-from baton.modules.workspaces.knowledge import KnowledgeChangedError
+from baton.modules.workspaces.errors import KnowledgeChangedError
 from baton.modules.workspaces.schemas import WorkspaceResponse, WorkspaceUpdate
 
 router = APIRouter(prefix="/workspace", tags=["workspace"], responses=AUTHENTICATED_ROUTE_ERRORS)

@@ -9,7 +9,7 @@ from baton.models.workspace import Workspace
 from baton.modules.auth.passwords import hash_password
 from baton.modules.conversations.jobs import AnswerWaitingConversationsJob
 from baton.modules.workspaces.events import publish_workspace_updated
-from baton.modules.workspaces.knowledge import verify_knowledge
+from baton.modules.workspaces.knowledge import require_expected_knowledge
 from baton.modules.workspaces.schemas import NewWorkspace, WorkspaceResponse, WorkspaceUpdate
 
 
@@ -37,7 +37,7 @@ def update_workspace(
     session: Session, workspace_id: UUID, update: WorkspaceUpdate
 ) -> WorkspaceResponse:
     if update.expected_assistant_knowledge is not None:
-        verify_knowledge(session, workspace_id, update.expected_assistant_knowledge)
+        require_expected_knowledge(session, workspace_id, update.expected_assistant_knowledge)
     workspace = session.get_one(Workspace, workspace_id)
     if update.assistant_enabled and not workspace.assistant_enabled:
         enqueue_job(session, AnswerWaitingConversationsJob(workspace_id=workspace_id))
