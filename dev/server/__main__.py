@@ -2,7 +2,6 @@
 
 import os
 import shutil
-import signal
 import subprocess
 import sys
 from threading import Thread
@@ -11,6 +10,7 @@ from typing import Annotated
 import typer
 
 from baton.core.migrations import migrate_database
+from baton.core.signals import install_stop_signal_handler
 from dev.server.config import API_URL, SIMULATOR_URL, get_database_url
 from dev.server.context import create_dev_context
 from dev.server.databases import create_database_if_absent, drop_database
@@ -19,7 +19,6 @@ from dev.server.seed.sample_data import seed_database_once
 from dev.server.simulator import serve_simulator
 
 PROCESS_MODULES = ["dev.server.api", "dev.server.worker"]
-STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def print_addresses() -> None:
@@ -46,15 +45,11 @@ def run_processes() -> None:
     processes = [subprocess.Popen([sys.executable, "-m", module]) for module in PROCESS_MODULES]
     # Ctrl-C stops all processes at once. In a thread, the simulator serves until its callers exit.
     Thread(target=run_simulator, args=[processes], daemon=True).start()
-    for signal_number in STOP_SIGNALS:
-        signal.signal(signal_number, lambda *_: sys.exit(0))
+    install_stop_signal_handler()
     try:
         os.wait()
         sys.exit(1)
     finally:
-        # The terminal and npm each send the signal, and the second must not interrupt the wait.
-        for signal_number in STOP_SIGNALS:
-            signal.signal(signal_number, signal.SIG_IGN)
         terminate_processes(processes)
         for process in processes:
             process.wait()

@@ -1,4 +1,3 @@
-import signal
 import sys
 import time
 from collections.abc import Callable
@@ -12,6 +11,7 @@ from baton.core.broker import RUN_JOB_TASK_NAME, create_celery_app
 from baton.core.context import AppContext
 from baton.core.jobs import JobQueue
 from baton.core.outbox import Outbox
+from baton.core.signals import install_stop_signal_handler
 from baton.core.tasks import load_tasks
 from baton.modules.calls.listener import RECONNECT_DELAY_SECONDS, CallListener
 
@@ -76,8 +76,7 @@ def run_worker(create_context: Callable[[], AppContext]) -> None:
     ]
     for process in processes:
         process.start()
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: sys.exit(0))
+    install_stop_signal_handler()
     try:
         wait([process.sentinel for process in processes])
         sys.exit(1)
