@@ -1,3 +1,4 @@
+import gc
 import sys
 import time
 from collections.abc import Callable
@@ -70,6 +71,8 @@ def run_worker(create_context: Callable[[], AppContext]) -> None:
     """
     # Importing the tasks before the fork lets the processes share their memory.
     load_tasks()
+    # A garbage collection would otherwise write to the shared pages, which copies them.
+    gc.freeze()
     processes = [
         get_context("fork").Process(target=consume_queue, args=(create_context, queue))
         for queue in JobQueue

@@ -27,6 +27,7 @@ class Database:
         import_models()
         self.engine = engine
         self.job_publisher = job_publisher
+        self._autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @contextmanager
     def begin(self) -> Iterator[Session]:
@@ -36,3 +37,7 @@ class Database:
             flush_events(session)
         for job in list_due_jobs(session):
             self.job_publisher.publish_job(job.id, job.queue)
+
+    def create_autocommit_session(self) -> Session:
+        """Save the BEGIN and COMMIT round trips. The session publishes no events or jobs."""
+        return Session(self._autocommit_engine)

@@ -3,6 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from math import inf
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,19 +14,21 @@ DELIVERY_FAILURES = "baton_delivery_failures"
 ASSISTANT_LATENCY = "baton_assistant_latency_seconds"
 LATENCY_BUCKET_BOUNDS = [0.1, 0.5, 1.0, 2.5, 5.0, 10.0, 15.0, inf]
 
+OBSERVATION_STATEMENT = (
+    insert(MetricTotal)
+    .values(observation_count=1, value_sum=bindparam("value"))
+    .on_conflict_do_update(
+        index_elements=[MetricTotal.name, MetricTotal.label],
+        set_={
+            "observation_count": MetricTotal.observation_count + 1,
+            "value_sum": MetricTotal.value_sum + bindparam("value"),
+        },
+    )
+)
+
 
 def record_observation(session: Session, name: str, label: str, value: float) -> None:
-    session.execute(
-        insert(MetricTotal)
-        .values(name=name, label=label, observation_count=1, value_sum=value)
-        .on_conflict_do_update(
-            index_elements=[MetricTotal.name, MetricTotal.label],
-            set_={
-                "observation_count": MetricTotal.observation_count + 1,
-                "value_sum": MetricTotal.value_sum + value,
-            },
-        )
-    )
+    session.execute(OBSERVATION_STATEMENT, {"name": name, "label": label, "value": value})
 
 
 def record_delivery_failure(session: Session, reason: str) -> None:
@@ -38,5 +41,5 @@ def measure_assistant_latency(database: Database) -> Iterator[None]:
     yield
     duration_seconds = time.perf_counter() - started_at
     upper_bound = min(bound for bound in LATENCY_BUCKET_BOUNDS if duration_seconds <= bound)
-    with database.begin() as session:
+    with database.create_autocommit_session() as session:
         record_observation(session, ASSISTANT_LATENCY, str(upper_bound), duration_seconds)

@@ -4,9 +4,9 @@ from datetime import timedelta
 from typing import Any
 
 import structlog
-from sqlalchemy import delete, exists, or_, select, update
+from sqlalchemy import bindparam, delete, exists, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import Session, aliased
 
 from baton.core.clock import get_current_time
 from baton.core.context import AppContext
@@ -26,6 +26,34 @@ IS_FIRST_IN_ORDER = ~exists().where(
     EarlierJob.ordering_key == OutboxJob.ordering_key,
     EarlierJob.id < OutboxJob.id,
     EarlierJob.failed_at.is_(None),
+)
+LEASE_STATEMENT = (
+    update(OutboxJob)
+    .where(
+        OutboxJob.id == bindparam("job_id"),
+        OutboxJob.failed_at.is_(None),
+        OutboxJob.run_at <= bindparam("now"),
+        or_(OutboxJob.lease_expires_at.is_(None), OutboxJob.lease_expires_at <= bindparam("now")),
+        IS_FIRST_IN_ORDER,
+    )
+    .values(
+        lease_expires_at=bindparam("expires_at"),
+        publish_at=bindparam("expires_at"),
+        attempt_count=OutboxJob.attempt_count + 1,
+    )
+    .returning(OutboxJob)
+    .execution_options(synchronize_session=False)
+)
+DELETE_STATEMENT = (
+    delete(OutboxJob)
+    .where(OutboxJob.id == bindparam("job_id"))
+    .execution_options(synchronize_session=False)
+)
+NEXT_IN_ORDER_STATEMENT = (
+    select(OutboxJob.id, OutboxJob.queue)
+    .where(OutboxJob.ordering_key == bindparam("ordering_key"), OutboxJob.failed_at.is_(None))
+    .order_by(OutboxJob.id)
+    .limit(1)
 )
 
 
@@ -102,30 +130,17 @@ class Outbox:
 
     def _lease_job(self, job_id: int) -> OutboxJob | None:
         now = get_current_time()
-        with self._database.begin() as session:
-            row = session.scalar(
-                select(OutboxJob)
-                .where(
-                    OutboxJob.id == job_id,
-                    OutboxJob.failed_at.is_(None),
-                    OutboxJob.run_at <= now,
-                    or_(OutboxJob.lease_expires_at.is_(None), OutboxJob.lease_expires_at <= now),
-                    IS_FIRST_IN_ORDER,
-                )
-                .with_for_update()
-            )
-            if row is not None:
-                row.lease_expires_at = row.publish_at = now + LEASE_DURATION
-                row.attempt_count += 1
-            return row
+        parameters = {"job_id": job_id, "now": now, "expires_at": now + LEASE_DURATION}
+        with self._database.create_autocommit_session() as session:
+            return session.scalar(LEASE_STATEMENT, parameters)
 
     def _complete_job(self, row: OutboxJob, task: Task[Any]) -> None:
         if task.interval:
             self._reschedule_job(row, task.interval, attempt_count=0)
             return
-        with self._database.begin() as session:
-            session.execute(delete(OutboxJob).where(OutboxJob.id == row.id))
-        self._publish_next_in_order(row)
+        with self._database.create_autocommit_session() as session:
+            session.execute(DELETE_STATEMENT, {"job_id": row.id})
+            self._publish_next_in_order(session, row)
 
     def _retry_or_fail_job(self, row: OutboxJob, task: Task[Any], job: Job) -> None:
         if row.attempt_count < MAX_ATTEMPT_COUNT:
@@ -137,7 +152,8 @@ class Outbox:
             if task.handle_failure:
                 task.handle_failure(self._context, job)
             self._update_job(row, failed_at=get_current_time())
-            self._publish_next_in_order(row)
+            with self._database.create_autocommit_session() as session:
+                self._publish_next_in_order(session, row)
 
     def _reschedule_job(self, row: OutboxJob, delay: timedelta, attempt_count: int) -> None:
         run_at = get_current_time() + delay
@@ -153,19 +169,10 @@ class Outbox:
         with self._database.begin() as session:
             session.execute(update(OutboxJob).where(OutboxJob.id == row.id).values(**values))
 
-    def _publish_next_in_order(self, finished_row: OutboxJob) -> None:
+    def _publish_next_in_order(self, session: Session, finished_row: OutboxJob) -> None:
+        """The end of `finished_row` must be committed, or a job enqueued meanwhile is missed."""
         if finished_row.ordering_key is None:
             return
-        # A separate transaction: it must see jobs that were enqueued while `finished_row` existed.
-        with self._database.begin() as session:
-            next_job = session.execute(
-                select(OutboxJob.id, OutboxJob.queue)
-                .where(
-                    OutboxJob.ordering_key == finished_row.ordering_key,
-                    OutboxJob.failed_at.is_(None),
-                )
-                .order_by(OutboxJob.id)
-                .limit(1)
-            ).first()
-        if next_job is not None:
+        parameters = {"ordering_key": finished_row.ordering_key}
+        if next_job := session.execute(NEXT_IN_ORDER_STATEMENT, parameters).first():
             self._database.job_publisher.publish_job(next_job.id, next_job.queue)

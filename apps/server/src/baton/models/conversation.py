@@ -54,6 +54,12 @@ class Conversation(Base):
             *FILTER_COLUMNS,
         ),
         Index(
+            "ix_conversation_open_assignment",
+            "workspace_id",
+            "assignee_member_id",
+            postgresql_where=text("status <> 'closed' AND assignee_member_id IS NOT NULL"),
+        ),
+        Index(
             "ix_conversation_awaiting_reply",
             "workspace_id",
             "awaiting_reply_since",

@@ -407,6 +407,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_conversation_open_assignment",
+        "conversation",
+        ["workspace_id", "assignee_member_id"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'closed' AND assignee_member_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_conversation_status",
         "conversation",
         ["workspace_id", "status", "last_message_at", "id", "source", "mode"],

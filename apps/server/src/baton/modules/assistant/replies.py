@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from baton.core.context import AppContext
@@ -25,6 +25,16 @@ from baton.providers.assistant.interface import AssistantRequest
 
 # These limits stop a loop with a customer's auto-responder.
 MAX_REPLY_COUNTS = {timedelta(minutes=2): 15, timedelta(hours=24): 40}
+
+IS_IN_CONVERSATION = Message.conversation_id == bindparam("conversation_id")
+REPLY_AGES_STATEMENT = select(func.age(func.now(), Message.created_at)).where(
+    IS_IN_CONVERSATION,
+    Message.sender == MessageSender.BOT,
+    Message.created_at > func.now() - max(MAX_REPLY_COUNTS),
+)
+NEXT_QUESTION_TIME_STATEMENT = select(func.min(Message.created_at)).where(
+    IS_IN_CONVERSATION, Message.is_awaiting_assistant
+)
 
 
 def answer_message(context: AppContext, job: AnswerMessageJob) -> None:
@@ -63,13 +73,7 @@ def find_handoff_reason(
 
 
 def is_reply_limit_reached(session: Session, conversation: Conversation) -> bool:
-    reply_ages = session.scalars(
-        select(func.age(func.now(), Message.created_at)).where(
-            Message.conversation_id == conversation.id,
-            Message.sender == MessageSender.BOT,
-            Message.created_at > func.now() - max(MAX_REPLY_COUNTS),
-        )
-    ).all()
+    reply_ages = session.scalars(REPLY_AGES_STATEMENT, {"conversation_id": conversation.id}).all()
     return any(
         sum(age < interval for age in reply_ages) >= max_count
         for interval, max_count in MAX_REPLY_COUNTS.items()
@@ -95,9 +99,7 @@ def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: str | Han
 def store_reply(session: Session, conversation: Conversation, question: Message, text: str) -> None:
     question.is_awaiting_assistant = False
     next_question_created_at = session.scalar(
-        select(func.min(Message.created_at)).where(
-            Message.conversation_id == conversation.id, Message.is_awaiting_assistant
-        )
+        NEXT_QUESTION_TIME_STATEMENT, {"conversation_id": conversation.id}
     )
     reply = Message(sender=MessageSender.BOT, type=MessageType.TEXT, body=text)
     send_reply(session, conversation, reply)

@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from baton.core.clock import get_current_time
@@ -19,12 +19,18 @@ SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 SESSION_REVOKED_EVENT_TYPE = "session.revoked"
 
-IDENTITY_STATEMENT = (
-    select(Member, Workspace)
-    .select_from(AuthSession)
-    .join(Member)
-    .join(Workspace)
-    .where(AuthSession.id == bindparam("auth_session_id"), Member.removed_at.is_(None))
+IS_ACTIVE_SESSION = and_(
+    AuthSession.id == bindparam("auth_session_id"),
+    AuthSession.member_id == Member.id,
+    Member.removed_at.is_(None),
+)
+IDENTITY_STATEMENT = select(Member, Workspace).join_from(Member, Workspace).where(IS_ACTIVE_SESSION)
+ACTIVITY_STATEMENT = (
+    update(Member)
+    .where(IS_ACTIVE_SESSION)
+    .values(last_active_at=bindparam("now"))
+    .returning(Member.id)
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -54,6 +60,12 @@ def load_identity(session: Session, auth_session_id: UUID) -> Identity:
     if row is None:
         raise UnauthenticatedError(f"auth_session_id={auth_session_id} is revoked")
     return Identity(auth_session_id, row.Member, row.Workspace)
+
+
+def record_activity(session: Session, auth_session_id: UUID) -> None:
+    parameters = {"auth_session_id": auth_session_id, "now": get_current_time()}
+    if session.scalar(ACTIVITY_STATEMENT, parameters) is None:
+        raise UnauthenticatedError(f"auth_session_id={auth_session_id} is revoked")
 
 
 def revoke_sessions(session: Session, member: Member, auth_session_ids: list[UUID]) -> None:

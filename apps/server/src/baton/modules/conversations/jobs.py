@@ -21,6 +21,8 @@ class AnswerMessageJob(MessageJob):
 class DispatchMessageJob(MessageJob):
     kind = "dispatch_message"
 
+    has_media: bool
+
 
 class RouteWaitingConversationJob(Job):
     kind = "route_waiting_conversation"

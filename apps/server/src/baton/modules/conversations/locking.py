@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from baton.core.errors import NotFoundError
@@ -19,14 +19,22 @@ LOCK_STATEMENT = (
     .with_for_update(of=Conversation, key_share=True)
     .execution_options(populate_existing=True)
 )
+LOCK_BY_ID_STATEMENT = LOCK_STATEMENT.where(
+    Conversation.id == bindparam("conversation_id"),
+    Conversation.workspace_id == bindparam("workspace_id"),
+)
+HAS_MESSAGE_ID = Message.id == bindparam("message_id")
+LOCK_BY_MESSAGE_STATEMENT = LOCK_STATEMENT.where(
+    Conversation.id == select(Message.conversation_id).where(HAS_MESSAGE_ID).scalar_subquery()
+)
+RELOAD_MESSAGE_STATEMENT = (
+    select(Message).where(HAS_MESSAGE_ID).execution_options(populate_existing=True)
+)
 
 
 def lock_conversation(session: Session, workspace_id: UUID, conversation_id: UUID) -> Conversation:
-    conversation = session.scalar(
-        LOCK_STATEMENT.where(
-            Conversation.id == conversation_id, Conversation.workspace_id == workspace_id
-        )
-    )
+    parameters = {"workspace_id": workspace_id, "conversation_id": conversation_id}
+    conversation = session.scalar(LOCK_BY_ID_STATEMENT, parameters)
     if conversation is None:
         raise NotFoundError(f"conversation_id={conversation_id} does not exist")
     return conversation
@@ -34,8 +42,6 @@ def lock_conversation(session: Session, workspace_id: UUID, conversation_id: UUI
 
 def lock_message(session: Session, message_id: UUID) -> tuple[Conversation, Message]:
     """Lock a message's conversation. `message_id` is trusted: it is not scoped to a workspace."""
-    conversation_id = select(Message.conversation_id).where(Message.id == message_id)
-    conversation = session.scalars(
-        LOCK_STATEMENT.where(Conversation.id == conversation_id.scalar_subquery())
-    ).one()
-    return conversation, session.get_one(Message, message_id, populate_existing=True)
+    parameters = {"message_id": message_id}
+    conversation = session.scalars(LOCK_BY_MESSAGE_STATEMENT, parameters).one()
+    return conversation, session.scalars(RELOAD_MESSAGE_STATEMENT, parameters).one()

@@ -32,5 +32,9 @@ def append_outbound_message(session: Session, conversation: Conversation, messag
 
 
 def enqueue_dispatch(session: Session, message: Message) -> None:
-    job = DispatchMessageJob(conversation_id=message.conversation_id, message_id=message.id)
+    job = DispatchMessageJob(
+        conversation_id=message.conversation_id,
+        message_id=message.id,
+        has_media=message.media_id is not None,
+    )
     enqueue_job(session, job)

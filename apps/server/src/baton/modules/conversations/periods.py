@@ -1,19 +1,43 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Update, exists, func, update
+from sqlalchemy import bindparam, exists, func, update
 from sqlalchemy.orm import Session
 
 from baton.models.conversation import Conversation
 from baton.models.conversation_period import ConversationPeriod
 from baton.models.message import Message, MessageSender
 
-
-def build_current_period_update(conversation_id: UUID) -> Update:
-    return update(ConversationPeriod).where(
-        ConversationPeriod.conversation_id == conversation_id,
+# An UPDATE reserves the names of its table's columns, so these parameters have other names.
+CURRENT_PERIOD_UPDATE = (
+    update(ConversationPeriod)
+    .where(
+        ConversationPeriod.conversation_id == bindparam("locked_conversation_id"),
         ConversationPeriod.closed_at.is_(None),
     )
+    .execution_options(synchronize_session=False)
+)
+CLOSE_STATEMENT = CURRENT_PERIOD_UPDATE.values(
+    closed_at=func.clock_timestamp(), closed_by_member_id=bindparam("member_id")
+)
+AGENT_NEEDED_STATEMENT = CURRENT_PERIOD_UPDATE.where(
+    ConversationPeriod.first_agent_needed_at.is_(None)
+).values(first_agent_needed_at=bindparam("needed_at"))
+ASSISTANT_REPLY_STATEMENT = CURRENT_PERIOD_UPDATE.where(
+    ConversationPeriod.first_assistant_reply_at.is_(None)
+).values(first_assistant_reply_at=bindparam("replied_at"))
+HAS_CUSTOMER_MESSAGE = exists().where(
+    Message.conversation_id == ConversationPeriod.conversation_id,
+    Message.sender == MessageSender.CUSTOMER,
+    Message.created_at >= ConversationPeriod.opened_at,
+)
+AGENT_REPLY_STATEMENT = CURRENT_PERIOD_UPDATE.where(
+    ConversationPeriod.first_agent_reply_at.is_(None)
+).values(
+    first_agent_reply_at=bindparam("replied_at"),
+    first_agent_reply_member_id=bindparam("member_id"),
+    is_opened_by_business=~HAS_CUSTOMER_MESSAGE,
+)
 
 
 def open_period(session: Session, conversation: Conversation) -> None:
@@ -28,36 +52,22 @@ def open_period(session: Session, conversation: Conversation) -> None:
 
 
 def close_period(session: Session, conversation: Conversation, member_id: UUID | None) -> None:
-    session.execute(
-        build_current_period_update(conversation.id).values(
-            closed_at=func.clock_timestamp(), closed_by_member_id=member_id
-        )
-    )
+    parameters = {"locked_conversation_id": conversation.id, "member_id": member_id}
+    session.execute(CLOSE_STATEMENT, parameters)
 
 
 def record_agent_needed(session: Session, conversation: Conversation, needed_at: datetime) -> None:
-    session.execute(
-        build_current_period_update(conversation.id)
-        .where(ConversationPeriod.first_agent_needed_at.is_(None))
-        .values(first_agent_needed_at=needed_at)
-    )
+    parameters = {"locked_conversation_id": conversation.id, "needed_at": needed_at}
+    session.execute(AGENT_NEEDED_STATEMENT, parameters)
 
 
 def record_first_reply(session: Session, reply: Message) -> None:
-    statement = build_current_period_update(reply.conversation_id)
-    if reply.sender is MessageSender.BOT:
-        statement = statement.where(ConversationPeriod.first_assistant_reply_at.is_(None)).values(
-            first_assistant_reply_at=reply.created_at
-        )
-    else:
-        has_customer_message = exists().where(
-            Message.conversation_id == reply.conversation_id,
-            Message.sender == MessageSender.CUSTOMER,
-            Message.created_at >= ConversationPeriod.opened_at,
-        )
-        statement = statement.where(ConversationPeriod.first_agent_reply_at.is_(None)).values(
-            first_agent_reply_at=reply.created_at,
-            first_agent_reply_member_id=reply.member_id,
-            is_opened_by_business=~has_customer_message,
-        )
-    session.execute(statement)
+    is_by_assistant = reply.sender is MessageSender.BOT
+    session.execute(
+        ASSISTANT_REPLY_STATEMENT if is_by_assistant else AGENT_REPLY_STATEMENT,
+        {
+            "locked_conversation_id": reply.conversation_id,
+            "replied_at": reply.created_at,
+            "member_id": reply.member_id,
+        },
+    )

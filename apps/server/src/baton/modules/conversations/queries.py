@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, and_, bindparam, func, literal_column, select
+from sqlalchemy import ColumnElement, Executable, and_, bindparam, func, literal_column, select
 from sqlalchemy.orm import Session, aliased
 
 from baton.core.errors import NotFoundError
@@ -62,23 +62,35 @@ CONVERSATION_BY_VIEWER_STATEMENT = CONVERSATION_STATEMENT.add_columns(
 )
 
 
-def nest_contact_columns(row: RowMapping) -> dict[str, Any]:
-    fields = dict(row)
-    fields["contact"] = {
-        "id": row["contact_id"],
-        "name": row["contact_name"],
-        "phone": row["contact_phone"],
-    }
-    return fields
+def load_conversation_rows(
+    session: Session, statement: Executable, parameters: dict[str, Any]
+) -> list[dict[str, Any]]:
+    """Execute a statement that extends CONVERSATION_STATEMENT, and nest each row's contact."""
+    result = session.execute(statement, parameters)
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, values, strict=True)) for values in result.all()]
+    for row in rows:
+        row["contact"] = {
+            "id": row["contact_id"],
+            "name": row["contact_name"],
+            "phone": row["contact_phone"],
+        }
+    return rows
 
 
 def load_conversation_by_viewer(
     session: Session, conversation_id: UUID | None, member_ids: set[UUID]
 ) -> dict[UUID, ConversationResponse]:
     parameters = {"conversation_id": conversation_id, "member_ids": list(member_ids)}
+    rows = load_conversation_rows(session, CONVERSATION_BY_VIEWER_STATEMENT, parameters)
+    if not rows:
+        return {}
+    conversation = ConversationResponse.model_validate(rows[0])
     return {
-        row["viewer_id"]: ConversationResponse.model_validate(nest_contact_columns(row))
-        for row in session.execute(CONVERSATION_BY_VIEWER_STATEMENT, parameters).mappings()
+        row["viewer_id"]: conversation.model_copy(
+            update={"last_read_at": row["last_read_at"], "unread_count": row["unread_count"]}
+        )
+        for row in rows
     }
 
 

@@ -1,20 +1,23 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, select, true
+from sqlalchemy import Select, bindparam
 from sqlalchemy.orm import Session
 
 from baton.core.pagination import encode_cursor
 from baton.models.conversation import Conversation
-from baton.models.message import Message
 from baton.modules.auth.identity import Identity
-from baton.modules.conversations.queries import CONVERSATION_STATEMENT, Viewer, nest_contact_columns
+from baton.modules.conversations.queries import (
+    CONVERSATION_STATEMENT,
+    Viewer,
+    load_conversation_rows,
+)
 from baton.modules.inbox.schemas import ConversationPage, InboxQuery
 from baton.modules.inbox.search import (
     ConversationSearch,
-    build_contact_condition,
-    build_message_condition,
+    build_term_parameters,
 )
+from baton.modules.inbox.search_statements import build_result_statement
 from baton.modules.inbox.search_term import SearchTerm, parse_search_term
 from baton.modules.inbox.selection import Selection, build_parameters, build_selection
 from baton.modules.inbox.snippets import build_search_match
@@ -43,8 +46,8 @@ def load_page(
     session: Session, selection: Selection, parameters: dict[str, Any], limit: int
 ) -> ConversationPage:
     statement = build_page_statement(selection)
-    rows = session.execute(statement, parameters | {"limit": limit + 1}).mappings().all()
-    items = [nest_contact_columns(row) for row in rows[:limit]]
+    rows = load_conversation_rows(session, statement, parameters | {"limit": limit + 1})
+    items = rows[:limit]
     has_next_page = len(rows) > limit
     next_cursor = encode_cursor(items[-1]["sorted_at"], items[-1]["id"]) if has_next_page else None
     return ConversationPage(items=items, next_cursor=next_cursor)
@@ -53,22 +56,9 @@ def load_page(
 def load_search_page(
     session: Session, selection: Selection, parameters: dict[str, Any], term: SearchTerm, limit: int
 ) -> ConversationPage:
+    parameters = parameters | build_term_parameters(term)
     page = ConversationSearch(session, selection, parameters, term, limit).find_page()
-    newest_match = (
-        select(Message.id.label("message_id"), Message.body.label("message_body"))
-        .where(Message.conversation_id == Conversation.id, build_message_condition(term))
-        .order_by(Message.created_at.desc())
-        .limit(1)
-        .lateral()
-    )
-    statement = (
-        CONVERSATION_STATEMENT.outerjoin(newest_match, true())
-        .add_columns(newest_match, build_contact_condition(term).label("has_contact_match"))
-        .where(Viewer.id == bindparam("member_id"), Conversation.id.in_(page.conversation_ids))
-        .order_by(*selection.build_order(selection.sort_column, Conversation.id))
-    )
-    items = [
-        nest_contact_columns(row) | {"search_match": build_search_match(row, term)}
-        for row in session.execute(statement, parameters).mappings()
-    ]
+    parameters["conversation_ids"] = page.conversation_ids
+    rows = load_conversation_rows(session, build_result_statement(selection), parameters)
+    items = [row | {"search_match": build_search_match(row, term)} for row in rows]
     return ConversationPage(items=items, next_cursor=page.next_cursor)

@@ -3,8 +3,7 @@
 import re
 from bisect import bisect_left, bisect_right
 from itertools import accumulate
-
-from sqlalchemy import RowMapping
+from typing import Any
 
 from baton.core.text import collapse_whitespace, fold_character, truncate_text
 from baton.modules.inbox.schemas import SearchMatch, Snippet
@@ -49,7 +48,7 @@ def shorten_snippet(snippet: Snippet) -> Snippet:
     return Snippet(prefix=prefix, match=snippet.match, suffix=suffix)
 
 
-def build_search_match(row: RowMapping, term: SearchTerm) -> SearchMatch | None:
+def build_search_match(row: dict[str, Any], term: SearchTerm) -> SearchMatch | None:
     """Prefer the contact to a message. A match in the WhatsApp username alone returns None."""
     if snippet := find_text_snippet(row["contact_name"], term):
         return SearchMatch(field="name", snippet=snippet)

@@ -38,6 +38,8 @@ def append_customer_message(session: Session, conversation: Conversation, messag
     if conversation.status is ConversationStatus.CLOSED:
         reopen_conversation(session, conversation)
     message.sender = MessageSender.CUSTOMER
+    # Set before the INSERT, because a later UPDATE would write every index of the table again.
+    message.is_awaiting_assistant = conversation.is_assistant_active
     append_message(session, conversation, message)
     record_customer_activity(conversation, message)
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from baton.core.advisory_locks import acquire_advisory_lock
@@ -9,15 +9,15 @@ from baton.models.conversation import Conversation, ConversationStatus
 from baton.models.member import Member
 from baton.modules.members.schemas import MemberPage, MemberResponse, MemberSummary
 
+ACTIVE_MEMBERS_STATEMENT = (
+    select(Member)
+    .where(Member.workspace_id == bindparam("workspace_id"), Member.removed_at.is_(None))
+    .order_by(Member.display_name, Member.id)
+)
+
 
 def list_active_members(session: Session, workspace_id: UUID) -> list[Member]:
-    return list(
-        session.scalars(
-            select(Member)
-            .where(Member.workspace_id == workspace_id, Member.removed_at.is_(None))
-            .order_by(Member.display_name, Member.id)
-        )
-    )
+    return list(session.scalars(ACTIVE_MEMBERS_STATEMENT, {"workspace_id": workspace_id}))
 
 
 def lock_team(session: Session, workspace_id: UUID) -> list[Member]:
@@ -34,12 +34,13 @@ def get_active_member(session: Session, workspace_id: UUID, member_id: UUID) -> 
 
 
 def count_open_conversations(session: Session, workspace_id: UUID) -> dict[UUID | None, int]:
-    """Count the conversations that are not closed, by `assignee_member_id`."""
+    """Count the assigned conversations that are not closed, by `assignee_member_id`."""
     rows = session.execute(
         select(Conversation.assignee_member_id, func.count())
         .where(
             Conversation.workspace_id == workspace_id,
-            Conversation.status.in_([ConversationStatus.OPEN, ConversationStatus.IN_PROGRESS]),
+            Conversation.assignee_member_id.is_not(None),
+            Conversation.status != ConversationStatus.CLOSED,
         )
         .group_by(Conversation.assignee_member_id)
     )

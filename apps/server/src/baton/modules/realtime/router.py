@@ -5,11 +5,10 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
 
-from baton.core.clock import get_current_time
 from baton.core.context import AppContext, ContextDependency
 from baton.core.errors import UnauthenticatedError
 from baton.modules.auth.dependencies import authenticate_token
-from baton.modules.auth.sessions import decode_session_token, load_identity
+from baton.modules.auth.sessions import decode_session_token, record_activity
 from baton.modules.realtime.connection import serve_socket
 from baton.modules.realtime.registry import CloseCode, MemberSubscriber
 from baton.modules.realtime.schemas import HeartbeatCommand, HeartbeatEvent
@@ -19,8 +18,8 @@ router = APIRouter()
 
 def record_heartbeat(context: AppContext, token: str) -> None:
     auth_session_id = decode_session_token(context.settings, token)
-    with context.database.begin() as session:
-        load_identity(session, auth_session_id).member.last_active_at = get_current_time()
+    with context.database.create_autocommit_session() as session:
+        record_activity(session, auth_session_id)
 
 
 @router.websocket("/ws")

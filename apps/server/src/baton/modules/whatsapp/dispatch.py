@@ -35,7 +35,7 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (1, 4, 16, 64)]
 
 def dispatch_message(context: AppContext, job: DispatchMessageJob) -> None:
     try:
-        provider_media_id = upload_message_media(context, job.message_id)
+        provider_media_id = upload_message_media(context, job.message_id) if job.has_media else None
         request = start_dispatch(context, job.message_id, provider_media_id)
         if request is None:
             return

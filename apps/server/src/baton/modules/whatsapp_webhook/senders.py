@@ -41,6 +41,7 @@ LOCK_CONTACT_STATEMENT = (
     .limit(1)
     .with_for_update(of=Contact, key_share=True)
 )
+INSERT_CONTACT_STATEMENT = insert(Contact).on_conflict_do_nothing()
 
 
 def identify_customer(item: WebhookMessage, profiles: list[WebhookContact]) -> WebhookContact:
@@ -87,9 +88,13 @@ def lock_or_create_contact(
     while (contact := lock_contact(session, workspace_id, customer)) is None:
         phone = next(iter(list_wa_id_phones(customer.wa_id)), None)
         session.execute(
-            insert(Contact)
-            .values(workspace_id=workspace_id, phone=phone, whatsapp_user_id=customer.user_id)
-            .values(whatsapp_id=customer.wa_id, name=get_fallback_name(None, phone))
-            .on_conflict_do_nothing()
+            INSERT_CONTACT_STATEMENT,
+            {
+                "workspace_id": workspace_id,
+                "name": get_fallback_name(None, phone),
+                "phone": phone,
+                "whatsapp_id": customer.wa_id,
+                "whatsapp_user_id": customer.user_id,
+            },
         )
     return contact

@@ -1,7 +1,7 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from baton.models.message import DeliveryStatus, Message, MessageSender
@@ -20,19 +20,19 @@ SUCCESS_STATUSES = {
 }
 UNSETTLED_STATUSES = (DeliveryStatus.PENDING, DeliveryStatus.SENT)
 
+MESSAGE_ID_STATEMENT = select(Message.id).where(
+    Message.workspace_id == bindparam("workspace_id"),
+    Message.sender != MessageSender.CUSTOMER,
+    or_(Message.external_id == bindparam("external_id"), Message.id == bindparam("message_id")),
+)
+
 
 def find_message_id(session: Session, workspace_id: UUID, status: WebhookStatus) -> UUID | None:
-    conditions = [Message.external_id == status.id]
+    parameters = {"workspace_id": workspace_id, "external_id": status.id, "message_id": None}
     # The callback data identifies a message whose send response is not stored yet.
     with suppress(ValueError):
-        conditions.append(Message.id == UUID(status.biz_opaque_callback_data or ""))
-    return session.scalar(
-        select(Message.id).where(
-            Message.workspace_id == workspace_id,
-            Message.sender != MessageSender.CUSTOMER,
-            or_(*conditions),
-        )
-    )
+        parameters["message_id"] = UUID(status.biz_opaque_callback_data or "")
+    return session.scalar(MESSAGE_ID_STATEMENT, parameters)
 
 
 def apply_status(session: Session, workspace_id: UUID, status: WebhookStatus) -> None:
