@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
@@ -5,10 +6,12 @@ import { subMinutes } from 'date-fns/subMinutes'
 import type { ConversationResponse } from '@/api/generated'
 import { hideToast } from '@/components/ui/toast-store'
 import { enqueueMessage } from '@/features/send-queue/send-queue-store'
+import { queryClient } from '@/lib/query/query-client'
 import { account, buildConversation, buildPage } from '@/testing/fixtures'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { CONVERSATION_PATH } from '@/testing/render-conversation'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
+import { createTestServices } from '@/testing/test-services'
 
 import * as conversationSummary from './conversation-summary'
 
@@ -24,6 +27,10 @@ async function renderInbox(handlers: Parameters<typeof stubApi>[0] = {}) {
   await renderApp('/')
   await screen.findByText('Priya Nair')
   return requests
+}
+
+async function readStoredText(): Promise<string> {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
 }
 
 function runRowAction(actionName: string): void {
@@ -99,6 +106,20 @@ it('renders one row for a new message', async () => {
   await screen.findByText('Any news?')
 
   expect(describeRow.mock.calls.map(([{ id }]) => id)).toEqual([priya.id])
+})
+
+it('shows the cached inbox on a cold start before any request returns', async () => {
+  const services = createTestServices()
+  stubApi({ 'GET /me': () => account, 'GET /conversations': () => buildPage([priya]) })
+  const firstRun = await renderApp('/', { services })
+  await waitFor(async () => expect(await readStoredText()).toContain('Priya Nair'))
+  firstRun.unmount()
+  queryClient.clear()
+  globalThis.fetch = () => new Promise(() => undefined)
+
+  await renderApp('/', { account: null, services })
+
+  expect(await screen.findByText('Priya Nair')).toBeOnTheScreen()
 })
 
 it('makes one request, for the counts, after a burst of events', async () => {
