@@ -1,6 +1,7 @@
 """The entry point of the simulator."""
 
 from http import HTTPStatus
+from uuid import UUID
 
 import httpx2
 from fastapi import FastAPI, Response
@@ -10,6 +11,7 @@ from dev.server.config import API_URL, SIMULATOR_PORT
 from dev.server.context import create_dev_context, create_local_client
 from dev.server.sample_shop import create_shop_router
 from dev.server.seed.accounts import IsolatedWorkspace, create_isolated_workspace
+from dev.server.seed.long_history import extend_history
 from dev.server.seed.scripts import load_scripts
 from dev.simulator.app import create_simulator_app, reset_simulator_state
 
@@ -39,6 +41,11 @@ def create_dev_simulator_app() -> FastAPI:
             workspace = create_isolated_workspace(session, context.settings)
         app.state.whatsapp.phone_number_ids.add(workspace.phone_number_id)
         return workspace
+
+    @app.post("/conversations/{conversation_id}/history")
+    def add_history(conversation_id: UUID, message_count: int) -> None:
+        with context.database.begin() as session:
+            extend_history(session, conversation_id, message_count)
 
     return app
 
