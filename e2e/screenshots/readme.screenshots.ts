@@ -52,9 +52,9 @@ test('README image', async ({ page, simulator }) => {
   const conversation = await captureFigure(page, 'dark')
 
   await page.goto('/settings/assistant')
-  await page.getByLabel('Question to try').fill('got any decaf?')
+  await page.getByLabel('Question to try').fill('open on saturday?')
   await page.getByRole('button', { name: 'Ask', exact: true }).click()
-  await page.getByText(/^Yes. Our Colombian decaf/).waitFor()
+  await page.getByText(/^Monday to Friday/).waitFor()
   await page.getByLabel('Question to try').clear()
   const assistant = await captureFigure(page, 'light')
 

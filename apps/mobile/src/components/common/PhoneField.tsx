@@ -4,7 +4,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField'
 import { formatPhone } from '@/lib/format/phones'
 
 export const INVALID_PHONE_MESSAGE =
-  'Enter the full number with its country code, like +44 7700 900123'
+  'Enter the full number with its country code, like +44\u00a07700\u00a0900123'
 
 /** Keeps the digits and an international prefix. It never guesses a missing country code. */
 function removePunctuation(text: string): string {

@@ -56,6 +56,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 104,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

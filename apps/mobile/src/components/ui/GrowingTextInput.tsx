@@ -13,7 +13,7 @@ export function GrowingTextInput(props: TextInputProps) {
     <View style={styles.container}>
       {/* An invisible copy sets the height. The space keeps a trailing line break. */}
       <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={styles.copy}>
-        {`${props.value} `}
+        {`${props.value || props.placeholder} `}
       </Text>
       <TextInput multiline {...props} style={StyleSheet.absoluteFill} />
     </View>

@@ -9,7 +9,10 @@ import { useTheme } from '@/theme/theme-context'
 import { radius, spacing, springConfig } from '@/theme/tokens'
 
 import { Text } from './Text'
+import { hideToast } from './toast-store'
 
+// Leaves the header of the screen below uncut, as a target that dismisses the sheet.
+const MIN_BACKDROP_HEIGHT = 52
 const DISMISS_DISTANCE = 100
 const DISMISS_VELOCITY = 800
 const sheetSpring = { ...springConfig, overshootClamping: true }
@@ -40,6 +43,8 @@ export function SheetFrame({
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
   useEffect(() => offset.set(withSpring(0, sheetSpring)), [offset])
+  // A toast from before the sheet opened would cover its buttons.
+  useEffect(() => hideToast(), [])
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -54,7 +59,7 @@ export function SheetFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      style={[styles.container, { paddingTop: insets.top + MIN_BACKDROP_HEIGHT }]}
     >
       <Pressable
         role="button"

@@ -7,7 +7,8 @@ import {
   getWhatsappChannelOptions,
 } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { SkeletonGroups } from '@/components/ui/Skeleton'
+import { ListGroup } from '@/components/ui/ListGroup'
+import { SkeletonRows } from '@/components/ui/Skeleton'
 import { showToast } from '@/components/ui/toast-store'
 import { copyText } from '@/lib/clipboard'
 import { useRealtimeEvents } from '@/lib/realtime/events'
@@ -35,7 +36,14 @@ export function WhatsAppChannelContainer() {
   })
 
   if (!channelQuery.data) {
-    return <QueryFallback query={channelQuery} skeleton={<SkeletonGroups heights={[290]} />} />
+    return (
+      <ListGroup title="WhatsApp">
+        <QueryFallback
+          query={channelQuery}
+          skeleton={<SkeletonRows rowCount={4} hasAvatar={false} />}
+        />
+      </ListGroup>
+    )
   }
   return (
     <>

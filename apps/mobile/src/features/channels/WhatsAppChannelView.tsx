@@ -63,6 +63,7 @@ export function WhatsAppChannelView({ channel, isChecking, ...actions }: WhatsAp
       <ListRow
         title="Copy webhook address"
         subtitle={channel.webhook_url}
+        subtitleLineCount={1}
         icon={Copy}
         onPress={() => actions.onCopyWebhookUrl(channel.webhook_url)}
       />

@@ -14,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { formatContactName } from '@/lib/format/names'
 import { formatPhone } from '@/lib/format/phones'
 import { spacing } from '@/theme/tokens'
 
@@ -31,7 +32,7 @@ export function ContactView({ contact, onEdit, children }: ContactViewProps) {
         <View style={styles.identity}>
           <Avatar name={contact.name} size={80} fill="backgroundFill" />
           <Text role="heading" variant="sheetTitle" isCentered selectable>
-            {contact.name}
+            {formatContactName(contact.name)}
           </Text>
         </View>
         <ListGroup

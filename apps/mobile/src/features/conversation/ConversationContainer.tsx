@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { ContentSurface } from '@/components/ui/ContentSurface'
-import { Screen } from '@/components/ui/Screen'
 import { StackHeader } from '@/components/ui/StackHeader'
 import { MessageListContainer } from '@/features/messages/MessageListContainer'
 import { MessageListSkeleton } from '@/features/messages/MessageListSkeleton'
@@ -29,12 +27,12 @@ export function ConversationContainer({ conversationId, messageId }: Conversatio
 
   if (!conversation) {
     return (
-      <Screen>
-        <StackHeader title="Chat" />
-        <ContentSurface>
-          <QueryFallback query={conversationQuery} skeleton={<MessageListSkeleton />} />
-        </ContentSurface>
-      </Screen>
+      <ConversationView
+        header={<StackHeader title="Chat" />}
+        toolbar={null}
+        messages={<QueryFallback query={conversationQuery} skeleton={<MessageListSkeleton />} />}
+        footer={null}
+      />
     )
   }
   return (

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text'
 import { CallContainer } from '@/features/calls/CallContainer'
 import { ContactLink } from '@/features/contact/ContactLink'
 import { useClockValue } from '@/lib/clock'
+import { formatContactName } from '@/lib/format/names'
 import { navigateBack } from '@/lib/navigation'
 import { spacing } from '@/theme/tokens'
 
@@ -33,7 +34,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
           numberOfLines={1}
           style={styles.text}
         >
-          {conversation.contact.name}
+          {formatContactName(conversation.contact.name)}
         </Text>
         <View style={styles.subtitle}>
           <Icon icon={source.icon} color={source.color} size={13} />

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text'
 import { formatWindowWarning } from '@/features/conversation/reply-window'
 import { useClockValue } from '@/lib/clock'
 import { formatActivityTime } from '@/lib/format/dates'
+import { formatContactName } from '@/lib/format/names'
 import { useTheme } from '@/theme/theme-context'
 import { spacing } from '@/theme/tokens'
 
@@ -80,7 +81,7 @@ export function ConversationRow({
             {match?.field === 'name' ? (
               <HighlightedSnippet {...match} />
             ) : (
-              conversation.contact.name
+              formatContactName(conversation.contact.name)
             )}
           </Text>
           <Text
@@ -139,5 +140,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, textAlign: 'left' },
   footer: { alignItems: 'flex-start', marginTop: spacing.xs },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  unassigned: { width: 20, height: 20, borderRadius: 10, borderWidth: 1.5, borderStyle: 'dashed' },
+  unassigned: { width: 22, height: 22, borderRadius: 11, borderWidth: 1.5, borderStyle: 'dashed' },
 })

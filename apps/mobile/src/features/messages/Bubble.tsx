@@ -3,22 +3,29 @@ import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-import { BUBBLE_APPEARANCES, type BubbleVariant } from './bubble-appearance'
+import {
+  BUBBLE_APPEARANCES,
+  BubbleAppearanceContext,
+  type BubbleVariant,
+} from './bubble-appearance'
 
-/** The shape, side and fill of a message, in a conversation or a preview. */
+/** The shape, side and colors of a message, in a conversation or a preview. */
 export function Bubble({ variant, style, ...props }: ViewProps & { variant: BubbleVariant }) {
   const { colors, getTint } = useTheme()
-  const { fill, isTinted } = BUBBLE_APPEARANCES[variant]
+  const appearance = BUBBLE_APPEARANCES[variant]
+  const { fill, isTinted } = appearance
   return (
-    <View
-      {...props}
-      style={[
-        styles.bubble,
-        variant === 'customer' ? styles.incoming : styles.outgoing,
-        { backgroundColor: isTinted ? getTint(fill) : colors[fill] },
-        style,
-      ]}
-    />
+    <BubbleAppearanceContext value={appearance}>
+      <View
+        {...props}
+        style={[
+          styles.bubble,
+          variant === 'customer' ? styles.incoming : styles.outgoing,
+          { backgroundColor: isTinted ? getTint(fill) : colors[fill] },
+          style,
+        ]}
+      />
+    </BubbleAppearanceContext>
   )
 }
 

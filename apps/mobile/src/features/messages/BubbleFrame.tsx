@@ -9,11 +9,7 @@ import { formatTime } from '@/lib/format/dates'
 import { spacing } from '@/theme/tokens'
 
 import { Bubble } from './Bubble'
-import {
-  BUBBLE_APPEARANCES,
-  BubbleAppearanceContext,
-  type BubbleVariant,
-} from './bubble-appearance'
+import { BUBBLE_APPEARANCES, type BubbleVariant } from './bubble-appearance'
 import { DeliveryIndicator } from './DeliveryIndicator'
 
 const MENU_ACTIONS = [{ name: 'openMenu', label: 'Reply or copy' }]
@@ -51,53 +47,47 @@ export function BubbleFrame({
 }: BubbleFrameProps) {
   const appearance = BUBBLE_APPEARANCES[variant]
   return (
-    <BubbleAppearanceContext value={appearance}>
-      <View style={styles.row}>
-        <Bubble
-          variant={variant}
-          testID={`${variant}-bubble`}
-          style={hasMedia && styles.mediaBubble}
-        >
-          {senderLabel && (
-            <View style={styles.line}>
-              {senderLabel.icon && (
-                <Icon icon={senderLabel.icon} size={13} color={appearance.labelColor} />
-              )}
-              <Text
-                variant="caption"
-                weight="medium"
-                color={appearance.labelColor}
-                style={styles.label}
-              >
-                {senderLabel.text}
-              </Text>
-            </View>
-          )}
-          {children}
-          <View style={[styles.line, styles.metadata]}>
-            {isEdited && (
-              <Text variant="caption" color={appearance.secondaryColor}>
-                Edited
-              </Text>
+    <View style={styles.row}>
+      <Bubble variant={variant} testID={`${variant}-bubble`} style={hasMedia && styles.mediaBubble}>
+        {senderLabel && (
+          <View style={styles.line}>
+            {senderLabel.icon && (
+              <Icon icon={senderLabel.icon} size={13} color={appearance.labelColor} />
             )}
-            {/* VoiceOver offers the custom actions of a View, but not those of a Text. */}
-            <View
-              accessible
-              role="group"
-              aria-label={`From ${senderName} at ${formatTime(timestamp)}`}
-              accessibilityActions={onOpenMenu && MENU_ACTIONS}
-              onAccessibilityAction={onOpenMenu}
+            <Text
+              variant="caption"
+              weight="medium"
+              color={appearance.labelColor}
+              style={styles.label}
             >
-              <Text variant="caption" color={appearance.secondaryColor} isNumeric>
-                {formatTime(timestamp)}
-              </Text>
-            </View>
-            {delivery && <DeliveryIndicator delivery={delivery} />}
+              {senderLabel.text}
+            </Text>
           </View>
-        </Bubble>
-        {footer}
-      </View>
-    </BubbleAppearanceContext>
+        )}
+        {children}
+        <View style={[styles.line, styles.metadata]}>
+          {isEdited && (
+            <Text variant="caption" color={appearance.secondaryColor}>
+              Edited
+            </Text>
+          )}
+          {/* VoiceOver offers the custom actions of a View, but not those of a Text. */}
+          <View
+            accessible
+            role="group"
+            aria-label={`From ${senderName} at ${formatTime(timestamp)}`}
+            accessibilityActions={onOpenMenu && MENU_ACTIONS}
+            onAccessibilityAction={onOpenMenu}
+          >
+            <Text variant="caption" color={appearance.secondaryColor} isNumeric>
+              {formatTime(timestamp)}
+            </Text>
+          </View>
+          {delivery && <DeliveryIndicator delivery={delivery} />}
+        </View>
+      </Bubble>
+      {footer}
+    </View>
   )
 }
 

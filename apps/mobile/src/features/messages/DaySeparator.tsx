@@ -8,7 +8,14 @@ import { spacing } from '@/theme/tokens'
 export function DaySeparator({ timestamp }: { timestamp: string }) {
   const day = useClockValue((now) => formatDay(timestamp, now))
   return (
-    <Text role="heading" variant="caption" weight="semibold" isCentered style={styles.day}>
+    <Text
+      role="heading"
+      variant="caption"
+      weight="semibold"
+      color="textSecondary"
+      isCentered
+      style={styles.day}
+    >
       {day}
     </Text>
   )

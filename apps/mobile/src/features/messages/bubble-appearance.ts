@@ -34,7 +34,7 @@ export const BUBBLE_APPEARANCES: Record<BubbleVariant, BubbleAppearance> = {
 
 export const BubbleAppearanceContext = createContext(NEUTRAL_APPEARANCE)
 
-/** Returns the colors of the enclosing `BubbleFrame`. */
+/** Returns the colors of the enclosing `Bubble`. */
 export function useBubbleAppearance(): BubbleAppearance {
   return use(BubbleAppearanceContext)
 }

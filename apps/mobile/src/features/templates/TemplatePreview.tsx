@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { TemplateSection } from '@/api/generated'
 import { Text } from '@/components/ui/Text'
-import { BUBBLE_APPEARANCES, BubbleAppearanceContext } from '@/features/messages/bubble-appearance'
+import { Bubble } from '@/features/messages/Bubble'
 import { MessageText } from '@/features/messages/MessageText'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
@@ -16,13 +16,7 @@ interface SectionProps {
 
 function SectionText({ section, values }: SectionProps) {
   const text = renderSection(section, values)
-  if (section.kind === 'body') {
-    return (
-      <BubbleAppearanceContext value={BUBBLE_APPEARANCES.agent}>
-        <MessageText text={text} />
-      </BubbleAppearanceContext>
-    )
-  }
+  if (section.kind === 'body') return <MessageText text={text} />
   if (section.kind === 'header') {
     return (
       <Text color="textInverse" weight="semibold">
@@ -62,15 +56,11 @@ export function TemplatePreview({ label, sections, values }: TemplatePreviewProp
     <View style={styles.preview}>
       <Text variant="label">{label}</Text>
       <View style={[styles.frame, { backgroundColor: colors.background }]}>
-        <View
-          accessible
-          testID="template-preview"
-          style={[styles.bubble, { backgroundColor: colors.inverseFill }]}
-        >
+        <Bubble variant="agent" accessible testID="template-preview" style={styles.bubble}>
           {sections.map((section, index) => (
             <SectionPreview key={index} section={section} values={values} />
           ))}
-        </View>
+        </Bubble>
       </View>
     </View>
   )
@@ -79,14 +69,6 @@ export function TemplatePreview({ label, sections, values }: TemplatePreviewProp
 const styles = StyleSheet.create({
   preview: { gap: 6 },
   frame: { padding: spacing.md, borderRadius: radius.group },
-  bubble: {
-    maxWidth: '84%',
-    alignSelf: 'flex-end',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.group,
-    borderBottomRightRadius: radius.tag,
-  },
+  bubble: { gap: 6 },
   button: { paddingTop: 6, borderTopWidth: StyleSheet.hairlineWidth },
 })

@@ -4,7 +4,8 @@ import { useState } from 'react'
 import type { AllowedOriginResponse } from '@/api/generated'
 import { getWebChannelOptions } from '@/api/generated/@tanstack/react-query.gen'
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { SkeletonGroups } from '@/components/ui/Skeleton'
+import { ListGroup } from '@/components/ui/ListGroup'
+import { SkeletonRows } from '@/components/ui/Skeleton'
 import { copyText } from '@/lib/clipboard'
 
 import { AddOriginSheet } from './AddOriginSheet'
@@ -17,7 +18,14 @@ export function WebChannelContainer() {
   const [originToRemove, setOriginToRemove] = useState<AllowedOriginResponse | null>(null)
 
   if (!channelQuery.data) {
-    return <QueryFallback query={channelQuery} skeleton={<SkeletonGroups heights={[140, 52]} />} />
+    return (
+      <ListGroup title="Website">
+        <QueryFallback
+          query={channelQuery}
+          skeleton={<SkeletonRows rowCount={2} hasAvatar={false} />}
+        />
+      </ListGroup>
+    )
   }
   const originCount = channelQuery.data.allowed_origins.length
   return (

@@ -1,4 +1,7 @@
+import { formatPhone } from './phones'
+
 const LETTER_PATTERN = /\p{L}/u
+const E164_PATTERN = /^\+\d+$/
 
 function listWordsWithLetters(name: string): string[] {
   return name.split(/\s+/).filter((word) => LETTER_PATTERN.test(word))
@@ -10,6 +13,11 @@ export function getInitials(name: string): string {
     (word) => LETTER_PATTERN.exec(word)?.[0],
   )
   return [first, others.at(-1)].join('').toUpperCase()
+}
+
+/** The server names a contact without a profile name after their phone number. */
+export function formatContactName(name: string): string {
+  return E164_PATTERN.test(name) ? formatPhone(name) : name
 }
 
 export function getFirstName(name: string): string {
