@@ -131,12 +131,13 @@ def test_retries_share_one_deadline():
         request_reply(lambda request: httpx2.Response(503), timeout_seconds=0.3)
 
 
-def test_deadline_ends_a_response_that_keeps_sending_bytes():
-    async def stream_spaces():
-        while True:
-            yield b" "
-            await asyncio.sleep(0.01)
+async def stream_spaces():
+    while True:
+        yield b" "
+        await asyncio.sleep(0.01)
 
+
+def test_deadline_ends_a_response_that_keeps_sending_bytes():
     with pytest.raises(AssistantTimeoutError):
         request_reply(
             lambda request: httpx2.Response(200, content=stream_spaces()), timeout_seconds=0.1

@@ -9,12 +9,20 @@ def test_socket_without_token_is_refused(client):
     assert denial.value.status_code == 401
 
 
-def test_customer_message_sends_message_and_conversation_events(agent_api, receive_text):
+def test_customer_message_sends_message_event(agent_api, receive_text):
     with agent_api.connect_socket() as socket:
         receive_text("Hello")
-        message_event, conversation_event = socket.receive_json(), socket.receive_json()
+        message_event = socket.receive_json()
 
     assert (message_event["type"], message_event["message"]["body"]) == ("message.new", "Hello")
+
+
+def test_conversation_event_follows_message_event(agent_api, receive_text):
+    with agent_api.connect_socket() as socket:
+        receive_text("Hello")
+        socket.receive_json()
+        conversation_event = socket.receive_json()
+
     assert conversation_event["conversation"]["unread_count"] == 1
 
 

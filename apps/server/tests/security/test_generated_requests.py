@@ -38,7 +38,7 @@ def build_request_options(case, has_unstorable_text):
 def test_generated_request_causes_no_server_error(
     request, client, admin_api, visitor_api, web_conversation_id, operation, mode
 ):
-    api = visitor_api if operation.token_scheme == "VisitorToken" else admin_api
+    api = {"VisitorToken": visitor_api}.get(operation.token_scheme, admin_api)
     headers = api.headers | {"Content-Type": "application/json"}
     path = operation.build_path(request.getfixturevalue)
     cases = SCHEMA[operation.path][operation.method].as_strategy(generation_mode=mode)

@@ -34,8 +34,8 @@ def test_status_sets_delivery(
     assert message["delivery_failure"] == expected_failure
 
 
-def test_failed_status_stores_code_and_is_not_retried(
-    post_webhook_file, create_outbound_message, database, worker, whatsapp
+def test_failed_status_stores_error_code(
+    post_webhook_file, create_outbound_message, database, worker
 ):
     create_outbound_message(external_id=read_webhook_item("status_failed_window_expired")["id"])
 
@@ -44,6 +44,14 @@ def test_failed_status_stores_code_and_is_not_retried(
 
     with database.begin() as session:
         assert session.scalar(select(Message.provider_error_code)) == 131047
+
+
+def test_failed_status_is_not_retried(post_webhook_file, create_outbound_message, worker, whatsapp):
+    create_outbound_message(external_id=read_webhook_item("status_failed_window_expired")["id"])
+
+    post_webhook_file("status_failed_window_expired")
+    worker.run_jobs()
+
     assert whatsapp.accepted_messages == []
 
 
