@@ -1,4 +1,3 @@
-import socket
 from email import message_from_bytes, policy
 
 import aiosmtplib
@@ -10,6 +9,7 @@ from pydantic import ValidationError
 from baton.core.settings import Settings
 from baton.providers.mail.interface import Mail, MailRejectedError
 from baton.providers.mail.smtp import create_mail_sender
+from dev.server.processes import find_free_port
 
 REFUSALS_BY_ADDRESS = {
     "unknown@example.com": "550 No such user",
@@ -36,11 +36,6 @@ class RecordingHandler:
     def record_credentials(self, server, session, envelope, mechanism, credentials):
         self.credentials = credentials
         return AuthResult(success=True)
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 @pytest.fixture

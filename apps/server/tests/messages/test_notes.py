@@ -1,4 +1,3 @@
-from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -38,9 +37,7 @@ def test_note_never_reaches_whatsapp(agent_api, human_conversation_id, worker, w
     assert whatsapp.accepted_messages == []
 
 
-def test_note_never_reaches_assistant(agent_api, receive_text, replace_providers, worker):
-    generate_reply = Mock(return_value="Until six")
-    replace_providers(assistant=Mock(generate_reply=generate_reply))
+def test_note_never_reaches_assistant(agent_api, receive_text, generate_reply, worker):
     send_note(agent_api, receive_text("When are you open?"))
 
     worker.run_jobs()

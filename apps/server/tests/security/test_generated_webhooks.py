@@ -1,13 +1,13 @@
 import json
-from pathlib import Path
 from random import Random
 from uuid import uuid4
 
 from hypothesis import given, strategies
 
+from tests.fixtures.webhook_files import WEBHOOK_DIRECTORY
 from tests.security.properties import UNSTORABLE_TEXT, build_property_settings
 
-WEBHOOK_PATHS = sorted((Path(__file__).parents[1] / "data" / "whatsapp-webhooks").glob("*.json"))
+WEBHOOK_PATHS = sorted(WEBHOOK_DIRECTORY.glob("*.json"))
 # Random text does not compress, so it exceeds the size limit of a B-tree index entry.
 LONG_TEXT = Random(0).randbytes(5000).hex()
 JSON_VALUES = strategies.one_of(

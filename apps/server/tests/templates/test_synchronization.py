@@ -1,12 +1,10 @@
 from datetime import timedelta
-from pathlib import Path
 
 import pytest
 
 from baton.core.clock import get_current_time
 from baton.modules.templates.synchronization import store_listing
-
-WEBHOOK_DIRECTORY = Path(__file__).parents[1] / "data" / "whatsapp-webhooks"
+from tests.fixtures.webhook_files import read_webhook_file
 
 
 @pytest.fixture
@@ -20,8 +18,8 @@ def change_follow_up_status(whatsapp, worker):
 
     def change_follow_up_status(status):
         whatsapp.templates[0]["status"] = status
-        webhook_path = WEBHOOK_DIRECTORY / f"template_status_{status.lower()}.json"
-        whatsapp.post_webhook(webhook_path.read_bytes()).raise_for_status()
+        webhook_body = read_webhook_file(f"template_status_{status.lower()}")
+        whatsapp.post_webhook(webhook_body).raise_for_status()
         worker.run_jobs()
 
     return change_follow_up_status

@@ -1,17 +1,12 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from baton.models.message import MessageType
 from baton.modules.widget.limits import MAX_UPLOAD_SIZE_BYTES
 
 
-@pytest.fixture(scope="module")
-def photo():
-    buffer = BytesIO()
-    Image.new("RGB", (40, 30)).save(buffer, "JPEG")
-    return buffer.getvalue()
+@pytest.fixture
+def photo(encode_image):
+    return encode_image("JPEG")
 
 
 @pytest.fixture
