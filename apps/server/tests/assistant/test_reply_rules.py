@@ -56,7 +56,7 @@ def test_take_over_during_call_discards_reply(generate_reply, agent_api, receive
     ]
 
 
-def test_take_over_survives_a_restart(
+def test_take_over_persists_across_restart(
     generate_reply, app, whatsapp, agent_api, human_conversation_id, receive_text, worker
 ):
     whatsapp.server_client = TestClient(create_app(app.state.context))

@@ -30,7 +30,7 @@ def run_concurrently(functions):
 
 
 @pytest.fixture
-def race_eight_claims(database, team, sign_in_member):
+def send_eight_concurrent_claims(database, team, sign_in_member):
     with database.begin() as session:
         members = [
             create_member(session, team.workspace, f"member{index}@example.com", f"Member {index}")
@@ -47,8 +47,10 @@ def test_claim_sets_assignee_and_in_progress_but_keeps_mode(agent_api, receive_t
     assert get_state(response.json()) == ("in_progress", "bot", agent_api.member_id)
 
 
-def test_seven_of_eight_concurrent_claims_name_the_holder(race_eight_claims, receive_text):
-    responses = race_eight_claims(receive_text())
+def test_seven_of_eight_concurrent_claims_name_the_assignee(
+    send_eight_concurrent_claims, receive_text
+):
+    responses = send_eight_concurrent_claims(receive_text())
 
     success, *conflicts = sorted(responses, key=lambda response: response.status_code)
     assert [(conflict.status_code, conflict.json()["message"]) for conflict in conflicts] == [
@@ -56,15 +58,15 @@ def test_seven_of_eight_concurrent_claims_name_the_holder(race_eight_claims, rec
     ] * 7
 
 
-def test_concurrent_claims_write_one_event(race_eight_claims, agent_api, receive_text):
+def test_concurrent_claims_write_one_event(send_eight_concurrent_claims, agent_api, receive_text):
     conversation_id = receive_text()
 
-    race_eight_claims(conversation_id)
+    send_eight_concurrent_claims(conversation_id)
 
     assert len(agent_api.list_messages(conversation_id, type="event")) == 1
 
 
-def test_claim_that_names_the_holder_takes_the_conversation(
+def test_claim_that_names_the_assignee_takes_the_conversation(
     agent_api, second_agent_api, human_conversation_id
 ):
     response = claim_conversation(
@@ -74,7 +76,7 @@ def test_claim_that_names_the_holder_takes_the_conversation(
     assert response.json()["assignee_member_id"] == second_agent_api.member_id
 
 
-def test_claim_that_names_a_previous_holder_is_refused(
+def test_claim_that_names_a_previous_assignee_is_refused(
     admin_api, agent_api, second_agent_api, human_conversation_id
 ):
     assign_conversation(agent_api, human_conversation_id, admin_api.member_id)
@@ -106,7 +108,7 @@ def test_agent_cannot_assign_unassigned_conversation(agent_api, second_agent_api
     assert response.status_code == 403
 
 
-def test_agent_cannot_release_colleagues_conversation(second_agent_api, human_conversation_id):
+def test_agent_cannot_release_teammates_conversation(second_agent_api, human_conversation_id):
     assert assign_conversation(second_agent_api, human_conversation_id, None).status_code == 403
 
 

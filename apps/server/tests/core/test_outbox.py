@@ -108,12 +108,12 @@ def test_interrupted_job_restarts_after_lease_expiry(database, worker, register_
 
 
 def test_running_job_with_renewed_lease_is_not_restarted(app, database, register_task, clock):
-    def outlast_first_lease(context, job):
+    def run_past_first_lease(context, job):
         clock.shift(outbox.LEASE_DURATION)
         job_runner.renew_leases()
         job_runner.run_job(job_id)
 
-    handler = register_task(outlast_first_lease)
+    handler = register_task(run_past_first_lease)
     job_runner = outbox.Outbox(app.state.context)
     enqueue_labels(database, "first")
     [job_id] = database.job_publisher.job_ids

@@ -47,7 +47,7 @@ def test_undo_keeps_state_after_customer_reopened(agent_api, human_conversation_
     assert response.json()["status"] == "open"
 
 
-def test_undo_of_colleagues_close_is_refused(admin_api, agent_api, human_conversation_id):
+def test_undo_of_teammates_close_is_refused(admin_api, agent_api, human_conversation_id):
     admin_api.update_conversation(human_conversation_id, status="closed")
 
     assert undo_close(agent_api, human_conversation_id).json()["code"] == "undo_unavailable"

@@ -10,7 +10,7 @@ def send_note(api, conversation_id, **fields):
 
 
 @pytest.mark.parametrize("age_seconds", [0, 25 * 3600])
-def test_colleague_sees_note_whatever_the_window(agent_api, admin_api, receive_text, age_seconds):
+def test_teammate_sees_note_whatever_the_window(agent_api, admin_api, receive_text, age_seconds):
     conversation_id = receive_text(age_seconds=age_seconds)
 
     send_note(agent_api, conversation_id)
@@ -72,7 +72,7 @@ def test_repeated_request_notifies_once(agent_api, admin_api, receive_text, work
 
 
 @pytest.mark.parametrize("api_fixture_name", ["agent_api", "other_workspace_api"])
-def test_mention_notifies_only_colleagues(
+def test_mention_notifies_only_teammates(
     request, agent_api, receive_text, worker, list_pushes, api_fixture_name
 ):
     member_id = request.getfixturevalue(api_fixture_name).member_id

@@ -16,7 +16,7 @@ def saved_reply_path(agent_api):
     return f"/saved-replies/{create_saved_reply(agent_api).json()['id']}"
 
 
-def test_colleagues_share_saved_replies_in_shortcut_order(agent_api, admin_api):
+def test_teammates_share_saved_replies_in_shortcut_order(agent_api, admin_api):
     create_saved_reply(agent_api, "thanks", "Thank you")
     create_saved_reply(agent_api, "hello", "Hi {name}")
 
@@ -74,7 +74,7 @@ def test_other_workspace_cannot_change_saved_reply(other_workspace_api, saved_re
     assert other_workspace_api.send_request(method, saved_reply_path, json=body).status_code == 404
 
 
-def test_change_is_sent_to_colleagues(agent_api, admin_api):
+def test_change_is_sent_to_teammates(agent_api, admin_api):
     with admin_api.connect_socket() as socket:
         create_saved_reply(agent_api)
 

@@ -134,7 +134,7 @@ def test_template_does_not_reopen_window(agent_api, send_template, expired_conve
     assert response.json()["code"] == "window_closed"
 
 
-def test_template_does_not_overtake_text_whose_provider_call_is_slow(
+def test_template_is_sent_after_text_whose_provider_call_is_slow(
     app, agent_api, human_conversation_id, send_template, replace_providers, worker, whatsapp
 ):
     cloud_api = app.state.context.providers.whatsapp

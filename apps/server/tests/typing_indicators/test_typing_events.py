@@ -3,7 +3,7 @@ from fastapi.testclient import TestClient
 from baton.app import create_app
 
 
-def test_typing_reaches_colleague_on_other_api_instance(app, agent_api, admin_api, receive_text):
+def test_typing_reaches_teammate_on_other_api_instance(app, agent_api, admin_api, receive_text):
     conversation_id = receive_text()
 
     with (

@@ -68,7 +68,7 @@ def test_unreachable_customer_is_not_outage(whatsapp, send_reply, get_channel_fa
     assert get_channel_failure() is None
 
 
-def test_billing_outage_outlasts_accepted_send(whatsapp, send_reply, get_channel_failure):
+def test_billing_outage_persists_after_accepted_send(whatsapp, send_reply, get_channel_failure):
     send_reply()
     whatsapp.post_status(whatsapp.accepted_messages[0], "failed", BILLING_PROBLEM_CODE)
 
@@ -77,7 +77,9 @@ def test_billing_outage_outlasts_accepted_send(whatsapp, send_reply, get_channel
     assert get_channel_failure() == "billing_problem"
 
 
-def test_billing_outage_outlasts_status_of_earlier_send(whatsapp, send_reply, get_channel_failure):
+def test_billing_outage_persists_after_status_of_earlier_send(
+    whatsapp, send_reply, get_channel_failure
+):
     send_reply()
     whatsapp.send_error_codes = [BILLING_PROBLEM_CODE]
     send_reply()

@@ -70,11 +70,11 @@ def test_receipt_for_message_of_other_visitor_is_refused(
 
 
 @pytest.mark.parametrize("path", ["/me", "/members", "/conversations", "/channels/web"])
-def test_visitor_token_opens_no_member_route(visitor_api, path):
+def test_visitor_token_authorizes_no_member_route(visitor_api, path):
     assert visitor_api.get(path).status_code == 401
 
 
-def test_member_token_opens_no_visitor_route(agent_api):
+def test_member_token_authorizes_no_visitor_route(agent_api):
     assert agent_api.get("/widget/messages").status_code == 401
 
 
