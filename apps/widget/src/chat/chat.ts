@@ -15,7 +15,7 @@ export interface ContactDraft {
   phone: string
 }
 
-/** The widget's state, and the effects that keep it in step with the server and other tabs. */
+/** The widget's state, and the effects that synchronize it with the server and other tabs. */
 export class Chat {
   readonly api: WidgetApi
   readonly history: MessageHistory

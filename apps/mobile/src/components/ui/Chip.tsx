@@ -20,7 +20,7 @@ interface ChipProps {
   isLabelHidden?: boolean
 }
 
-/** A compact button: 34 pt tall to the eye and 44 pt to the finger. */
+/** A compact button: 34 pt tall, with a 44 pt touch target. */
 export function Chip({
   label,
   onPress,

@@ -4,9 +4,9 @@ import { ErrorText } from '@/components/ui/ErrorText'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { Text } from '@/components/ui/Text'
 import { TextInput } from '@/components/ui/TextInput'
+import { countCharacters } from '@/lib/text-length'
 import { spacing, typography } from '@/theme/tokens'
 
-import { countCharacters } from './text-limits'
 
 // Keeps the whole input between the header and the keyboard.
 const MAX_WINDOW_HEIGHT_RATIO = 0.3

@@ -5,10 +5,9 @@ import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { TextField } from '@/components/ui/TextField'
 import { setDraft, useDraft } from '@/features/composer/draft-store'
-import { countExcessCharacters } from '@/features/composer/text-limit'
-import { formatCount } from '@/lib/format/counts'
 import { playLightHaptic } from '@/lib/haptics'
 import { useServices } from '@/lib/services/services-context'
+import { countExcessCharacters, describeExcessLength } from '@/lib/text-length'
 import { spacing } from '@/theme/tokens'
 
 import { enqueueAttachment } from './attachment-queue'
@@ -43,11 +42,7 @@ export function AttachmentForm({ conversationId, attachment, onClose }: Attachme
         placeholder="Optional"
         multiline
         value={caption}
-        error={
-          excessLength > 0
-            ? `Too long to send. Remove ${formatCount(excessLength, 'character')}.`
-            : null
-        }
+        error={describeExcessLength(excessLength, 'send')}
         onChangeText={(text) => setDraft(conversationId, text)}
         style={styles.caption}
       />

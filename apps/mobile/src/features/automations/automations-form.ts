@@ -1,4 +1,5 @@
 import type { Automations, OpeningHours } from '@/api/generated'
+import { countCharacters } from '@/lib/text-length'
 import { INVALID_TIME_MESSAGE, parseTime } from '@/lib/time-input'
 
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday']
@@ -57,7 +58,7 @@ function validateCount(text: string, maxCount: number): string | undefined {
 
 function validateAwayMessage(text: string): string | undefined {
   if (text.trim() === '') return 'Enter the message that customers get'
-  return [...text.trim()].length > MAX_AWAY_MESSAGE_LENGTH
+  return countCharacters(text) > MAX_AWAY_MESSAGE_LENGTH
     ? `Use at most ${MAX_AWAY_MESSAGE_LENGTH} characters`
     : undefined
 }

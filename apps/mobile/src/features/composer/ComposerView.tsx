@@ -5,12 +5,11 @@ import { StyleSheet, type TextInput, View } from 'react-native'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { GrowingTextInput } from '@/components/ui/GrowingTextInput'
 import { IconButton } from '@/components/ui/IconButton'
-import { formatCount } from '@/lib/format/counts'
 import { getDirectionStyle } from '@/lib/format/text-direction'
+import { countExcessCharacters, describeExcessLength, MAX_MESSAGE_LENGTH } from '@/lib/text-length'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-import { countExcessCharacters } from './text-limit'
 
 const COMPOSER_APPEARANCES = {
   reply: { inputLabel: 'Message', sendButton: { label: 'Send', fill: 'text' } },
@@ -48,15 +47,11 @@ export function ComposerView({
 }: ComposerViewProps) {
   const { colors } = useTheme()
   const { inputLabel, sendButton } = COMPOSER_APPEARANCES[variant]
-  const excessLength = countExcessCharacters(text)
+  const excessLength = countExcessCharacters(text, MAX_MESSAGE_LENGTH)
   const borderColor = variant === 'note' ? colors.warning : colors.separator
   return (
     <>
-      {excessLength > 0 && (
-        <ErrorText
-          message={`Too long to send. Remove ${formatCount(excessLength, 'character')}.`}
-        />
-      )}
+      <ErrorText message={describeExcessLength(excessLength, 'send')} />
       <View style={[styles.composer, { backgroundColor: colors.surface, borderColor }]}>
         {header}
         <View style={styles.inputRow}>

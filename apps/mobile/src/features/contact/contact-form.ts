@@ -4,7 +4,7 @@ import { INVALID_PHONE_MESSAGE } from '@/components/common/PhoneField'
 
 type ContactField = 'name' | 'phone' | 'notes'
 
-/** Holds only the fields that were typed in, so that saving keeps a colleague's other edits. */
+/** Holds only the fields that were typed in, so that saving keeps a teammate's other edits. */
 export type ContactEdits = Partial<Record<ContactField, string>>
 export type ContactErrors = Partial<Record<ContactField | 'form', string>>
 

@@ -16,7 +16,7 @@ interface ClaimVariables {
 
 export interface ClaimControl {
   isPending: boolean
-  /** The colleague who holds the chat, after a refused attempt. */
+  /** The teammate who holds the chat, after a refused attempt. */
   conflictingAssignee: { id: string; name: string } | null
   requestClaim: (conversationId: string) => void
   /** Repeats the refused attempt, taking the chat from `conflictingAssignee`. */

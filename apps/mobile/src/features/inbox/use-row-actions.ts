@@ -25,7 +25,7 @@ function showUndoError(error: unknown): void {
   showToast(getErrorMessage(error, UNDO_ERROR_MESSAGES))
 }
 
-/** A claim whose Undo releases the chat, or returns it to the colleague who held it. */
+/** A claim whose Undo releases the chat, or returns it to the teammate who held it. */
 export function useUndoableClaim(): ClaimControl {
   const { mutate: assignConversation } = useAssignment()
   const previousAssigneeId = useRef<string | null>(null)

@@ -9,17 +9,16 @@ import { Text } from '@/components/ui/Text'
 import { showToast } from '@/components/ui/toast-store'
 import { Touchable } from '@/components/ui/Touchable'
 import { useBubbleAppearance } from '@/features/messages/bubble-appearance'
+import { MESSAGE_TYPE_LABELS } from '@/features/messages/message-type-labels'
 import { useTheme } from '@/theme/theme-context'
 
 import { FileTile } from './FileTile'
 import { hasThumbnail } from './media-layout'
 import { ThumbnailFrame } from './ThumbnailFrame'
 
-const TITLES: Partial<Record<MessageType, string>> = {
-  image: 'Photo',
-  video: 'Video',
-  audio: 'Voice message',
-  sticker: 'Sticker',
+function getMediaTitle(type: MessageType, media: MediaResponse): string {
+  const label = type === 'document' ? undefined : MESSAGE_TYPE_LABELS[type]
+  return label ?? media.file_name
 }
 
 interface UnavailableMediaProps {
@@ -31,7 +30,7 @@ interface UnavailableMediaProps {
 export function PendingMedia({ type, media }: UnavailableMediaProps) {
   const { colors } = useTheme()
   const { textColor } = useBubbleAppearance()
-  const title = TITLES[type] ?? media.file_name
+  const title = getMediaTitle(type, media)
   if (!hasThumbnail(type)) return <FileTile title={title} subtitle="Loading…" isLoading />
   return (
     <ThumbnailFrame dimensions={media}>
@@ -55,7 +54,7 @@ export function FailedMedia({ type, media }: UnavailableMediaProps) {
     >
       <FileTile
         icon={RotateCw}
-        title={TITLES[type] ?? media.file_name}
+        title={getMediaTitle(type, media)}
         subtitle="Could not be fetched. Tap to try again."
         isLoading={retry.isPending}
       />

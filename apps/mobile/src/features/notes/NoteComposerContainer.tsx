@@ -13,7 +13,7 @@ import { useMembers } from './use-members'
 
 export function NoteComposerContainer({ conversationId }: { conversationId: string }) {
   const { member } = useAccount()
-  const colleagues = useMembers().filter(({ id }) => id !== member.id)
+  const teammates = useMembers().filter(({ id }) => id !== member.id)
   const draft = useNoteDraft(conversationId)
   const reportTyping = useTypingReport(conversationId)
 
@@ -26,7 +26,7 @@ export function NoteComposerContainer({ conversationId }: { conversationId: stri
     enqueueMessage(conversationId, {
       type: 'note',
       body: draft.trim(),
-      mentioned_member_ids: listMentionedMemberIds(draft, colleagues),
+      mentioned_member_ids: listMentionedMemberIds(draft, teammates),
     })
     setNoteDraft(conversationId, '')
     playLightHaptic()
@@ -37,7 +37,7 @@ export function NoteComposerContainer({ conversationId }: { conversationId: stri
     <>
       {searchQuery !== null && (
         <MentionSuggestions
-          members={searchMembers(colleagues, searchQuery)}
+          members={searchMembers(teammates, searchQuery)}
           onSelect={({ display_name }) => replaceToken(`@${display_name} `)}
         />
       )}

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
-import type { MessageType, QuotedMessage } from '@/api/generated'
+import type { QuotedMessage } from '@/api/generated'
 import { Text } from '@/components/ui/Text'
 import { useBubbleAppearance } from '@/features/messages/bubble-appearance'
+import { MESSAGE_TYPE_LABELS } from '@/features/messages/message-type-labels'
 import { getSenderName } from '@/features/messages/sender-labels'
 import { removeFormatting } from '@/features/messages/text-formatting'
 import { useAccount } from '@/features/session/account-context'
@@ -10,21 +11,10 @@ import { getDirectionStyle } from '@/lib/format/text-direction'
 import { useTheme } from '@/theme/theme-context'
 import { spacing } from '@/theme/tokens'
 
-const TYPE_LABELS: Partial<Record<MessageType, string>> = {
-  image: 'Photo',
-  video: 'Video',
-  document: 'Document',
-  audio: 'Voice message',
-  sticker: 'Sticker',
-  location: 'Location',
-  contacts: 'Contact',
-  order: 'Order',
-}
-
 function describeMessage(message: QuotedMessage | null): string {
   if (message === null) return 'The quoted message is unavailable'
   if (message.deleted_at) return 'This message was deleted'
-  return [TYPE_LABELS[message.type], removeFormatting(message.body)].filter(Boolean).join(' · ')
+  return [MESSAGE_TYPE_LABELS[message.type], removeFormatting(message.body)].filter(Boolean).join(' · ')
 }
 
 interface QuoteSummaryProps {

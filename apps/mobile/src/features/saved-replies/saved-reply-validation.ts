@@ -1,6 +1,5 @@
 import type { SavedReplyRequest } from '@/api/generated'
-import { countExcessCharacters } from '@/features/composer/text-limit'
-import { formatCount } from '@/lib/format/counts'
+import { countExcessCharacters, describeExcessLength, MAX_MESSAGE_LENGTH } from '@/lib/text-length'
 
 const MAX_SHORTCUT_LENGTH = 30
 const SHORTCUT_PATTERN = /^\/?[^\s/]+$/
@@ -14,9 +13,8 @@ function validateShortcut(shortcut: string): string | undefined {
 }
 
 function validateBody(body: string): string | undefined {
-  const excessCount = countExcessCharacters(body)
   if (body === '') return 'Enter the reply'
-  return excessCount > 0 ? `Too long. Remove ${formatCount(excessCount, 'character')}.` : undefined
+  return describeExcessLength(countExcessCharacters(body, MAX_MESSAGE_LENGTH), 'save') ?? undefined
 }
 
 export function validateSavedReply({ shortcut, body }: SavedReplyRequest): SavedReplyErrors {

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button'
 import { ErrorText } from '@/components/ui/ErrorText'
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/TextField'
-import { formatCount } from '@/lib/format/counts'
+import { describeExcessLength } from '@/lib/text-length'
 
 import { listTemplateFields, type TemplateField } from './template-fields'
 import type { VariableValues } from './template-rendering'
@@ -38,8 +38,7 @@ export function TemplateForm({
 
   function getFieldError({ key, isEmpty, excessLength }: TemplateField): string | null {
     if (isEmpty) return blurredKeys.has(key) ? 'Fill this in to send' : null
-    if (excessLength === 0) return null
-    return `Too long to send. Remove ${formatCount(excessLength, 'character')}.`
+    return describeExcessLength(excessLength, 'send')
   }
 
   return (

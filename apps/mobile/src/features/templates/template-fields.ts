@@ -1,4 +1,5 @@
 import type { TemplateResponse, TemplateSection } from '@/api/generated'
+import { countCharacters } from '@/lib/text-length'
 
 import { formatVariableLabel } from './template-labels'
 import { normalizeValue, renderSection, type VariableValues } from './template-rendering'
@@ -13,11 +14,6 @@ export interface TemplateField {
   isEmpty: boolean
   /** The number of characters to remove before the template can be sent. */
   excessLength: number
-}
-
-/** Counts code points, as the server does. */
-function countCharacters(text: string): number {
-  return [...text].length
 }
 
 function listSectionFields(section: TemplateSection, values: VariableValues): TemplateField[] {

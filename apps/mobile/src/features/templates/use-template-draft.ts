@@ -13,7 +13,7 @@ export interface TemplateDraft {
   setValue: (key: string, value: string) => void
 }
 
-/** Keeps values by template name, so that they survive going back and changing the language. */
+/** Keeps values by template name, so that they persist across step and language changes. */
 export function useTemplateDraft(): TemplateDraft {
   const [template, selectTemplate] = useState<TemplateResponse | null>(null)
   const [valuesByName, setValuesByName] = useState(new Map<string, VariableValues>())
