@@ -24,7 +24,7 @@ export function FailureNotice({
   const templateAction = {
     label: 'Choose template',
     icon: LayoutTemplate,
-    onPress: () => router.push({ pathname: '/sheets/template', params: { conversationId } }),
+    onPress: () => router.navigate({ pathname: '/sheets/template', params: { conversationId } }),
   }
   const isWindowFailure = failureCode === 'window_closed'
   return (

@@ -9,7 +9,7 @@ import { getSavedRepliesQuery } from './saved-reply-cache'
 import { SavedRepliesView } from './SavedRepliesView'
 
 function openEditor(savedReplyId?: string): void {
-  router.push({ pathname: '/settings/saved-reply', params: { savedReplyId } })
+  router.navigate({ pathname: '/settings/saved-reply', params: { savedReplyId } })
 }
 
 export function SavedRepliesContainer() {

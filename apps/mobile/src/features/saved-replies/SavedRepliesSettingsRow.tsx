@@ -14,7 +14,7 @@ export function SavedRepliesSettingsRow() {
       icon={SquareSlash}
       value={data?.items.length.toString()}
       hasChevron
-      onPress={() => router.push('/settings/saved-replies')}
+      onPress={() => router.navigate('/settings/saved-replies')}
     />
   )
 }

@@ -41,7 +41,7 @@ export function SavedReplySuggestions({
           title="New saved reply"
           subtitle={data.items.length === 0 ? 'Your team has none yet' : 'None matches this word'}
           icon={Plus}
-          onPress={() => router.push('/settings/saved-reply')}
+          onPress={() => router.navigate('/settings/saved-reply')}
         />
       )}
     </SuggestionList>

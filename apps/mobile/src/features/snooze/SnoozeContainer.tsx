@@ -26,19 +26,20 @@ export function SnoozeContainer({ conversationId }: { conversationId: string }) 
     onSuccess: (updatedConversation) => {
       const until = updatedConversation.snoozed_until
       cacheConversation(updatedConversation)
-      navigateBack()
       showToast(until ? `Snoozed until ${formatSnoozeEnd(until, now)}` : 'Snooze ended')
     },
   })
 
   function snoozeUntil(until: Date | null): void {
-    snoozeMutation.mutate({
-      path: { conversation_id: conversationId },
-      body: {
-        until: until?.toISOString() ?? null,
-        expected_last_customer_message_id: seenMessageId,
-      },
-    })
+    const body = {
+      until: until?.toISOString() ?? null,
+      expected_last_customer_message_id: seenMessageId,
+    }
+    // A `mutate` callback is skipped after unmounting, so a late response does not close the chat.
+    snoozeMutation.mutate(
+      { path: { conversation_id: conversationId }, body },
+      { onSuccess: navigateBack },
+    )
   }
 
   return (
