@@ -2,7 +2,10 @@ import { getBubbles, getConversationRow, sendReply } from './support/app'
 import { getKnowledgeInput, openAssistantScreen } from './support/assistant'
 import { expect, test } from './support/fixtures'
 
-test('a missed question is taught and then answered', async ({ openApp, workspace }) => {
+test('an unanswered question is answered after it is added to the knowledge', async ({
+  openApp,
+  workspace,
+}) => {
   const page = await openApp('admin')
   await workspace.receiveText('Do you sell gift cards?')
   await getConversationRow(page).click()

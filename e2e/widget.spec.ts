@@ -54,7 +54,7 @@ test('a visitor gets an answer, then an agent, and keeps the chat after a reload
     await expect(agentPhoto).toHaveJSProperty('naturalWidth', THUMBNAIL_WIDTH)
   })
 
-  await test.step('the history survives a reload', async () => {
+  await test.step('the history persists across a reload', async () => {
     const expectedTexts = await getStoredMessages(page).allTextContents()
     await page.reload()
     await expect(getStoredMessages(page)).toHaveText(expectedTexts)
@@ -80,7 +80,7 @@ test.describe('without the assistant', () => {
     adminApi.patch('/workspace', { data: { assistant_enabled: false } }),
   )
 
-  test('unsent input survives closing the panel', async ({ page, shopUrl }) => {
+  test('unsent input persists after closing the panel', async ({ page, shopUrl }) => {
     await openWidget(page, shopUrl)
     await sendVisitorText(page, 'Hello')
     await page.getByRole('button', { name: 'Leave details' }).click()

@@ -7,7 +7,6 @@ import { TextInput } from '@/components/ui/TextInput'
 import { countCharacters } from '@/lib/text-length'
 import { spacing, typography } from '@/theme/tokens'
 
-
 // Keeps the whole input between the header and the keyboard.
 const MAX_WINDOW_HEIGHT_RATIO = 0.3
 

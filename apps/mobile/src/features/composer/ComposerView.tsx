@@ -10,7 +10,6 @@ import { countExcessCharacters, describeExcessLength, MAX_MESSAGE_LENGTH } from 
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-
 const COMPOSER_APPEARANCES = {
   reply: { inputLabel: 'Message', sendButton: { label: 'Send', fill: 'text' } },
   note: {

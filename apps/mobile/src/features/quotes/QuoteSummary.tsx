@@ -14,7 +14,9 @@ import { spacing } from '@/theme/tokens'
 function describeMessage(message: QuotedMessage | null): string {
   if (message === null) return 'The quoted message is unavailable'
   if (message.deleted_at) return 'This message was deleted'
-  return [MESSAGE_TYPE_LABELS[message.type], removeFormatting(message.body)].filter(Boolean).join(' · ')
+  return [MESSAGE_TYPE_LABELS[message.type], removeFormatting(message.body)]
+    .filter(Boolean)
+    .join(' · ')
 }
 
 interface QuoteSummaryProps {
