@@ -43,6 +43,7 @@ async function continueBotChat(page: Page, simulator: APIRequestContext): Promis
   await page.getByRole('button', { name: 'Open photo' }).locator('img').waitFor()
 }
 
+// docs/images/screens.png is this board after Pillow's `quantize(method=MAXCOVERAGE, kmeans=3)`.
 test('README image', async ({ page, simulator }) => {
   await signInWithEmail(page, 'admin@example.com')
   await getConversationRow(page).waitFor()
