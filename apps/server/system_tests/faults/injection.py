@@ -21,7 +21,8 @@ class FaultyProviders:
 
     async def __call__(self, scope, receive, send):
         path = scope.get("path", "")
-        if path.endswith("/messages") and self.lost_response_count > 0:
+        will_be_accepted = path.endswith("/messages") and not self.state.whatsapp.send_error_codes
+        if will_be_accepted and self.lost_response_count > 0:
             self.lost_response_count -= 1
             await self._app(scope, receive, discard_message)
         elif not (path.endswith("/api/push") and self.is_push_gateway_down):
