@@ -1,3 +1,5 @@
+import { userInfo } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 
 import {
@@ -39,7 +41,7 @@ export default defineConfig({
         API_HOST: '127.0.0.1',
         API_PORT: String(API_PORT),
         SIMULATOR_PORT: String(SIMULATOR_PORT),
-        DATABASE_NAME: `baton_e2e_${API_PORT}`,
+        DATABASE_NAME: `baton_e2e_${userInfo().uid}_${API_PORT}`,
       },
       url: `${SIMULATOR_URL}/api-health`,
       timeout: 120_000,

@@ -24,6 +24,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // The first test that renders the app also transforms every route.
   testTimeout: 120_000,
 }

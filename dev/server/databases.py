@@ -25,6 +25,12 @@ def create_database_if_absent(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(str(make_url(database_url).database))
+    name = str(make_url(database_url).database)
     with connect_to_maintenance_database(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        # WITH (FORCE) also signals autovacuum workers, which an ordinary role may not do.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
