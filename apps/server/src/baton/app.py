@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -48,4 +49,6 @@ def create_app(context: AppContext) -> FastAPI:
     for module in import_module_files("router"):
         app.include_router(module.router)
     describe_socket_protocol(app)
+    # Full collections would otherwise traverse every imported module, pausing all requests.
+    gc.freeze()
     return app

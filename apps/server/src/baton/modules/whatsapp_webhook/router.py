@@ -1,8 +1,10 @@
+import asyncio
 import hmac
+from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Query, Request, Response
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import PlainTextResponse
 
 from baton.core.context import ContextDependency
@@ -12,6 +14,10 @@ from baton.modules.whatsapp_webhook.service import process_webhook
 
 # The Cloud API sends at most 3 MB.
 MAX_WEBHOOK_SIZE_BYTES = 4 * 1024 * 1024
+
+# More threads only contend for the GIL, and a burst would take every thread and connection from
+# the members' requests and the socket events.
+executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="webhook")
 
 router = APIRouter(
     prefix="/webhooks/whatsapp", tags=["webhooks"], responses=describe_errors(ForbiddenError)
@@ -52,4 +58,4 @@ async def receive_whatsapp_webhook(
 ) -> None:
     body = await request.body()
     verify_signature(context.settings, body, signature)
-    await run_in_threadpool(process_webhook, context, body)
+    await asyncio.wrap_future(executor.submit(copy_context().run, process_webhook, context, body))
