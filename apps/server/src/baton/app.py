@@ -6,6 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.types import ASGIApp
 
+from baton.core.body_limit import BodyLimitErrorMiddleware
 from baton.core.context import AppContext
 from baton.core.discovery import import_module_files
 from baton.core.error_handlers import register_error_handlers
@@ -22,7 +23,8 @@ DEFAULT_MAX_BODY_SIZE_BYTES = 256 * 1024
 class BatonApp(FastAPI):
     def build_middleware_stack(self) -> ASGIApp:
         # `add_middleware` would leave 413 and 500 responses without CORS and request id headers.
-        return RequestLoggingMiddleware(WidgetMiddleware(super().build_middleware_stack()))
+        app = BodyLimitErrorMiddleware(super().build_middleware_stack())
+        return RequestLoggingMiddleware(WidgetMiddleware(app))
 
 
 @asynccontextmanager
