@@ -16,7 +16,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
-from baton.core.pagination import encode_cursor
+from baton.core.pagination import encode_cursor, encode_next_cursor
 from baton.modules.inbox.search_statements import (
     build_candidate_at_offset_statement,
     build_index_statement,
@@ -97,6 +97,5 @@ class ConversationSearch:
         return self.session.execute(statement, self.parameters | values | {"limit": self.limit + 1})
 
     def build_page(self, sort_keys: list[tuple[datetime, UUID]]) -> SearchPage:
-        page_keys = sort_keys[: self.limit]
-        next_cursor = encode_cursor(*page_keys[-1]) if len(sort_keys) > self.limit else None
-        return SearchPage([conversation_id for _, conversation_id in page_keys], next_cursor)
+        conversation_ids = [conversation_id for _, conversation_id in sort_keys[: self.limit]]
+        return SearchPage(conversation_ids, encode_next_cursor(sort_keys, self.limit))

@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy import Select, bindparam
 from sqlalchemy.orm import Session
 
-from baton.core.pagination import encode_cursor
+from baton.core.pagination import encode_next_cursor
 from baton.models.conversation import Conversation
 from baton.modules.auth.identity import Identity
 from baton.modules.conversations.queries import (
@@ -47,10 +47,8 @@ def load_page(
 ) -> ConversationPage:
     statement = build_page_statement(selection)
     rows = load_conversation_rows(session, statement, parameters | {"limit": limit + 1})
-    items = rows[:limit]
-    has_next_page = len(rows) > limit
-    next_cursor = encode_cursor(items[-1]["sorted_at"], items[-1]["id"]) if has_next_page else None
-    return ConversationPage(items=items, next_cursor=next_cursor)
+    sort_keys = [(row["sorted_at"], row["id"]) for row in rows]
+    return ConversationPage(items=rows[:limit], next_cursor=encode_next_cursor(sort_keys, limit))
 
 
 def load_search_page(
