@@ -1,13 +1,13 @@
-import { useMutation } from '@tanstack/react-query'
+import { onlineManager } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
-import { isTransientError } from '@/api/errors'
 import type { ConversationResponse, MessageResponse } from '@/api/generated'
-import { markConversationReadMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { cacheConversation } from '@/features/conversation/conversation-cache'
 import { useIsForeground } from '@/lib/connectivity'
 import { compareTimestamps } from '@/lib/timestamps'
+
+import { useSendReadMark } from './read-mark-queue'
 
 /** Moves the read mark to `displayedMessage` while the member can see it. */
 export function useReadMark(
@@ -16,15 +16,7 @@ export function useReadMark(
 ): void {
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
-  const { mutate } = useMutation({
-    ...markConversationReadMutation(),
-    // One request at a time, so that an older unread count cannot overwrite a newer one.
-    scope: { id: `read-mark:${conversation.id}` },
-    // While offline the request waits for the reconnection, also after the chat closes.
-    networkMode: 'online',
-    onSuccess: cacheConversation,
-    retry: (failureCount, error) => isTransientError(error) && failureCount < 3,
-  })
+  const sendReadMark = useSendReadMark()
 
   const isUnread =
     displayedMessage &&
@@ -37,8 +29,15 @@ export function useReadMark(
   const messageId =
     (isUnread || isReceiptDue) && isFocused && isForeground ? displayedMessage.id : null
 
+  const markDisplayedMessage = useEffectEvent(() => {
+    if (!displayedMessage) return
+    const { id, created_at } = displayedMessage
+    sendReadMark({ conversationId: conversation.id, messageId: id, messageCreatedAt: created_at })
+    if (!onlineManager.isOnline() && id === conversation.last_customer_message_id) {
+      cacheConversation({ ...conversation, unread_count: 0, last_read_at: created_at })
+    }
+  })
   useEffect(() => {
-    if (messageId)
-      mutate({ path: { conversation_id: conversation.id }, body: { message_id: messageId } })
-  }, [mutate, conversation.id, messageId])
+    if (messageId) markDisplayedMessage()
+  }, [messageId])
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import { useSuggestionSync } from '@/features/composer/use-suggestion-sync'
 import { useInboxRefresh } from '@/features/inbox/use-inbox-refresh'
+import { usePendingReadMarks } from '@/features/messages/read-mark-queue'
 import { startSendQueue } from '@/features/send-queue/send-queue-processor'
 import { startQueryPersistence } from '@/lib/query/persistence'
 import { useRealtimeEvents } from '@/lib/realtime/events'
@@ -17,6 +18,7 @@ export function SessionEffects({ token }: { token: string }) {
   useRealtimeEvents(applyRealtimeEvent)
   useInboxRefresh()
   useSuggestionSync()
+  usePendingReadMarks()
   useEffect(() => startQueryPersistence(), [])
   useEffect(() => startSendQueue(services), [services])
   return null
