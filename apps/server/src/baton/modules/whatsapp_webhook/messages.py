@@ -17,7 +17,8 @@ from baton.modules.whatsapp_webhook.content_schemas import SystemContent
 from baton.modules.whatsapp_webhook.echoes import store_echo
 from baton.modules.whatsapp_webhook.identity import is_current_identity, update_identity
 from baton.modules.whatsapp_webhook.number_changes import apply_number_change
-from baton.modules.whatsapp_webhook.queries import find_message, find_referenced_message_id
+from baton.modules.whatsapp_webhook.queries import find_message
+from baton.modules.whatsapp_webhook.quotes import set_quote
 from baton.modules.whatsapp_webhook.revisions import (
     apply_revisions,
     list_revisions,
@@ -100,8 +101,7 @@ def set_content(
     )
     message.details = details.model_dump(mode="json", exclude_defaults=True) or None
     if item.quoted_id:
-        message.quoted_message_id = find_referenced_message_id(session, contact, item.quoted_id)
-        message.is_quote_unavailable = message.quoted_message_id is None
+        set_quote(session, contact, message, item.quoted_id)
     apply_revisions(message, list_revisions(session, contact.id, message))
     if content.media and not message.deleted_at:
         message.media = create_inbound_media(
