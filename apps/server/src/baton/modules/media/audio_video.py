@@ -1,9 +1,10 @@
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
 import av
 from av.container import InputContainer
+from av.stream import Disposition, Stream
 
 from baton.modules.media.errors import UnreadableMediaError
 from baton.modules.media.images import require_decodable_resolution, resize_to_thumbnail
@@ -33,6 +34,23 @@ def read_duration_seconds(path: Path) -> int | None:
 def is_audio_only(path: Path) -> bool:
     with open_container(path) as container:
         return bool(container.streams.audio) and not container.streams.video
+
+
+def read_codec_names(path: Path) -> tuple[list[str], list[str]]:
+    """Return the codec of each video stream and of each audio stream."""
+    with open_container(path) as container:
+        streams = container.streams
+        return list_codec_names(streams.video), list_codec_names(streams.audio)
+
+
+def list_codec_names(streams: Iterable[Stream]) -> list[str]:
+    # A stream that FFmpeg cannot decode has no codec context.
+    return [
+        stream.codec_context.codec.canonical_name if stream.codec_context else "unknown"
+        for stream in streams
+        # Cover art is stored as a video stream.
+        if Disposition.attached_pic not in stream.disposition
+    ]
 
 
 def create_video_poster(video_path: Path, poster_path: Path) -> tuple[int, int]:

@@ -20,6 +20,11 @@ class UnsupportedMediaTypeError(ApiError):
     code = "unsupported_media_type"
 
 
+class UnsupportedVideoCodecError(ApiError):
+    status = HTTPStatus.UNSUPPORTED_MEDIA_TYPE
+    code = "unsupported_video_codec"
+
+
 class UnreadableMediaError(ApiError):
     """The file is empty, or its content cannot be decoded."""
 

@@ -8,6 +8,7 @@ from pathlib import PurePosixPath
 from threading import BoundedSemaphore
 
 from baton.models.media import Media
+from baton.modules.media.errors import UnsupportedVideoCodecError
 from baton.modules.media.storage import MediaFiles
 
 AAC_MIME = "audio/mp4"
@@ -45,6 +46,20 @@ def extract_audio_video_metadata(media: Media, files: MediaFiles) -> None:
             media.width, media.height = audio_video.create_video_poster(
                 files.content_path, files.thumbnail_path
             )
+
+
+def require_sendable_codecs(media: Media, files: MediaFiles) -> None:
+    """WhatsApp accepts only H.264 with at most one AAC stream, which every browser also plays."""
+    if not media.mime.startswith("video/"):
+        return
+    from baton.modules.media.audio_video import read_codec_names
+
+    video_codecs, audio_codecs = read_codec_names(files.content_path)
+    if video_codecs != ["h264"] or audio_codecs not in ([], ["aac"]):
+        raise UnsupportedVideoCodecError(
+            f"video_codecs={video_codecs} with audio_codecs={audio_codecs} is not h264 "
+            "with at most one aac stream"
+        )
 
 
 def convert_to_playable_audio(media: Media, files: MediaFiles) -> None:

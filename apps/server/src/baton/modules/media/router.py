@@ -7,6 +7,7 @@ from baton.core.context import ContextDependency
 from baton.core.errors import describe_errors
 from baton.modules.auth.dependencies import AUTHENTICATED_ROUTE_ERRORS, CurrentMember
 from baton.modules.media import service
+from baton.modules.media.errors import UnsupportedVideoCodecError
 from baton.modules.media.formats import MAX_UPLOAD_SIZE_BYTES
 from baton.modules.media.responses import (
     FILE_RESPONSES,
@@ -17,23 +18,26 @@ from baton.modules.media.schemas import MediaResponse
 from baton.modules.media.uploads import (
     UPLOAD_ERRORS,
     UPLOAD_OPENAPI_EXTRA,
+    UploadPolicy,
     get_max_body_size,
     receive_upload,
 )
+
+UPLOAD_POLICY = UploadPolicy(MAX_UPLOAD_SIZE_BYTES, is_outbound=True)
 
 router = APIRouter(prefix="/media", tags=["media"], responses=AUTHENTICATED_ROUTE_ERRORS)
 
 
 @router.post(
     "",
-    responses=describe_errors(*UPLOAD_ERRORS),
+    responses=describe_errors(*UPLOAD_ERRORS, UnsupportedVideoCodecError),
     openapi_extra=UPLOAD_OPENAPI_EXTRA,
     max_body_size=get_max_body_size(MAX_UPLOAD_SIZE_BYTES),
 )
 async def upload_media(
     request: Request, member: CurrentMember, context: ContextDependency
 ) -> MediaResponse:
-    media = await receive_upload(request, context, member.workspace_id, MAX_UPLOAD_SIZE_BYTES)
+    media = await receive_upload(request, context, member.workspace_id, UPLOAD_POLICY)
     return MediaResponse.model_validate(media)
 
 

@@ -6,6 +6,7 @@ the authentication dependency. The route sets `max_body_size=get_max_body_size(.
 """
 
 import shutil
+from dataclasses import dataclass
 from http import HTTPStatus
 from typing import Any, BinaryIO
 from uuid import UUID
@@ -28,7 +29,7 @@ from baton.modules.media.errors import (
 )
 from baton.modules.media.file_names import build_file_name
 from baton.modules.media.formats import MAX_SIZES_BYTES, TEXT_MIME, UPLOAD_FORMATS
-from baton.modules.media.processing import extract_metadata
+from baton.modules.media.processing import extract_metadata, require_sendable_codecs
 from baton.modules.media.storage import generate_storage_key, stage_media_files
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -54,14 +55,22 @@ UPLOAD_OPENAPI_EXTRA: dict[str, Any] = {
 }
 
 
+@dataclass(frozen=True)
+class UploadPolicy:
+    # Applies in addition to the limit of the file's type.
+    max_size_bytes: int
+    # A file for a customer must have codecs that WhatsApp accepts.
+    is_outbound: bool
+
+
 def get_max_body_size(max_size_bytes: int) -> int:
     return max_size_bytes + MULTIPART_OVERHEAD_BYTES
 
 
 async def receive_upload(
-    request: Request, context: AppContext, workspace_id: UUID, max_size_bytes: int
+    request: Request, context: AppContext, workspace_id: UUID, policy: UploadPolicy
 ) -> Media:
-    """Store the `file` field. `max_size_bytes` applies in addition to the limit of its type."""
+    """Store the `file` field."""
     try:
         async with request.form(max_files=1) as form:
             upload, file_name = form.get("file"), form.get("file_name")
@@ -69,7 +78,7 @@ async def receive_upload(
                 raise InvalidRequestError("form has no file part", fields={"file": "missing"})
             original_name = file_name if isinstance(file_name, str) else upload.filename
             return await run_in_threadpool(
-                store_upload, context, workspace_id, upload.file, original_name, max_size_bytes
+                store_upload, context, workspace_id, upload.file, original_name, policy
             )
     except ClientDisconnect as error:
         raise InvalidRequestError("upload was cancelled", fields={"file": "missing"}) from error
@@ -84,7 +93,7 @@ def store_upload(
     workspace_id: UUID,
     source: BinaryIO,
     original_name: str | None,
-    max_size_bytes: int,
+    policy: UploadPolicy,
 ) -> Media:
     media = Media(workspace_id=workspace_id, storage_key=generate_storage_key(workspace_id))
     with stage_media_files(context.settings, media.storage_key) as files:
@@ -93,10 +102,12 @@ def store_upload(
             media.size_bytes = target.tell()
         media.mime = detect_mime(files.content_path)
         require_supported_mime(media)
-        require_allowed_size(media, max_size_bytes)
+        require_allowed_size(media, policy.max_size_bytes)
         extract_metadata(media, files)
         # Decoding changes the type of an MP4 file that has no video stream.
         require_supported_mime(media)
+        if policy.is_outbound:
+            require_sendable_codecs(media, files)
         media.file_name = build_upload_name(original_name, media.mime)
     with context.database.begin() as session:
         session.add(media)

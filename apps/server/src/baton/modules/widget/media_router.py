@@ -24,15 +24,15 @@ from baton.modules.widget.dependencies import (
 from baton.modules.widget.limits import MAX_UPLOAD_SIZE_BYTES
 from baton.modules.widget.schemas import ClientId, VisitorMessage
 
+UPLOAD_POLICY = uploads.UploadPolicy(MAX_UPLOAD_SIZE_BYTES, is_outbound=False)
+
 router = APIRouter(prefix="/widget", tags=["widget"], responses=VISITOR_ROUTE_ERRORS)
 
 
 async def receive_visitor_upload(
     request: Request, visitor: CurrentVisitor, context: ContextDependency
 ) -> Media:
-    return await uploads.receive_upload(
-        request, context, visitor.workspace_id, MAX_UPLOAD_SIZE_BYTES
-    )
+    return await uploads.receive_upload(request, context, visitor.workspace_id, UPLOAD_POLICY)
 
 
 # One request uploads and sends, so a visitor never names a media id to attach.
