@@ -34,7 +34,10 @@ export class WidgetApi {
 
   async listMessages(cursor?: string): Promise<VisitorMessagePage> {
     const query = new URLSearchParams(cursor ? { cursor } : {})
-    return (await this.sendRequest('GET', `messages?${query}`)).json()
+    const response = await this.sendRequest('GET', `messages?${query}`)
+    const page: VisitorMessagePage = await response.json()
+    if (page.renewed_token) this.token.value = page.renewed_token
+    return page
   }
 
   async sendText(json: VisitorTextRequest): Promise<VisitorMessage> {
@@ -97,9 +100,9 @@ export class WidgetApi {
       signal: AbortSignal.timeout(timeoutMs),
     })
     if (response.ok) return response
-    // The server's key has changed, so the next message starts a new conversation.
+    // The token has expired or the server's key has changed. The next message starts a new chat.
     if (response.status === 401) this.token.value = null
-    // The body size limit and reverse proxies answer in plain text or HTML.
+    // Reverse proxies answer in plain text or HTML.
     throw new ApiError(response.status, await response.json().catch(() => ({})))
   }
 }

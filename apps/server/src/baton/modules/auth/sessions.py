@@ -1,12 +1,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy import and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from baton.core.clock import get_current_time
-from baton.core.encryption import derive_key
 from baton.core.errors import UnauthenticatedError
 from baton.core.events import EventReference, publish_event
 from baton.core.settings import Settings
@@ -14,9 +12,10 @@ from baton.models.auth_session import AuthSession
 from baton.models.member import Member
 from baton.models.workspace import Workspace
 from baton.modules.auth.identity import Identity
+from baton.modules.auth.signed_tokens import decode_token, encode_token
 
 SESSION_LIFETIME = timedelta(days=90)
-TOKEN_ALGORITHM = "HS256"
+TOKEN_PURPOSE = "session-token"
 SESSION_REVOKED_EVENT_TYPE = "session.revoked"
 
 IS_ACTIVE_SESSION = and_(
@@ -34,25 +33,17 @@ ACTIVITY_STATEMENT = (
 )
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(derive_key(settings, "session-token"), TOKEN_ALGORITHM)
-
-
 def create_session_token(session: Session, settings: Settings, member: Member) -> str:
     expires_at = get_current_time() + SESSION_LIFETIME
     auth_session = AuthSession(member_id=member.id, expires_at=expires_at)
     session.add(auth_session)
     session.flush()
     claims = {"jti": str(auth_session.id), "exp": expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return encode_token(settings, TOKEN_PURPOSE, claims)
 
 
 def decode_session_token(settings: Settings, token: str) -> UUID:
-    try:
-        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("bearer token is missing, invalid or expired") from error
-    return UUID(claims["jti"])
+    return UUID(decode_token(settings, TOKEN_PURPOSE, token)["jti"])
 
 
 def load_identity(session: Session, auth_session_id: UUID) -> Identity:

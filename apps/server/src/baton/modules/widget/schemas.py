@@ -58,6 +58,7 @@ class VisitorMessagePage(ResponseModel):
     items: list[VisitorMessage]
     next_cursor: str | None
     state: VisitorConversationState
+    renewed_token: str | None = Field(default=None, description="Replaces the request's token.")
 
 
 class VisitorTextRequest(RequestModel):

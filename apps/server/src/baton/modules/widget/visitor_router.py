@@ -25,7 +25,7 @@ from baton.modules.widget.schemas import (
     VisitorTokenResponse,
     WidgetConfig,
 )
-from baton.modules.widget.tokens import create_visitor_token
+from baton.modules.widget.tokens import create_visitor_token, renew_visitor_token
 
 router = APIRouter(prefix="/widget", tags=["widget"], responses=VISITOR_ROUTE_ERRORS)
 
@@ -46,10 +46,12 @@ def create_visitor(
 
 @router.get("/messages")
 def list_visitor_messages(
-    query: Annotated[PageQuery, Query()], visitor: CurrentVisitor, database: DatabaseDependency
+    query: Annotated[PageQuery, Query()], visitor: CurrentVisitor, context: ContextDependency
 ) -> VisitorMessagePage:
-    with database.begin() as session:
-        return queries.list_messages(session, visitor, query)
+    with context.database.begin() as session:
+        page = queries.list_messages(session, visitor, query)
+    page.renewed_token = renew_visitor_token(context.settings, visitor)
+    return page
 
 
 @router.post(
