@@ -7,6 +7,7 @@ import { isOnline, isPageVisible } from '../lib/browser-state'
 import { createStoredSignal } from '../lib/stored-signal'
 import type { PreparedAttachment } from './attachments'
 import { maintainConnection } from './connection'
+import { trackLostAttachments } from './lost-attachments'
 import { MessageHistory } from './message-history'
 import { type QueuedMessage, SendQueue } from './send-queue'
 
@@ -47,6 +48,8 @@ export class Chat {
       this.history.addMessages([message])
       this.hasSentMessage.value = true
     })
+    const notices = createStoredSignal<QueuedMessage[]>('sessionStorage', `${prefix}:files`, [])
+    trackLostAttachments(this.queue.attachments, notices)
   }
 
   start(): void {
