@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy.orm import Session
 
-from baton.core.database import create_database_engine
+from baton.core.engine import create_database_engine
 from baton.core.migrations import migrate_database
 from baton.models.member import PushPlatform
 from baton.modules.auth.sessions import create_session_token

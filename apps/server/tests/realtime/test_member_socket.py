@@ -1,6 +1,8 @@
 import pytest
 from starlette.testclient import WebSocketDenialResponse
 
+from baton.modules.auth.sessions import SESSION_LIFETIME
+
 
 def test_socket_without_token_is_refused(client):
     with pytest.raises(WebSocketDenialResponse) as denial, client.websocket_connect("/ws"):
@@ -47,6 +49,14 @@ def test_heartbeat_sets_member_online(agent_api):
         socket.receive_json()
 
     assert agent_api.get("/me").json()["member"]["online"] is True
+
+
+def test_heartbeat_of_expired_session_closes_socket(agent_api, clock):
+    with agent_api.connect_socket() as socket:
+        clock.shift(SESSION_LIFETIME)
+        socket.send_json({"type": "heartbeat"})
+
+        assert socket.receive()["code"] == 4401
 
 
 def test_sign_out_closes_socket(agent_api):

@@ -68,7 +68,10 @@ def create_celery_app(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
     )
     if settings.broker_url:
-        celery_app.conf.update(broker_url=settings.broker_url)
+        # The outbox publishes an unfinished job again, so Redis need not track deliveries.
+        celery_app.conf.update(
+            broker_url=settings.broker_url, broker_transport_options={"ack_emulation": False}
+        )
     else:
         celery_app.conf.update(
             broker_url="pgmq://database",
@@ -95,7 +98,9 @@ class CeleryJobPublisher:
 
     def _send_task(self, job_id: int, queue: str) -> None:
         try:
-            self._celery_app.send_task(RUN_JOB_TASK_NAME, args=[job_id], queue=str(queue))
+            self._celery_app.send_task(
+                RUN_JOB_TASK_NAME, args=[job_id], queue=str(queue), ignore_result=True
+            )
         except Exception:
             # The outbox poller publishes the job again.
             logger.exception("job_publication_failed", job_id=job_id)

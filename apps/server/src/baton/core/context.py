@@ -5,7 +5,8 @@ from fastapi import Depends
 from starlette.requests import HTTPConnection
 
 from baton.core.broker import CeleryJobPublisher, create_celery_app
-from baton.core.database import Database, create_database_engine
+from baton.core.database import Database
+from baton.core.engine import create_database_engine
 from baton.core.settings import Settings
 from baton.providers.registry import Providers
 

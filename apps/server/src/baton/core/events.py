@@ -46,4 +46,5 @@ def flush_events(session: Session) -> None:
     references: list[EventReference] = session.info.pop(PENDING_EVENTS_KEY, [])
     if references:
         payloads = [reference.model_dump_json() for reference in references]
-        session.execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "payloads": payloads})
+        parameters = {"channel": EVENT_CHANNEL, "payloads": payloads}
+        session.connection().execute(NOTIFY_STATEMENT, parameters)

@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from math import inf
 
-from sqlalchemy import bindparam
+from sqlalchemy import Connection, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -27,12 +27,12 @@ OBSERVATION_STATEMENT = (
 )
 
 
-def record_observation(session: Session, name: str, label: str, value: float) -> None:
-    session.execute(OBSERVATION_STATEMENT, {"name": name, "label": label, "value": value})
+def record_observation(connection: Connection, name: str, label: str, value: float) -> None:
+    connection.execute(OBSERVATION_STATEMENT, {"name": name, "label": label, "value": value})
 
 
 def record_delivery_failure(session: Session, reason: str) -> None:
-    record_observation(session, DELIVERY_FAILURES, reason, 1)
+    record_observation(session.connection(), DELIVERY_FAILURES, reason, 1)
 
 
 @contextmanager
@@ -41,5 +41,5 @@ def measure_assistant_latency(database: Database) -> Iterator[None]:
     yield
     duration_seconds = time.perf_counter() - started_at
     upper_bound = min(bound for bound in LATENCY_BUCKET_BOUNDS if duration_seconds <= bound)
-    with database.create_autocommit_session() as session:
-        record_observation(session, ASSISTANT_LATENCY, str(upper_bound), duration_seconds)
+    with database.connect_in_autocommit() as connection:
+        record_observation(connection, ASSISTANT_LATENCY, str(upper_bound), duration_seconds)

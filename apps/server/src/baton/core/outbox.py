@@ -1,12 +1,12 @@
 """The executing side of the transactional outbox."""
 
 from datetime import timedelta
-from typing import Any
+from typing import Any, NamedTuple
 
 import structlog
-from sqlalchemy import bindparam, delete, exists, or_, select, update
+from sqlalchemy import Connection, bindparam, delete, exists, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import aliased
 
 from baton.core.clock import get_current_time
 from baton.core.context import AppContext
@@ -20,6 +20,15 @@ MAX_ATTEMPT_COUNT = 8
 POLL_BATCH_SIZE = 500
 
 logger = structlog.get_logger()
+
+
+class LeasedJob(NamedTuple):
+    id: int
+    kind: str
+    payload: dict[str, Any]
+    ordering_key: str | None
+    attempt_count: int
+
 
 EarlierJob = aliased(OutboxJob)
 IS_FIRST_IN_ORDER = ~exists().where(
@@ -41,13 +50,23 @@ LEASE_STATEMENT = (
         publish_at=bindparam("expires_at"),
         attempt_count=OutboxJob.attempt_count + 1,
     )
-    .returning(OutboxJob)
-    .execution_options(synchronize_session=False)
+    .returning(*OutboxJob.__table__.columns[LeasedJob._fields])
 )
-DELETE_STATEMENT = (
-    delete(OutboxJob)
-    .where(OutboxJob.id == bindparam("job_id"))
-    .execution_options(synchronize_session=False)
+DELETE_STATEMENT = delete(OutboxJob).where(OutboxJob.id == bindparam("job_id"))
+DUE_JOB_IDS = (
+    select(OutboxJob.id)
+    .where(
+        OutboxJob.failed_at.is_(None), OutboxJob.publish_at <= bindparam("now"), IS_FIRST_IN_ORDER
+    )
+    .order_by(OutboxJob.publish_at)
+    .limit(POLL_BATCH_SIZE)
+    .with_for_update(skip_locked=True)
+)
+POLL_STATEMENT = (
+    update(OutboxJob)
+    .where(OutboxJob.id.in_(DUE_JOB_IDS))
+    .values(publish_at=bindparam("republish_at"))
+    .returning(OutboxJob.id, OutboxJob.queue)
 )
 NEXT_IN_ORDER_STATEMENT = (
     select(OutboxJob.id, OutboxJob.queue)
@@ -79,20 +98,9 @@ class Outbox:
     def publish_due_jobs(self) -> None:
         """Publish scheduled jobs, jobs that the broker lost and jobs whose lease expired."""
         now = get_current_time()
-        due_job_ids = (
-            select(OutboxJob.id)
-            .where(OutboxJob.failed_at.is_(None), OutboxJob.publish_at <= now, IS_FIRST_IN_ORDER)
-            .order_by(OutboxJob.publish_at)
-            .limit(POLL_BATCH_SIZE)
-            .with_for_update(skip_locked=True)
-        )
-        with self._database.begin() as session:
-            due_jobs = session.execute(
-                update(OutboxJob)
-                .where(OutboxJob.id.in_(due_job_ids))
-                .values(publish_at=now + REPUBLISH_DELAY)
-                .returning(OutboxJob.id, OutboxJob.queue)
-            ).all()
+        parameters = {"now": now, "republish_at": now + REPUBLISH_DELAY}
+        with self._database.connect_in_autocommit() as connection:
+            due_jobs = connection.execute(POLL_STATEMENT, parameters).all()
         for job_id, queue in sorted(due_jobs):
             self._database.job_publisher.publish_job(job_id, queue)
 
@@ -128,21 +136,22 @@ class Outbox:
                 .values(lease_expires_at=expires_at, publish_at=expires_at)
             )
 
-    def _lease_job(self, job_id: int) -> OutboxJob | None:
+    def _lease_job(self, job_id: int) -> LeasedJob | None:
         now = get_current_time()
         parameters = {"job_id": job_id, "now": now, "expires_at": now + LEASE_DURATION}
-        with self._database.create_autocommit_session() as session:
-            return session.scalar(LEASE_STATEMENT, parameters)
+        with self._database.connect_in_autocommit() as connection:
+            row = connection.execute(LEASE_STATEMENT, parameters).first()
+        return LeasedJob(*row) if row else None
 
-    def _complete_job(self, row: OutboxJob, task: Task[Any]) -> None:
+    def _complete_job(self, row: LeasedJob, task: Task[Any]) -> None:
         if task.interval:
             self._reschedule_job(row, task.interval, attempt_count=0)
             return
-        with self._database.create_autocommit_session() as session:
-            session.execute(DELETE_STATEMENT, {"job_id": row.id})
-            self._publish_next_in_order(session, row)
+        with self._database.connect_in_autocommit() as connection:
+            connection.execute(DELETE_STATEMENT, {"job_id": row.id})
+            self._publish_next_in_order(connection, row)
 
-    def _retry_or_fail_job(self, row: OutboxJob, task: Task[Any], job: Job) -> None:
+    def _retry_or_fail_job(self, row: LeasedJob, task: Task[Any], job: Job) -> None:
         if row.attempt_count < MAX_ATTEMPT_COUNT:
             backoff = timedelta(seconds=2 ** (row.attempt_count - 1))
             self._reschedule_job(row, backoff, row.attempt_count)
@@ -152,10 +161,10 @@ class Outbox:
             if task.handle_failure:
                 task.handle_failure(self._context, job)
             self._update_job(row, failed_at=get_current_time())
-            with self._database.create_autocommit_session() as session:
-                self._publish_next_in_order(session, row)
+            with self._database.connect_in_autocommit() as connection:
+                self._publish_next_in_order(connection, row)
 
-    def _reschedule_job(self, row: OutboxJob, delay: timedelta, attempt_count: int) -> None:
+    def _reschedule_job(self, row: LeasedJob, delay: timedelta, attempt_count: int) -> None:
         run_at = get_current_time() + delay
         self._update_job(
             row,
@@ -165,14 +174,14 @@ class Outbox:
             attempt_count=attempt_count,
         )
 
-    def _update_job(self, row: OutboxJob, **values: object) -> None:
+    def _update_job(self, row: LeasedJob, **values: object) -> None:
         with self._database.begin() as session:
             session.execute(update(OutboxJob).where(OutboxJob.id == row.id).values(**values))
 
-    def _publish_next_in_order(self, session: Session, finished_row: OutboxJob) -> None:
+    def _publish_next_in_order(self, connection: Connection, finished_row: LeasedJob) -> None:
         """The end of `finished_row` must be committed, or a job enqueued meanwhile is missed."""
         if finished_row.ordering_key is None:
             return
         parameters = {"ordering_key": finished_row.ordering_key}
-        if next_job := session.execute(NEXT_IN_ORDER_STATEMENT, parameters).first():
+        if next_job := connection.execute(NEXT_IN_ORDER_STATEMENT, parameters).first():
             self._database.job_publisher.publish_job(next_job.id, next_job.queue)

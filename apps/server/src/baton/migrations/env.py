@@ -2,8 +2,8 @@ import os
 
 from alembic import context
 
-from baton.core.database import create_database_engine
 from baton.core.discovery import import_models
+from baton.core.engine import create_database_engine
 from baton.models.base import Base
 
 import_models()

@@ -1,6 +1,7 @@
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import Session
 
+from baton.core.database import execute_without_orm
 from baton.models.message import (
     INTERNAL_MESSAGE_TYPES,
     DeliveryStatus,
@@ -17,7 +18,7 @@ HISTORY_STATEMENT = (
     select(Message.sender, Message.type, Message.body)
     .where(
         Message.conversation_id == bindparam("conversation_id"),
-        Message.type.not_in(INTERNAL_MESSAGE_TYPES),
+        *(Message.type != message_type for message_type in INTERNAL_MESSAGE_TYPES),
         Message.delivery != DeliveryStatus.FAILED,
         Message.deleted_at.is_(None),
         or_(Message.sender != MessageSender.CUSTOMER, Message.created_at < bindparam("asked_at")),
@@ -30,7 +31,7 @@ HISTORY_STATEMENT = (
 def load_chat_turns(session: Session, question: Message) -> list[ChatTurn]:
     """Load the latest messages, ending with `question` and omitting later customer messages."""
     parameters = {"conversation_id": question.conversation_id, "asked_at": question.created_at}
-    rows = session.execute(HISTORY_STATEMENT, parameters).all()
+    rows = execute_without_orm(session, HISTORY_STATEMENT, parameters).all()
     earlier_turns = [build_chat_turn(*row) for row in reversed(rows)]
     return [*earlier_turns, build_chat_turn(question.sender, question.type, question.body)]
 

@@ -7,11 +7,13 @@ from sqlalchemy.orm import Session
 
 from baton.core.context import AppContext
 from baton.core.metrics import measure_assistant_latency
+from baton.core.tasks import RetryJobError
 from baton.models.conversation import Conversation
 from baton.models.message import Message, MessageSender, MessageType
 from baton.models.notification import NotificationKind
 from baton.modules.assistant.calls import call_assistant
 from baton.modules.assistant.history import load_chat_turns
+from baton.modules.assistant.questions import Question, load_question
 from baton.modules.assistant.unanswered_questions import record_unanswered_question
 from baton.modules.conversations.automation_requests import request_routing
 from baton.modules.conversations.handoff import HandoffReason, hand_off_conversation
@@ -21,66 +23,45 @@ from baton.modules.conversations.outbound import send_reply
 from baton.modules.conversations.periods import record_agent_needed
 from baton.modules.conversations.preview import build_preview
 from baton.modules.notifications.service import list_responsible_members, notify_members
-from baton.providers.assistant.interface import AssistantRequest
+from baton.providers.assistant.interface import AssistantRequest, ChatTurn
 
-# These limits stop a loop with a customer's auto-responder.
-MAX_REPLY_COUNTS = {timedelta(minutes=2): 15, timedelta(hours=24): 40}
+# A reply, the reason why there is none, or None when the assistant was turned off.
+Outcome = str | HandoffReason | None
 
-IS_IN_CONVERSATION = Message.conversation_id == bindparam("conversation_id")
-REPLY_AGES_STATEMENT = select(func.age(func.now(), Message.created_at)).where(
-    IS_IN_CONVERSATION,
-    Message.sender == MessageSender.BOT,
-    Message.created_at > func.now() - max(MAX_REPLY_COUNTS),
-)
 NEXT_QUESTION_TIME_STATEMENT = select(func.min(Message.created_at)).where(
-    IS_IN_CONVERSATION, Message.is_awaiting_assistant
+    Message.conversation_id == bindparam("conversation_id"), Message.is_awaiting_assistant
 )
 
 
 def answer_message(context: AppContext, job: AnswerMessageJob) -> None:
-    with context.database.begin() as session:
-        conversation, question = lock_message(session, job.message_id)
-        if not question.is_awaiting_assistant:
+    with context.database.create_autocommit_session() as session:
+        question = load_question(session, job.message_id)
+        if not question.message.is_awaiting_assistant:
             return
-        if not conversation.is_assistant_active:
-            pass_question_to_members(session, conversation, question)
-            return
-        if reason := find_handoff_reason(session, conversation, question):
-            hand_off_conversation(session, conversation, reason)
-            return
-        request = AssistantRequest(
-            conversation.workspace.assistant_knowledge, load_chat_turns(session, question)
-        )
-    with measure_assistant_latency(context.database):
-        outcome = call_assistant(context.providers.assistant, request, conversation.source)
-    store_outcome(context, job, outcome)
+        turns = load_chat_turns(session, question.message)
+    store_outcome(context, job, determine_outcome(context, question, turns))
 
 
 def hand_off_unanswered_message(context: AppContext, job: AnswerMessageJob) -> None:
     store_outcome(context, job, HandoffReason.SERVICE_ERROR)
 
 
-def find_handoff_reason(
-    session: Session, conversation: Conversation, question: Message
-) -> HandoffReason | None:
+def determine_outcome(context: AppContext, question: Question, turns: list[ChatTurn]) -> Outcome:
+    conversation = question.conversation
+    if not conversation.is_assistant_active:
+        return None
     if not conversation.is_window_open:
         return HandoffReason.WINDOW_CLOSED
-    if question.type is not MessageType.TEXT:
+    if question.message.type is not MessageType.TEXT:
         return HandoffReason.UNREADABLE_ATTACHMENT
-    if is_reply_limit_reached(session, conversation):
+    if question.is_reply_limit_reached:
         return HandoffReason.REPLY_LIMIT
-    return None
+    request = AssistantRequest(conversation.workspace.assistant_knowledge, turns)
+    with measure_assistant_latency(context.database):
+        return call_assistant(context.providers.assistant, request, conversation.source)
 
 
-def is_reply_limit_reached(session: Session, conversation: Conversation) -> bool:
-    reply_ages = session.scalars(REPLY_AGES_STATEMENT, {"conversation_id": conversation.id}).all()
-    return any(
-        sum(age < interval for age in reply_ages) >= max_count
-        for interval, max_count in MAX_REPLY_COUNTS.items()
-    )
-
-
-def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: str | HandoffReason) -> None:
+def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: Outcome) -> None:
     with context.database.begin() as session:
         conversation, question = lock_message(session, job.message_id)
         # A take-over or close during the assistant call cleared the flag.
@@ -88,6 +69,9 @@ def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: str | Han
             return
         if not conversation.is_assistant_active:
             pass_question_to_members(session, conversation, question)
+        elif outcome is None:
+            # The assistant was turned on again after the question was read.
+            raise RetryJobError(timedelta())
         elif isinstance(outcome, HandoffReason):
             hand_off_conversation(session, conversation, outcome)
             if outcome is HandoffReason.HANDED_OVER:
@@ -98,12 +82,12 @@ def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: str | Han
 
 def store_reply(session: Session, conversation: Conversation, question: Message, text: str) -> None:
     question.is_awaiting_assistant = False
-    next_question_created_at = session.scalar(
-        NEXT_QUESTION_TIME_STATEMENT, {"conversation_id": conversation.id}
-    )
     reply = Message(sender=MessageSender.BOT, type=MessageType.TEXT, body=text)
     send_reply(session, conversation, reply)
-    conversation.awaiting_reply_since = next_question_created_at
+    if question.id != conversation.last_customer_message_id:
+        conversation.awaiting_reply_since = session.scalar(
+            NEXT_QUESTION_TIME_STATEMENT, {"conversation_id": conversation.id}
+        )
 
 
 def pass_question_to_members(

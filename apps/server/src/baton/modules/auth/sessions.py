@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, select, update
+from sqlalchemy import Connection, and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from baton.core.clock import get_current_time
@@ -26,10 +26,8 @@ IS_ACTIVE_SESSION = and_(
 IDENTITY_STATEMENT = select(Member, Workspace).join_from(Member, Workspace).where(IS_ACTIVE_SESSION)
 ACTIVITY_STATEMENT = (
     update(Member)
-    .where(IS_ACTIVE_SESSION)
+    .where(IS_ACTIVE_SESSION, AuthSession.expires_at > bindparam("now"))
     .values(last_active_at=bindparam("now"))
-    .returning(Member.id)
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -53,10 +51,10 @@ def load_identity(session: Session, auth_session_id: UUID) -> Identity:
     return Identity(auth_session_id, row.Member, row.Workspace)
 
 
-def record_activity(session: Session, auth_session_id: UUID) -> None:
+def record_activity(connection: Connection, auth_session_id: UUID) -> None:
     parameters = {"auth_session_id": auth_session_id, "now": get_current_time()}
-    if session.scalar(ACTIVITY_STATEMENT, parameters) is None:
-        raise UnauthenticatedError(f"auth_session_id={auth_session_id} is revoked")
+    if connection.execute(ACTIVITY_STATEMENT, parameters).rowcount == 0:
+        raise UnauthenticatedError(f"auth_session_id={auth_session_id} is revoked or expired")
 
 
 def revoke_sessions(session: Session, member: Member, auth_session_ids: list[UUID]) -> None:

@@ -24,7 +24,8 @@ def lock_or_create_conversation(
     key = {"contact_id": contact.id, "source": source}
     if conversation := session.scalar(LOCK_BY_CONTACT_STATEMENT, key):
         return conversation
-    inserted_id = session.scalar(INSERT_STATEMENT, {**key, "workspace_id": contact.workspace_id})
+    values = {**key, "workspace_id": contact.workspace_id}
+    inserted_id = session.connection().scalar(INSERT_STATEMENT, values)
     conversation = session.scalars(LOCK_BY_CONTACT_STATEMENT, key).one()
     if inserted_id:
         open_period(session, conversation)

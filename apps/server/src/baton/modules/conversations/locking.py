@@ -23,12 +23,13 @@ LOCK_BY_ID_STATEMENT = LOCK_STATEMENT.where(
     Conversation.id == bindparam("conversation_id"),
     Conversation.workspace_id == bindparam("workspace_id"),
 )
-HAS_MESSAGE_ID = Message.id == bindparam("message_id")
-LOCK_BY_MESSAGE_STATEMENT = LOCK_STATEMENT.where(
-    Conversation.id == select(Message.conversation_id).where(HAS_MESSAGE_ID).scalar_subquery()
-)
-RELOAD_MESSAGE_STATEMENT = (
-    select(Message).where(HAS_MESSAGE_ID).execution_options(populate_existing=True)
+# After waiting for a lock, PostgreSQL reads only the locked rows again, so the message is locked
+# too. It locks them in the order of `of`.
+LOCK_BY_MESSAGE_STATEMENT = (
+    LOCK_STATEMENT.add_columns(Message)
+    .join(Message, Message.conversation_id == Conversation.id)
+    .where(Message.id == bindparam("message_id"))
+    .with_for_update(of=[Conversation, Message], key_share=True)
 )
 
 
@@ -42,6 +43,5 @@ def lock_conversation(session: Session, workspace_id: UUID, conversation_id: UUI
 
 def lock_message(session: Session, message_id: UUID) -> tuple[Conversation, Message]:
     """Lock a message's conversation. `message_id` is trusted: it is not scoped to a workspace."""
-    parameters = {"message_id": message_id}
-    conversation = session.scalars(LOCK_BY_MESSAGE_STATEMENT, parameters).one()
-    return conversation, session.scalars(RELOAD_MESSAGE_STATEMENT, parameters).one()
+    row = session.execute(LOCK_BY_MESSAGE_STATEMENT, {"message_id": message_id}).one()
+    return row.Conversation, row.Message

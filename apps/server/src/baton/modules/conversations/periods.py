@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, update
+from sqlalchemy import bindparam, exists, func, insert, update
 from sqlalchemy.orm import Session
 
 from baton.models.conversation import Conversation
@@ -9,14 +9,11 @@ from baton.models.conversation_period import ConversationPeriod
 from baton.models.message import Message, MessageSender
 
 # An UPDATE reserves the names of its table's columns, so these parameters have other names.
-CURRENT_PERIOD_UPDATE = (
-    update(ConversationPeriod)
-    .where(
-        ConversationPeriod.conversation_id == bindparam("locked_conversation_id"),
-        ConversationPeriod.closed_at.is_(None),
-    )
-    .execution_options(synchronize_session=False)
+CURRENT_PERIOD_UPDATE = update(ConversationPeriod).where(
+    ConversationPeriod.conversation_id == bindparam("locked_conversation_id"),
+    ConversationPeriod.closed_at.is_(None),
 )
+OPEN_STATEMENT = insert(ConversationPeriod).values(opened_at=func.clock_timestamp())
 CLOSE_STATEMENT = CURRENT_PERIOD_UPDATE.values(
     closed_at=func.clock_timestamp(), closed_by_member_id=bindparam("member_id")
 )
@@ -41,29 +38,23 @@ AGENT_REPLY_STATEMENT = CURRENT_PERIOD_UPDATE.where(
 
 
 def open_period(session: Session, conversation: Conversation) -> None:
-    period = ConversationPeriod(
-        workspace_id=conversation.workspace_id,
-        conversation_id=conversation.id,
-        opened_at=func.clock_timestamp(),
-    )
-    session.add(period)
-    # Flushing here keeps `opened_at` earlier than the `created_at` of the period's messages.
-    session.flush()
+    parameters = {"workspace_id": conversation.workspace_id, "conversation_id": conversation.id}
+    session.connection().execute(OPEN_STATEMENT, parameters)
 
 
 def close_period(session: Session, conversation: Conversation, member_id: UUID | None) -> None:
     parameters = {"locked_conversation_id": conversation.id, "member_id": member_id}
-    session.execute(CLOSE_STATEMENT, parameters)
+    session.connection().execute(CLOSE_STATEMENT, parameters)
 
 
 def record_agent_needed(session: Session, conversation: Conversation, needed_at: datetime) -> None:
     parameters = {"locked_conversation_id": conversation.id, "needed_at": needed_at}
-    session.execute(AGENT_NEEDED_STATEMENT, parameters)
+    session.connection().execute(AGENT_NEEDED_STATEMENT, parameters)
 
 
 def record_first_reply(session: Session, reply: Message) -> None:
     is_by_assistant = reply.sender is MessageSender.BOT
-    session.execute(
+    session.connection().execute(
         ASSISTANT_REPLY_STATEMENT if is_by_assistant else AGENT_REPLY_STATEMENT,
         {
             "locked_conversation_id": reply.conversation_id,

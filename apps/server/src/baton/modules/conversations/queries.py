@@ -3,9 +3,21 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, and_, bindparam, func, literal_column, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    literal_column,
+    select,
+)
 from sqlalchemy.orm import Session, aliased
 
+from baton.core.database import execute_without_orm
 from baton.core.errors import NotFoundError
 from baton.models.contact import Contact
 from baton.models.conversation import Conversation
@@ -58,7 +70,7 @@ CONVERSATION_BY_VIEWER_STATEMENT = CONVERSATION_STATEMENT.add_columns(
     Viewer.id.label("viewer_id")
 ).where(
     Conversation.id == bindparam("conversation_id"),
-    Viewer.id.in_(bindparam("member_ids", expanding=True)),
+    Viewer.id == any_(bindparam("member_ids", type_=ARRAY(Uuid))),
 )
 
 
@@ -66,7 +78,7 @@ def load_conversation_rows(
     session: Session, statement: Executable, parameters: dict[str, Any]
 ) -> list[dict[str, Any]]:
     """Execute a statement that extends CONVERSATION_STATEMENT, and nest each row's contact."""
-    result = session.execute(statement, parameters)
+    result = execute_without_orm(session, statement, parameters)
     column_names = list(result.keys())
     rows = [dict(zip(column_names, values, strict=True)) for values in result.all()]
     for row in rows:

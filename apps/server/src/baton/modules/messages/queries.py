@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import RowMapping, bindparam, select
 from sqlalchemy.orm import Session
 
+from baton.core.database import execute_without_orm
 from baton.core.errors import NotFoundError
 from baton.models.media import Media
 from baton.models.member import Member
@@ -58,7 +59,7 @@ def load_quoted_messages(session: Session, rows: Sequence[RowMapping]) -> dict[U
 
 def get_message(session: Session, workspace_id: UUID, message_id: UUID | None) -> MessageResponse:
     parameters = {"workspace_id": workspace_id, "message_id": message_id}
-    rows = session.execute(MESSAGE_BY_ID_STATEMENT, parameters).mappings().all()
+    rows = execute_without_orm(session, MESSAGE_BY_ID_STATEMENT, parameters).mappings().all()
     if not rows:
         raise NotFoundError(f"message_id={message_id} does not exist")
     return build_message_responses(session, rows)[0]

@@ -1,17 +1,21 @@
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
+from fastapi.concurrency import run_in_threadpool
+from pydantic import ValidationError
 
+from baton.core.errors import UnauthenticatedError
 from baton.modules.realtime.registry import CloseCode, SocketRegistry, Subscriber
+from baton.modules.realtime.schemas import HeartbeatCommand, HeartbeatEvent
 
 
 async def serve_socket(
     websocket: WebSocket,
     subscriber: Subscriber,
-    handle_frame: Callable[[str], Awaitable[None]],
     subprotocol: str | None = None,
+    on_heartbeat: Callable[[], None] | None = None,
 ) -> None:
     """Accept `websocket` and exchange frames until either side closes it.
 
@@ -27,9 +31,24 @@ async def serve_socket(
         sender_task = asyncio.create_task(send_queued_frames(websocket, subscriber))
         try:
             while (message := await websocket.receive())["type"] == "websocket.receive":
-                await handle_frame(message.get("text") or "")
+                await answer_heartbeat(subscriber, message.get("text") or "", on_heartbeat)
         finally:
             sender_task.cancel()
+
+
+async def answer_heartbeat(
+    subscriber: Subscriber, frame: str, on_heartbeat: Callable[[], None] | None
+) -> None:
+    try:
+        HeartbeatCommand.model_validate_json(frame)
+        if on_heartbeat:
+            await run_in_threadpool(on_heartbeat)
+    except ValidationError:
+        subscriber.close_socket(CloseCode.INVALID_FRAME)
+    except UnauthenticatedError:
+        subscriber.close_socket(CloseCode.UNAUTHENTICATED)
+    else:
+        subscriber.send_frame(HeartbeatEvent().model_dump_json())
 
 
 async def send_queued_frames(websocket: WebSocket, subscriber: Subscriber) -> None:

@@ -9,6 +9,7 @@ import structlog
 from psycopg import sql
 
 from baton.core.context import AppContext
+from baton.core.engine import KEEPALIVE_PARAMETERS
 from baton.core.events import EVENT_CHANNEL, EventReference
 from baton.modules.realtime.forwarding import forward_events
 from baton.modules.realtime.registry import SocketRegistry
@@ -44,12 +45,7 @@ async def maintain_listener(context: AppContext, registry: SocketRegistry) -> No
 
 async def listen_for_events(context: AppContext, registry: SocketRegistry) -> None:
     async with await psycopg.AsyncConnection.connect(
-        context.settings.database_url,
-        autocommit=True,
-        # TCP keepalive detects a lost connection, which otherwise looks like an idle one.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
+        context.settings.database_url, autocommit=True, **KEEPALIVE_PARAMETERS
     ) as connection:
         await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(EVENT_CHANNEL)))
         registry.listening.set()

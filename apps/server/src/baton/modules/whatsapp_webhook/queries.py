@@ -18,7 +18,7 @@ MESSAGE_STATEMENT = select(Message).where(
 
 
 def find_workspace_id(session: Session, phone_number_id: str) -> UUID | None:
-    return session.scalar(WORKSPACE_ID_STATEMENT, {"phone_number_id": phone_number_id})
+    return session.connection().scalar(WORKSPACE_ID_STATEMENT, {"phone_number_id": phone_number_id})
 
 
 def find_message(session: Session, workspace_id: UUID, external_id: str) -> Message | None:

@@ -5,18 +5,19 @@ from uuid import UUID
 
 from phonenumbers import normalize_digits_only
 from pydantic import ValidationError
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from baton.models.contact import Contact
 from baton.models.contact_alias import ContactAlias
+from baton.modules.contacts.search_text import build_search_text
 from baton.modules.whatsapp_webhook.content_schemas import CARD_LIST_ADAPTER
 from baton.modules.whatsapp_webhook.identity import get_fallback_name, list_wa_id_phones
 from baton.modules.whatsapp_webhook.schemas import WebhookContact, WebhookMessage
 
 HAS_USER_ID = Contact.whatsapp_user_id == bindparam("user_id")
-HAS_PHONE = Contact.phone.in_(bindparam("phones", expanding=True))
+HAS_PHONE = Contact.phone == any_(bindparam("phones", type_=ARRAY(Text)))
 HAS_ALIAS = Contact.id == (
     select(ContactAlias.contact_id)
     .where(
@@ -87,14 +88,17 @@ def lock_or_create_contact(
     """The lock serializes one customer's webhooks, also before their conversation exists."""
     while (contact := lock_contact(session, workspace_id, customer)) is None:
         phone = next(iter(list_wa_id_phones(customer.wa_id)), None)
-        session.execute(
+        name = customer.name or get_fallback_name(customer.username, phone)
+        session.connection().execute(
             INSERT_CONTACT_STATEMENT,
             {
                 "workspace_id": workspace_id,
-                "name": get_fallback_name(None, phone),
+                "name": name,
                 "phone": phone,
+                "search_text": build_search_text(name, customer.username, phone),
                 "whatsapp_id": customer.wa_id,
                 "whatsapp_user_id": customer.user_id,
+                "whatsapp_username": customer.username,
             },
         )
     return contact

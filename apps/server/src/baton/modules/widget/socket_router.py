@@ -2,13 +2,11 @@ from functools import partial
 
 from fastapi import APIRouter, WebSocket
 from fastapi.concurrency import run_in_threadpool
-from pydantic import ValidationError
 
 from baton.core.context import AppContext, ContextDependency
 from baton.core.database import Database
 from baton.modules.realtime.connection import serve_socket
 from baton.modules.realtime.registry import CloseCode, SocketRegistry, VisitorSubscriber
-from baton.modules.realtime.schemas import HeartbeatCommand, HeartbeatEvent
 from baton.modules.widget import queries
 from baton.modules.widget.dependencies import authenticate_visitor
 from baton.modules.widget.limits import MAX_SOCKET_COUNT
@@ -47,13 +45,4 @@ async def serve_visitor_socket(websocket: WebSocket, context: ContextDependency)
     if len(registry.list_visitor_subscribers(subscriber.conversation_id)) >= MAX_SOCKET_COUNT:
         await websocket.close(CloseCode.TRY_AGAIN_LATER)
         return
-
-    async def handle_frame(frame: str) -> None:
-        try:
-            HeartbeatCommand.model_validate_json(frame)
-        except ValidationError:
-            subscriber.close_socket(CloseCode.INVALID_FRAME)
-        else:
-            subscriber.send_frame(HeartbeatEvent().model_dump_json())
-
-    await serve_socket(websocket, subscriber, handle_frame, SUBPROTOCOL)
+    await serve_socket(websocket, subscriber, SUBPROTOCOL)
