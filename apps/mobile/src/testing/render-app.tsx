@@ -10,7 +10,7 @@ import { type DeviceServices, ServicesContext } from '@/lib/services/services-co
 import { account as adminAccount, loginResponse } from './fixtures'
 import { createTestServices } from './test-services'
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   /** Null starts the app signed out. */
   account?: AccountResponse | null
   services?: DeviceServices

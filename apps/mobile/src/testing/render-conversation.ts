@@ -1,16 +1,16 @@
 import type { ConversationResponse, MessageResponse } from '@/api/generated'
 
 import { buildConversation, buildMessage, buildPage } from './fixtures'
-import { renderApp } from './render-app'
-import { stubApi } from './stub-api'
+import { renderApp, type RenderAppOptions } from './render-app'
+import { type RouteHandlers, stubApi } from './stub-api'
 
 export const CONVERSATION_PATH = '/conversations/conversation-priya'
 
-interface ConversationOptions extends NonNullable<Parameters<typeof renderApp>[1]> {
+export interface ConversationOptions extends RenderAppOptions {
   conversation?: Partial<ConversationResponse>
   /** Newest first. */
   messages?: MessageResponse[]
-  handlers?: Parameters<typeof stubApi>[0]
+  handlers?: RouteHandlers
 }
 
 /** Opens the app at Priya's conversation, and returns the array that receives its requests. */

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query'
 import { cleanup, configure } from '@testing-library/react-native'
 
 import { configureApiClient } from '@/api/client'
+import { hideToast } from '@/components/ui/toast-store'
 import { clearMemberStores } from '@/features/session/member-store'
 import { queryClient } from '@/lib/query/query-client'
 
@@ -20,6 +21,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup()
+  hideToast()
   queryClient.clear()
   clearMemberStores()
   await AsyncStorage.clear()

@@ -8,6 +8,8 @@ interface StubRequest {
 
 type RouteHandler = (request: StubRequest) => unknown
 
+export type RouteHandlers = Record<string, RouteHandler>
+
 const nodeFetch = globalThis.fetch
 
 export function createErrorResponse(status: number, code: string, details = {}): Response {
@@ -26,7 +28,7 @@ export function forwardRequest(baseUrl: string): RouteHandler {
  * Replaces the network. Keys have the form `GET /conversations`; a handler returns a JSON body or
  * a `Response`. Other routes give 404. The returned array receives every request.
  */
-export function stubApi(handlers: Record<string, RouteHandler>): StubRequest[] {
+export function stubApi(handlers: RouteHandlers): StubRequest[] {
   const requests: StubRequest[] = []
   globalThis.fetch = async (input, options) => {
     const url = new URL(String(input))
@@ -41,4 +43,8 @@ export function stubApi(handlers: Record<string, RouteHandler>): StubRequest[] {
     return result instanceof Response ? result : Response.json(result ?? {})
   }
   return requests
+}
+
+export function listRequestBodies(requests: StubRequest[], route: string): StubRequest['body'][] {
+  return requests.filter((request) => request.route === route).map((request) => request.body)
 }

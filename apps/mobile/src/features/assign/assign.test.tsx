@@ -3,8 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import type { MemberResponse } from '@/api/generated'
 import { account, buildConversation, buildPage } from '@/testing/fixtures'
-import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
-import { createErrorResponse } from '@/testing/stub-api'
+import { pressButton } from '@/testing/press-button'
+import {
+  CONVERSATION_PATH,
+  type ConversationOptions,
+  renderConversation,
+} from '@/testing/render-conversation'
+import { createErrorResponse, listRequestBodies } from '@/testing/stub-api'
 
 const jonas: MemberResponse = {
   ...account.member,
@@ -17,10 +22,10 @@ const jonas: MemberResponse = {
 const ASSIGNED_TO_JONAS = { assignee_member_id: jonas.id, assignee_name: jonas.display_name }
 const ASSIGN_ROUTE = `POST ${CONVERSATION_PATH}/assign`
 
-async function openAssignSheet(options: Parameters<typeof renderConversation>[0] = {}) {
+async function openAssignSheet(options: ConversationOptions = {}) {
   const handlers = { 'GET /members': () => buildPage([jonas]), ...options.handlers }
   const requests = await renderConversation({ ...options, handlers })
-  fireEvent.press(await screen.findByRole('button', { name: /^Assign/ }))
+  await pressButton(/^Assign/)
   await screen.findByText('Online · 4 open chats')
   return requests
 }
@@ -44,7 +49,7 @@ it('releases the chat on Unassign', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Unassign' }))
   await screen.findByRole('button', { name: 'Assign' })
 
-  expect(requests.find(({ route }) => route === ASSIGN_ROUTE)?.body).toEqual({ member_id: null })
+  expect(listRequestBodies(requests, ASSIGN_ROUTE)[0]).toEqual({ member_id: null })
 })
 
 it('tells an agent why a colleague’s chat cannot be assigned', async () => {

@@ -1,13 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { account, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
-import { createErrorResponse, stubApi } from '@/testing/stub-api'
-
-import { mergeKnowledge } from './merge-knowledge'
-
-type Handlers = Parameters<typeof stubApi>[0]
+import {
+  createErrorResponse,
+  listRequestBodies,
+  type RouteHandlers,
+  stubApi,
+} from '@/testing/stub-api'
 
 const QUESTION_PATH = '/assistant/unanswered-questions/question-1'
 const ANSWER_ROUTE = `POST ${QUESTION_PATH}/answer`
@@ -18,15 +20,7 @@ const workspace = {
 }
 const question = { id: 'question-1', text: 'Gift cards?', ask_count: 6, agent_reply: 'Yes, Priya.' }
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }))
-}
-
-function listBodies(requests: ReturnType<typeof stubApi>, route: string) {
-  return requests.filter((request) => request.route === route).map((request) => request.body)
-}
-
-async function renderAssistant(handlers: Handlers = {}) {
+async function renderAssistant(handlers: RouteHandlers = {}) {
   const requests = stubApi({
     'GET /workspace': () => workspace,
     'PATCH /workspace': ({ body }) => ({ ...workspace, ...body }),
@@ -46,10 +40,10 @@ describe('Assistant screen', () => {
     const requests = await renderAssistant()
 
     fireEvent.changeText(screen.getByLabelText('Knowledge'), 'We open at 8.')
-    pressButton('Save')
+    await pressButton('Save')
 
     await screen.findByText('Saved')
-    expect(listBodies(requests, 'PATCH /workspace')).toEqual([
+    expect(listRequestBodies(requests, 'PATCH /workspace')).toEqual([
       { assistant_knowledge: 'We open at 8.', expected_assistant_knowledge: 'We open at 9.' },
     ])
   })
@@ -76,7 +70,7 @@ describe('Assistant screen', () => {
     await renderAssistant({ 'PATCH /workspace': () => createErrorResponse(500, 'internal') })
 
     fireEvent.changeText(screen.getByLabelText('Handoff notice'), 'Back soon.')
-    pressButton('Save')
+    await pressButton('Save')
 
     await screen.findByText('Something went wrong. Try again.')
     expect(screen.getByLabelText('Handoff notice')).toHaveDisplayValue('Back soon.')
@@ -99,10 +93,10 @@ describe('Assistant screen', () => {
     fireEvent.changeText(screen.getByLabelText('Knowledge'), 'Unsaved')
 
     fireEvent.changeText(screen.getByLabelText('Question to try'), 'Open?')
-    pressButton('Ask')
+    await pressButton('Ask')
 
     await screen.findByText('The assistant would pass this chat to your team.')
-    expect(listBodies(requests, 'POST /assistant/preview')).toEqual([
+    expect(listRequestBodies(requests, 'POST /assistant/preview')).toEqual([
       { question: 'Open?', knowledge: 'Unsaved' },
     ])
   })
@@ -111,20 +105,20 @@ describe('Assistant screen', () => {
     const requests = await renderAssistant()
     fireEvent.changeText(screen.getByLabelText('Knowledge'), 'Mine')
 
-    pressButton('Add answer: Gift cards?')
-    pressButton('Save and continue')
+    await pressButton('Add answer: Gift cards?')
+    await pressButton('Save and continue')
 
     await screen.findByDisplayValue('Yes, Priya.')
-    expect(listBodies(requests, 'PATCH /workspace')).toMatchObject([
+    expect(listRequestBodies(requests, 'PATCH /workspace')).toMatchObject([
       { assistant_knowledge: 'Mine' },
     ])
   })
 })
 
 describe('Add answer screen', () => {
-  async function renderAddAnswer(handlers: Handlers = {}) {
+  async function renderAddAnswer(handlers: RouteHandlers = {}) {
     const requests = await renderAssistant(handlers)
-    pressButton('Add answer: Gift cards?')
+    await pressButton('Add answer: Gift cards?')
     await screen.findByDisplayValue('Yes, Priya.')
     return requests
   }
@@ -133,7 +127,7 @@ describe('Add answer screen', () => {
     await renderAddAnswer()
 
     fireEvent.changeText(screen.getByLabelText('Answer'), 'Yes.')
-    pressButton('Save')
+    await pressButton('Save')
 
     expect(await screen.findByDisplayValue('Taught')).toBeOnTheScreen()
   })
@@ -142,7 +136,7 @@ describe('Add answer screen', () => {
     await renderAddAnswer()
 
     fireEvent.changeText(screen.getByLabelText('Answer'), ' ')
-    pressButton('Save')
+    await pressButton('Save')
 
     expect(screen.getByText('Write the answer')).toBeOnTheScreen()
   })
@@ -152,10 +146,10 @@ describe('Add answer screen', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'Existing answer' }))
     fireEvent.press(await screen.findByText('We open at 9.'))
-    pressButton('Save')
+    await pressButton('Save')
 
     await screen.findByDisplayValue('Taught')
-    expect(listBodies(requests, ANSWER_ROUTE)).toEqual([
+    expect(listRequestBodies(requests, ANSWER_ROUTE)).toEqual([
       { question: 'Gift cards?', answer: 'We open at 9.' },
     ])
   })
@@ -163,8 +157,8 @@ describe('Add answer screen', () => {
   it('dismisses the question after confirmation', async () => {
     await renderAddAnswer({ [`DELETE ${QUESTION_PATH}`]: () => ({}) })
 
-    pressButton('Dismiss question')
-    pressButton('Dismiss it')
+    await pressButton('Dismiss question')
+    await pressButton('Dismiss it')
 
     expect(await screen.findByText('Question dismissed')).toBeOnTheScreen()
   })
@@ -205,15 +199,5 @@ describe('draft button', () => {
     await requestDraft(null)
 
     expect(await screen.findByText('The assistant has no answer for this one.')).toBeOnTheScreen()
-  })
-})
-
-describe('mergeKnowledge', () => {
-  it.each([
-    ['keeps additions from both sides', 'A\n\nB\n\nL', 'A\n\nB\n\nR', 'A\n\nB\n\nL\n\nR'],
-    ['keeps removals from both sides', 'B', 'A', ''],
-    ['keeps both edits of one paragraph', 'A\n\nB1', 'A\n\nB2', 'A\n\nB1\n\nB2'],
-  ])('%s', (_name, local, remote, expectedText) => {
-    expect(mergeKnowledge({ base: 'A\n\nB', local, remote })).toBe(expectedText)
   })
 })

@@ -4,6 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker'
 import { openSettings } from 'expo-linking'
 
 import { MEGABYTE } from '@/lib/format/files'
+import { pressButton } from '@/testing/press-button'
 import { renderConversation } from '@/testing/render-conversation'
 import { createTestFileServices } from '@/testing/test-file-services'
 import { createTestServices } from '@/testing/test-services'
@@ -28,13 +29,17 @@ const files = createTestFileServices({ getFileSize: async (uri) => FILE_SIZES[ur
 
 const saveAsync = jest.fn(async () => ({ uri: 'file:///copy.jpg', width: 1536, height: 2048 }))
 const decodedPhoto = { width: 3024, height: 4032, saveAsync, release: jest.fn() }
-const context = { renderAsync: async () => decodedPhoto, resize: jest.fn(), release: jest.fn() }
+const manipulatorContext = {
+  renderAsync: async () => decodedPhoto,
+  resize: jest.fn(),
+  release: jest.fn(),
+}
 
 function stubGallery(fileName: string) {
   const launchGallery = launchImageLibraryAsync as jest.Mock
   const manipulate = ImageManipulator.manipulate as jest.Mock
   launchGallery.mockResolvedValue({ assets: [{ uri: `file:///${fileName}`, fileName }] })
-  manipulate.mockReturnValue(context)
+  manipulate.mockReturnValue(manipulatorContext)
 }
 
 async function openGallery(fileServices = files) {
@@ -42,7 +47,7 @@ async function openGallery(fileServices = files) {
     conversation: { mode: 'human' },
     services: createTestServices({ files: fileServices }),
   })
-  fireEvent.press(await screen.findByRole('button', { name: 'Attach' }))
+  await pressButton('Attach')
   fireEvent.press(await screen.findByText('Gallery'))
 }
 
@@ -51,7 +56,7 @@ it('encodes a HEIC photo as a JPEG of at most 2,048 pixels', async () => {
 
   const selection = await selectAttachment(files, 'gallery')
 
-  expect(context.resize).toHaveBeenCalledWith({ height: 2048 })
+  expect(manipulatorContext.resize).toHaveBeenCalledWith({ height: 2048 })
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }))
   expect(selection).toMatchObject({ attachment: { uri: 'file:///copy.jpg', name: 'IMG_0412.jpg' } })
 })

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import type { Automations } from '@/api/generated'
 import { renderApp } from '@/testing/render-app'
-import { stubApi } from '@/testing/stub-api'
+import { listRequestBodies, stubApi } from '@/testing/stub-api'
 
 const automations: Automations = {
   away_message_enabled: true,
@@ -32,7 +32,7 @@ it('saves a typed time in 24-hour form', async () => {
   const requests = await saveField('Monday closes', '6 pm')
 
   await screen.findByText('Automations saved')
-  expect(requests.find(({ route }) => route === 'PUT /automations')?.body).toEqual({
+  expect(listRequestBodies(requests, 'PUT /automations')[0]).toEqual({
     ...automations,
     business_hours: [{ weekday: 0, opens_at: '09:00', closes_at: '18:00' }],
   })

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import type { CallResponse } from '@/api/generated'
 import { account } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { receiveEvent } from '@/testing/render-app'
 import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
 import { createErrorResponse } from '@/testing/stub-api'
@@ -38,7 +39,7 @@ async function pressCallButton(handlers = {}): Promise<void> {
       ...handlers,
     },
   })
-  fireEvent.press(await screen.findByRole('button', { name: 'Call' }))
+  await pressButton('Call')
 }
 
 async function startCall(handlers = {}): Promise<void> {
@@ -118,7 +119,7 @@ it('returns to the active call instead of placing another', async () => {
     },
   })
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Call: On a call' }))
+  await pressButton('Call: On a call')
 
   expect(await screen.findByText('On a call with Priya')).toBeOnTheScreen()
 })

@@ -8,6 +8,7 @@ import type {
   WhatsAppConnection,
 } from '@/api/generated'
 import { account, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
 
@@ -32,10 +33,10 @@ async function renderChannels(channel: Partial<WhatsAppChannelResponse> = {}) {
   await renderApp('/settings/channels')
 }
 
-async function submitForm(phoneNumberId: string, respond: () => unknown = () => CHANNEL) {
+async function submitForm(phoneNumberId: string, handleRequest: () => unknown = () => CHANNEL) {
   const requests = stubApi({
     'GET /channels/whatsapp': () => CHANNEL,
-    'PUT /channels/whatsapp': respond,
+    'PUT /channels/whatsapp': handleRequest,
   })
   await renderApp('/settings/whatsapp')
   fireEvent.changeText(await screen.findByLabelText('Phone number ID'), phoneNumberId)
@@ -57,7 +58,7 @@ async function renderInboxDuringOutage(role: MemberRole) {
 it('copies the webhook address', async () => {
   await renderChannels()
 
-  fireEvent.press(await screen.findByRole('button', { name: /Copy webhook address/ }))
+  await pressButton(/Copy webhook address/)
 
   await screen.findByText('Webhook address copied')
   expect(setStringAsync).toHaveBeenCalledWith(CHANNEL.webhook_url)

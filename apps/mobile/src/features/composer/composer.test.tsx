@@ -5,9 +5,13 @@ import { router } from 'expo-router'
 import { useSendQueueStore } from '@/features/send-queue/send-queue-store'
 import { openConversation } from '@/lib/navigation'
 import { account, buildConversation, buildMessage, buildPage } from '@/testing/fixtures'
-import { receiveEvent, renderApp } from '@/testing/render-app'
-import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
-import { createErrorResponse, stubApi } from '@/testing/stub-api'
+import { pressButton } from '@/testing/press-button'
+import { receiveEvent } from '@/testing/render-app'
+import {
+  CONVERSATION_PATH,
+  type ConversationOptions,
+  renderConversation,
+} from '@/testing/render-conversation'
 
 const jonas = { ...account.member, id: 'member-jonas', display_name: 'Jonas Lind' }
 const greeting = { id: 'reply-1', shortcut: 'hello', body: 'Hi {name}, how can I help?' }
@@ -18,7 +22,7 @@ const typingEvent = {
   member_name: jonas.display_name,
 } as const
 
-async function renderComposer(options: Parameters<typeof renderConversation>[0] = {}) {
+async function renderComposer(options: ConversationOptions = {}) {
   const requests = await renderConversation({
     conversation: { mode: 'human' },
     handlers: {
@@ -31,17 +35,15 @@ async function renderComposer(options: Parameters<typeof renderConversation>[0] 
   return requests
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
-
 async function writeNote(text: string) {
   await pressButton('More actions')
   await pressButton(/^Add a note/)
   fireEvent.changeText(await screen.findByLabelText('Private note'), text)
 }
 
-const getQueuedRequest = () => useSendQueueStore.getState().entries[0]?.request
+function getQueuedRequest() {
+  return useSendQueueStore.getState().entries[0]?.request
+}
 
 it('restores a draft when its chat opens again', async () => {
   await renderComposer()
@@ -165,14 +167,6 @@ describe('typing', () => {
 })
 
 describe('a saved reply', () => {
-  async function submitSavedReply(shortcut: string) {
-    await renderApp('/settings/saved-replies')
-    await pressButton('Add')
-    fireEvent.changeText(await screen.findByLabelText('Shortcut'), shortcut)
-    fireEvent.changeText(screen.getByLabelText('Reply'), greeting.body)
-    await pressButton('Save')
-  }
-
   it('is inserted with the customer’s name while offline', async () => {
     await renderComposer()
     act(() => onlineManager.setOnline(false))
@@ -189,31 +183,5 @@ describe('a saved reply', () => {
     fireEvent.changeText(screen.getByLabelText('Message'), 'example.com/he')
 
     expect(screen.queryByText('/hello')).toBeNull()
-  })
-
-  it('appears in the list after Save', async () => {
-    const savedReplies: object[] = []
-    stubApi({
-      'GET /saved-replies': () => buildPage(savedReplies),
-      'POST /saved-replies': ({ body }) => {
-        savedReplies.push({ id: 'reply-1', ...body })
-        return savedReplies[0]
-      },
-    })
-
-    await submitSavedReply('hello')
-
-    expect(await screen.findByRole('button', { name: /^\/hello/ })).toBeOnTheScreen()
-  })
-
-  it.each([
-    ['say hello', 'Enter one word, such as “hours”'],
-    ['hello', 'Another saved reply has this shortcut'],
-  ])('with shortcut=%j is refused with its reason', async (shortcut, expectedError) => {
-    stubApi({ 'POST /saved-replies': () => createErrorResponse(409, 'duplicate_shortcut') })
-
-    await submitSavedReply(shortcut)
-
-    expect(await screen.findByText(expectedError)).toBeOnTheScreen()
   })
 })

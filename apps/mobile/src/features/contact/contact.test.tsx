@@ -3,16 +3,19 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import type { ContactResponse } from '@/api/generated'
 import { INVALID_PHONE_MESSAGE } from '@/components/common/PhoneField'
 import { account, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { renderApp } from '@/testing/render-app'
-import { createErrorResponse, stubApi } from '@/testing/stub-api'
+import {
+  createErrorResponse,
+  listRequestBodies,
+  type RouteHandlers,
+  stubApi,
+} from '@/testing/stub-api'
 
 const CONTACT_PATH = '/contacts/contact-priya'
 const UPDATE_ROUTE = `PATCH ${CONTACT_PATH}`
 
-async function openEditScreen(
-  fields: Partial<ContactResponse>,
-  handlers: Parameters<typeof stubApi>[0] = {},
-) {
+async function openEditScreen(fields: Partial<ContactResponse>, handlers: RouteHandlers = {}) {
   const contact: ContactResponse = {
     id: 'contact-priya',
     workspace_id: account.workspace.id,
@@ -31,7 +34,7 @@ async function openEditScreen(
     ...handlers,
   })
   await renderApp(CONTACT_PATH)
-  fireEvent.press(await screen.findByRole('button', { name: 'Edit' }))
+  await pressButton('Edit')
   await screen.findByLabelText('Name')
   return requests
 }
@@ -46,7 +49,7 @@ it.each([
   fireEvent.press(screen.getByRole('button', { name: 'Save' }))
   await screen.findByRole('button', { name: 'Edit' })
 
-  expect(requests.find(({ route }) => route === UPDATE_ROUTE)?.body).toEqual(expectedBody)
+  expect(listRequestBodies(requests, UPDATE_ROUTE)[0]).toEqual(expectedBody)
 })
 
 it('has no phone field for a WhatsApp contact', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildConversation, buildMessage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { receiveEvent } from '@/testing/render-app'
 import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
 import { createErrorResponse } from '@/testing/stub-api'
@@ -12,7 +13,7 @@ it('shows the composer after Take over', async () => {
     },
   })
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Take over' }))
+  await pressButton('Take over')
 
   expect(await screen.findByPlaceholderText('Reply to Priya')).toBeOnTheScreen()
 })
@@ -26,7 +27,7 @@ it('names the assignee when Take over is refused', async () => {
     },
   })
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Take over' }))
+  await pressButton('Take over')
 
   expect(await screen.findByText('Already claimed by Jonas Lind')).toBeOnTheScreen()
 })
@@ -34,7 +35,7 @@ it('names the assignee when Take over is refused', async () => {
 it('sends the last customer message id when closing', async () => {
   const requests = await renderConversation()
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Status: Open' }))
+  await pressButton('Status: Open')
   fireEvent.press(screen.getByRole('radio', { name: 'Closed' }))
 
   const body = { status: 'closed', expected_last_customer_message_id: 'message-1' }
@@ -50,6 +51,17 @@ it('marks the displayed customer message as read', async () => {
     body: { message_id: 'message-1' },
   }
   await waitFor(() => expect(requests).toContainEqual(expectedRequest))
+})
+
+it('reports a message that was read in Bot Mode again in Human Mode', async () => {
+  const message = buildMessage()
+  const requests = await renderConversation({
+    conversation: { mode: 'human', last_read_at: message.created_at },
+    messages: [message],
+  })
+
+  const route = `POST ${CONVERSATION_PATH}/read`
+  await waitFor(() => expect(requests).toContainEqual(expect.objectContaining({ route })))
 })
 
 it('advances the delivery indicator on a delivery event', async () => {

@@ -4,13 +4,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { subMinutes } from 'date-fns/subMinutes'
 
 import type { ConversationResponse } from '@/api/generated'
-import { hideToast } from '@/components/ui/toast-store'
 import { enqueueMessage } from '@/features/send-queue/send-queue-store'
 import { queryClient } from '@/lib/query/query-client'
 import { account, buildConversation, buildPage } from '@/testing/fixtures'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { CONVERSATION_PATH } from '@/testing/render-conversation'
-import { createErrorResponse, stubApi } from '@/testing/stub-api'
+import { createErrorResponse, type RouteHandlers, stubApi } from '@/testing/stub-api'
 import { createTestServices } from '@/testing/test-services'
 
 import * as conversationSummary from './conversation-summary'
@@ -22,7 +21,7 @@ const ben = buildConversation({
   contact: { id: 'contact-ben', name: 'Ben Ashdown', phone: null },
 })
 
-async function renderInbox(handlers: Parameters<typeof stubApi>[0] = {}) {
+async function renderInbox(handlers: RouteHandlers = {}) {
   const requests = stubApi({ 'GET /conversations': () => buildPage([ben, priya]), ...handlers })
   await renderApp('/')
   await screen.findByText('Priya Nair')
@@ -38,8 +37,6 @@ function runRowAction(actionName: string): void {
     nativeEvent: { actionName },
   })
 }
-
-afterEach(hideToast)
 
 it('shows the empty state', async () => {
   stubApi({ 'GET /conversations': () => buildPage([]) })
@@ -205,12 +202,12 @@ it('reports a close that an unseen message prevented', async () => {
 })
 
 it('returns a chat to the colleague who held it on Undo', async () => {
-  const holder = { assignee_member_id: 'member-jonas', assignee_name: 'Jonas Lind' }
+  const assignee = { assignee_member_id: 'member-jonas', assignee_name: 'Jonas Lind' }
   const handleAssign = jest.fn().mockReturnValue(priya)
   await renderInbox({
     [`POST ${CONVERSATION_PATH}/claim`]: jest
       .fn()
-      .mockReturnValueOnce(createErrorResponse(409, 'already_claimed', holder))
+      .mockReturnValueOnce(createErrorResponse(409, 'already_claimed', assignee))
       .mockReturnValueOnce(priya),
     [`POST ${CONVERSATION_PATH}/assign`]: handleAssign,
   })

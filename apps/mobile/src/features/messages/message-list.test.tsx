@@ -5,6 +5,7 @@ import { router } from 'expo-router'
 import { Linking } from 'react-native'
 
 import { buildConversation, buildMessage, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
@@ -157,7 +158,7 @@ describe('older pages', () => {
         .mockReturnValue(buildPage([oldMessage])),
     )
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }))
+    await pressButton('Retry')
 
     await waitFor(() => expect(listCachedMessages('conversation-priya')).toHaveLength(2))
   })
@@ -190,7 +191,7 @@ describe('a linked message', () => {
   it('is replaced by the latest messages on Jump to latest', async () => {
     await renderWithGap(`${CONVERSATION_PATH}?messageId=old`)
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Jump to latest' }))
+    await pressButton('Jump to latest')
 
     expect(await screen.findByText('Latest')).toBeOnTheScreen()
   })

@@ -26,7 +26,7 @@ const EVENT: NotificationEvent = {
 }
 const PUSH_DATA = { notification_id: 'notification-1', conversation_id: 'conversation-priya' }
 
-const library = jest.mocked(Notifications)
+const mockedNotifications = jest.mocked(Notifications)
 const registerToken = jest.fn()
 const showBanner = jest.fn()
 
@@ -39,14 +39,14 @@ function buildTap(): Notifications.NotificationResponse {
 }
 
 function stubPermission(permission: { granted: boolean; canAskAgain: boolean }): void {
-  library.getPermissionsAsync.mockResolvedValue(
+  mockedNotifications.getPermissionsAsync.mockResolvedValue(
     permission as Notifications.NotificationPermissionsStatus,
   )
 }
 
 /** Does what a phone does with a push or a local notification while the app is open. */
 async function deliverNotification(data: unknown): Promise<void> {
-  const handler = library.setNotificationHandler.mock.lastCall?.[0]
+  const handler = mockedNotifications.setNotificationHandler.mock.lastCall?.[0]
   const behavior = await handler?.handleNotification(buildNotification(data))
   if (behavior?.shouldShowBanner) showBanner()
 }
@@ -59,8 +59,8 @@ async function renderRegisteredApp(path: string): Promise<void> {
 beforeEach(() => {
   jest.clearAllMocks()
   stubPermission({ granted: true, canAskAgain: true })
-  library.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'token-1' })
-  library.scheduleNotificationAsync.mockImplementation(async ({ content }) => {
+  mockedNotifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'token-1' })
+  mockedNotifications.scheduleNotificationAsync.mockImplementation(async ({ content }) => {
     await deliverNotification(content.data)
     return 'identifier'
   })
@@ -80,7 +80,7 @@ describe('permission', () => {
     await renderApp('/')
     await screen.findByText(/Turn on notifications/)
 
-    expect(library.requestPermissionsAsync).not.toHaveBeenCalled()
+    expect(mockedNotifications.requestPermissionsAsync).not.toHaveBeenCalled()
   })
 
   it('leads to registration of the token once granted', async () => {
@@ -109,7 +109,9 @@ describe('push token', () => {
   it('is registered again when the phone replaces it', async () => {
     await renderRegisteredApp('/')
 
-    act(() => library.addPushTokenListener.mock.lastCall?.[0]({ type: 'ios', data: 'token-2' }))
+    act(() =>
+      mockedNotifications.addPushTokenListener.mock.lastCall?.[0]({ type: 'ios', data: 'token-2' }),
+    )
 
     await waitFor(() =>
       expect(registerToken).toHaveBeenLastCalledWith({ token: 'token-2', platform: 'ios' }),
@@ -151,7 +153,7 @@ describe('while the app is open', () => {
     await deliverNotification(PUSH_DATA)
     receiveEvent(EVENT)
 
-    expect(library.scheduleNotificationAsync).not.toHaveBeenCalled()
+    expect(mockedNotifications.scheduleNotificationAsync).not.toHaveBeenCalled()
   })
 
   it.each([
@@ -166,14 +168,16 @@ describe('while the app is open', () => {
   })
 
   it('dismisses only the notification of the opened chat', async () => {
-    library.getPresentedNotificationsAsync.mockResolvedValueOnce([
+    mockedNotifications.getPresentedNotificationsAsync.mockResolvedValueOnce([
       buildNotification({}, 'conversation-priya'),
       buildNotification({}, 'conversation-ben'),
     ])
 
     await renderRegisteredApp(CONVERSATION_PATH)
 
-    expect(library.dismissNotificationAsync.mock.calls).toEqual([['conversation-priya']])
+    expect(mockedNotifications.dismissNotificationAsync.mock.calls).toEqual([
+      ['conversation-priya'],
+    ])
   })
 
   it('sets the icon badge to the number of unread chats', async () => {
@@ -189,13 +193,15 @@ describe('a tap on a notification', () => {
   it('opens its chat in a running app', async () => {
     await renderRegisteredApp('/settings')
 
-    act(() => library.addNotificationResponseReceivedListener.mock.lastCall?.[0](buildTap()))
+    act(() =>
+      mockedNotifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](buildTap()),
+    )
 
     expect(await screen.findByText('The lid arrived cracked.')).toBeOnTheScreen()
   })
 
   it('opens its chat from a cold start', async () => {
-    library.getLastNotificationResponse.mockReturnValueOnce(buildTap())
+    mockedNotifications.getLastNotificationResponse.mockReturnValueOnce(buildTap())
 
     await renderApp('/')
 
@@ -209,12 +215,14 @@ it('creates the channels that pushes name on Android', async () => {
   await deviceNotifications.getPermission()
   platform.restore()
 
-  const channelIds = library.setNotificationChannelAsync.mock.calls.map(([channelId]) => channelId)
+  const channelIds = mockedNotifications.setNotificationChannelAsync.mock.calls.map(
+    ([channelId]) => channelId,
+  )
   expect(channelIds).toEqual(['messages', 'assignments', 'alerts'])
 })
 
 it('removes displayed notifications at sign-out', async () => {
   await endSession(createTestServices())
 
-  expect(library.dismissAllNotificationsAsync).toHaveBeenCalled()
+  expect(mockedNotifications.dismissAllNotificationsAsync).toHaveBeenCalled()
 })

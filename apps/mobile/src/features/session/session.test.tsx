@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { enqueueMessage, useSendQueueStore } from '@/features/send-queue/send-queue-store'
 import { account, buildConversation, buildPage, loginResponse } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { renderApp } from '@/testing/render-app'
 import { type ReplayServer, startReplayServer } from '@/testing/replay-server'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
@@ -64,7 +65,7 @@ describe('forgot password', () => {
 
     fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com')
     fireEvent.press(screen.getByRole('button', { name: 'Forgot password?' }))
-    fireEvent.press(await screen.findByRole('button', { name: 'Send link' }))
+    await pressButton('Send link')
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
   })
@@ -75,7 +76,7 @@ describe('end of a session', () => {
     stubApi({ 'POST /auth/logout': () => new Response(null, { status: 204 }) })
     await renderApp('/settings')
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }))
+    await pressButton('Sign out')
     fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!)
 
     expect(await screen.findByText('Sign in to Baton')).toBeOnTheScreen()

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { account } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { renderApp } from '@/testing/render-app'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
 
@@ -12,7 +13,7 @@ function stubProfileUpdate() {
 
 async function saveField(rowName: RegExp, label: string, text: string) {
   await renderApp('/settings')
-  fireEvent.press(await screen.findByRole('button', { name: rowName }))
+  await pressButton(rowName)
   fireEvent.changeText(await screen.findByLabelText(label), text)
   fireEvent.press(screen.getByRole('button', { name: 'Save' }))
 }

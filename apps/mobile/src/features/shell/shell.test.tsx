@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui/toast-store'
 import { getDraft, setDraft } from '@/features/composer/draft-store'
 import { openConversation } from '@/lib/navigation'
 import { account, buildMessage, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { receiveEvent, renderApp } from '@/testing/render-app'
 import { renderConversation } from '@/testing/render-conversation'
 
@@ -56,7 +57,7 @@ describe('a render error', () => {
 describe('a chat that a notification opens', () => {
   it('hides the sheet of the screen below it', async () => {
     await renderApp('/settings')
-    fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }))
+    await pressButton('Sign out')
     await screen.findByText('Sign out?')
 
     act(() => openConversation('conversation-priya'))
@@ -81,7 +82,7 @@ describe('a chat that a notification opens', () => {
 
 it('shows a toast inside an open sheet route', async () => {
   await renderApp('/')
-  fireEvent.press(await screen.findByRole('button', { name: 'New chat' }))
+  await pressButton('New chat')
   await screen.findByText('Choose template')
 
   act(() => showToast('Copied'))

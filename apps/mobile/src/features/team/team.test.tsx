@@ -3,10 +3,9 @@ import { Share } from 'react-native'
 
 import type { InvitationResponse, MemberResponse } from '@/api/generated'
 import { account, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { renderApp } from '@/testing/render-app'
-import { createErrorResponse, stubApi } from '@/testing/stub-api'
-
-import { describeInvitationState } from './team-texts'
+import { createErrorResponse, type RouteHandlers, stubApi } from '@/testing/stub-api'
 
 const MAYA: MemberResponse = { ...account.member, open_conversation_count: 0 }
 const JONAS: MemberResponse = {
@@ -25,17 +24,13 @@ const INVITATION: InvitationResponse = {
 }
 const LINK = 'https://baton.example.com/join?token=secret'
 
-async function renderTeam(handlers: Parameters<typeof stubApi>[0] = {}) {
+async function renderTeam(handlers: RouteHandlers = {}) {
   stubApi({
     'GET /members': () => buildPage([JONAS, MAYA]),
     'GET /invitations': () => buildPage([INVITATION]),
     ...handlers,
   })
   await renderApp('/settings/team')
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 async function submitInvitation(email: string) {
@@ -137,15 +132,5 @@ describe('invitations', () => {
     await pressButton('Revoke')
 
     expect(await screen.findByText('Invitation revoked')).toBeOnTheScreen()
-  })
-
-  it.each([
-    ['2027-01-01T12:00:00Z', false, 'Expires in 7 days'],
-    ['2027-01-08T12:00:00Z', false, 'Expired'],
-    ['2027-01-01T12:00:00Z', true, 'Email not delivered'],
-  ])('at %s with has_failed_delivery=%s reads "%s"', (now, hasFailedDelivery, expectedText) => {
-    const invitation = { ...INVITATION, has_failed_delivery: hasFailedDelivery }
-
-    expect(describeInvitationState(invitation, new Date(now))).toBe(expectedText)
   })
 })

@@ -4,9 +4,10 @@ import { subHours } from 'date-fns/subHours'
 
 import type { TemplateResponse, TemplateSection } from '@/api/generated'
 import { buildConversation, buildMessage, buildPage } from '@/testing/fixtures'
+import { pressButton } from '@/testing/press-button'
 import { renderApp } from '@/testing/render-app'
 import { CONVERSATION_PATH, renderConversation } from '@/testing/render-conversation'
-import { createErrorResponse, stubApi } from '@/testing/stub-api'
+import { createErrorResponse, listRequestBodies, stubApi } from '@/testing/stub-api'
 
 const SEND_ROUTE = `POST ${CONVERSATION_PATH}/messages`
 
@@ -54,10 +55,6 @@ const handlers = {
     buildMessage({ id: String(body.id), sender: 'agent', body: String(body.body) }),
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
-
 async function openPicker(extraHandlers = {}) {
   const requests = await renderConversation({
     conversation: { last_customer_message_at: subHours(new Date(), 25).toISOString() },
@@ -80,7 +77,7 @@ it('sends header and body values under their own keys', async () => {
   await pressButton('Send')
 
   await waitFor(() =>
-    expect(requests.find(({ route }) => route === SEND_ROUTE)?.body).toMatchObject({
+    expect(listRequestBodies(requests, SEND_ROUTE)[0]).toMatchObject({
       type: 'template',
       template_id: 'order_shipped',
       variables: { 'header.1': '4821', 'body.1': 'Priya Nair' },
@@ -227,8 +224,6 @@ describe('New chat', () => {
 
     await pressButton('Send')
 
-    await waitFor(() =>
-      expect(requests.filter(({ route }) => route === SEND_ROUTE)).toHaveLength(1),
-    )
+    await waitFor(() => expect(listRequestBodies(requests, SEND_ROUTE)).toHaveLength(1))
   })
 })

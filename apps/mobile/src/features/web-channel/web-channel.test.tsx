@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
 
 import type { WebChannelResponse } from '@/api/generated'
+import { pressButton } from '@/testing/press-button'
 import { renderApp } from '@/testing/render-app'
 import { createErrorResponse, stubApi } from '@/testing/stub-api'
 
@@ -14,10 +15,6 @@ function buildChannel(...origins: string[]): WebChannelResponse {
     script_tag: SCRIPT_TAG,
     allowed_origins: origins.map((origin, index) => ({ id: `origin-${index}`, origin })),
   }
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 async function addWebsite(address: string) {

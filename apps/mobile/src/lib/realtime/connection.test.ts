@@ -2,7 +2,7 @@ import { createIdleSocket } from '@/testing/test-services'
 
 import { RealtimeConnection } from './connection'
 
-function openConnection() {
+function createOpenConnection() {
   jest.useFakeTimers()
   const socket = createIdleSocket()
   const openSocket = jest.fn(createIdleSocket).mockReturnValueOnce(socket)
@@ -18,7 +18,7 @@ function openConnection() {
 }
 
 it('reconnects when a heartbeat gets no response', () => {
-  const { openSocket } = openConnection()
+  const { openSocket } = createOpenConnection()
 
   jest.advanceTimersByTime(11_000)
 
@@ -26,7 +26,7 @@ it('reconnects when a heartbeat gets no response', () => {
 })
 
 it('does not reconnect after it is closed', () => {
-  const { connection, openSocket } = openConnection()
+  const { connection, openSocket } = createOpenConnection()
 
   connection.closeConnection()
   jest.advanceTimersByTime(120_000)
