@@ -15,6 +15,7 @@ import { UnreadDivider } from './UnreadDivider'
 import { useEndAnchor } from './use-end-anchor'
 import type { HistoryEdge } from './use-history-edge'
 import type { ScrollTarget } from './use-message-history'
+import { useViewabilityRefresh } from './use-viewability-refresh'
 
 const CONTENT_POSITION = { startRenderingFromBottom: true }
 // An item counts as displayed when about one line of it is on screen.
@@ -75,9 +76,8 @@ export function MessageList({
     if (scrollTarget !== initialTarget) listRef.current?.scrollToEnd({ animated: false })
   }, [scrollTarget, initialTarget])
 
-  // FlashList reports changes of the visible indexes, but not of the items at those indexes.
   const lastKey = items.at(-1)?.key
-  useEffect(() => listRef.current?.recomputeViewableItems(), [lastKey])
+  useViewabilityRefresh(listRef, lastKey, items.length)
 
   function reportVisibleRange({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) {
     if (viewableItems.length === 0) return
