@@ -178,6 +178,8 @@ class ConversationBuilder:
             message.external_id = generate_message_id()
             if sender is MessageSender.CUSTOMER:
                 message.provider_sent_at = message.created_at
+        if sender is MessageSender.SYSTEM:
+            return
         conversation.last_message_at = message.created_at
         conversation.last_message_id = message.id
         conversation.last_message_sender = sender

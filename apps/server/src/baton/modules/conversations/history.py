@@ -23,7 +23,8 @@ def append_message(session: Session, conversation: Conversation, message: Messag
     session.add(message)
     session.flush()
 
-    if message.type not in INTERNAL_MESSAGE_TYPES:
+    # A notice would hide the question that a person must answer.
+    if message.type not in INTERNAL_MESSAGE_TYPES and message.sender is not MessageSender.SYSTEM:
         conversation.last_message_at = message.created_at
         conversation.last_message_id = message.id
         conversation.last_message_sender = message.sender
