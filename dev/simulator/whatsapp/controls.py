@@ -44,7 +44,8 @@ def post_inbound_text(message: InboundText, whatsapp: WhatsAppDependency) -> Res
 
 @router.post("/inbound-sample")
 def post_inbound_sample(message: InboundSample, whatsapp: WhatsAppDependency) -> Response:
-    content = build_sample_content(message.kind, get_transcript(message.phone, whatsapp))
+    transcript = get_transcript(message.phone, whatsapp, message.phone_number_id)
+    content = build_sample_content(message.kind, transcript)
     if content is None:
         return Response(status_code=HTTPStatus.CONFLICT)
     response = whatsapp.post_customer_message(
@@ -71,8 +72,15 @@ async def list_outbound_messages(
 
 
 @router.get("/transcript")
-def get_transcript(phone: str, whatsapp: WhatsAppDependency) -> list[TranscriptEntry]:
-    return [entry for entry in whatsapp.transcript if entry.wa_id == convert_phone_to_wa_id(phone)]
+def get_transcript(
+    phone: str, whatsapp: WhatsAppDependency, phone_number_id: str | None = None
+) -> list[TranscriptEntry]:
+    return [
+        entry
+        for entry in whatsapp.transcript
+        if entry.wa_id == convert_phone_to_wa_id(phone)
+        and phone_number_id in (None, entry.phone_number_id)
+    ]
 
 
 @router.put("/send-errors")

@@ -31,8 +31,10 @@ ORDER = {
 }
 
 
-def build_sample_content(kind: SampleKind, chat: list[TranscriptEntry]) -> dict[str, Any] | None:
-    """Return None when `chat` has no message that a reaction, edit or deletion can refer to."""
+def build_sample_content(
+    kind: SampleKind, transcript: list[TranscriptEntry]
+) -> dict[str, Any] | None:
+    """Return None when `transcript` has no target for a reaction, edit or deletion."""
     content_by_kind: dict[SampleKind, Any] = {
         "location": LOCATION,
         "contacts": [CONTACT_CARD],
@@ -40,7 +42,7 @@ def build_sample_content(kind: SampleKind, chat: list[TranscriptEntry]) -> dict[
         "button": {"text": "Yes, continue", "payload": "CONTINUE"},
         "unsupported": {"type": "poll"},
     }
-    for entry in chat:
+    for entry in transcript:
         if not entry.is_inbound:
             content_by_kind["reaction"] = {"message_id": entry.message_id, "emoji": "👍"}
         elif entry.content["type"] == "text":

@@ -24,6 +24,7 @@ class AcceptedMessage:
 @dataclass(frozen=True)
 class TranscriptEntry:
     message_id: str
+    phone_number_id: str
     wa_id: str
     is_inbound: bool
     content: dict[str, Any]
@@ -72,7 +73,7 @@ class FakeWhatsApp:
         self.last_inbound_timestamps[key] = max(timestamp, self.last_inbound_timestamps.get(key, 0))
         message = {"id": webhooks.generate_message_id(), **content}
         self.transcript.append(
-            TranscriptEntry(message["id"], wa_id, is_inbound=True, content=content)
+            TranscriptEntry(message["id"], phone_number_id, wa_id, is_inbound=True, content=content)
         )
         return self.post_webhook(
             webhooks.build_message_webhook(phone_number_id, wa_id, name, timestamp, message)
@@ -94,7 +95,9 @@ class FakeWhatsApp:
         wa_id = convert_phone_to_wa_id(body.get("to", ""))
         if "template" in body:
             body = body | {"text": {"body": render_template_text(self.templates, body["template"])}}
-        self.transcript.append(TranscriptEntry(message.id, wa_id, is_inbound=False, content=body))
+        self.transcript.append(
+            TranscriptEntry(message.id, phone_number_id, wa_id, is_inbound=False, content=body)
+        )
         return message
 
     def is_window_closed(self, phone_number_id: str, phone: str) -> bool:

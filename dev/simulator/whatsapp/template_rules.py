@@ -1,4 +1,4 @@
-"""Checks and renders a template send. `send` is the `template` object of the request."""
+"""Checks and renders a template send. `request` is the `template` object of its body."""
 
 import re
 from typing import Any
@@ -11,17 +11,19 @@ INVALID_PARAMETER_TEXT_CODE = 132018
 
 
 def select_matching_templates(
-    templates: list[dict[str, Any]], send: dict[str, Any]
+    templates: list[dict[str, Any]], request: dict[str, Any]
 ) -> list[dict[str, Any]]:
-    key = (send["name"], send["language"]["code"], "APPROVED")
+    key = (request["name"], request["language"]["code"], "APPROVED")
     return [item for item in templates if (item["name"], item["language"], item["status"]) == key]
 
 
-def find_template_error_code(templates: list[dict[str, Any]], send: dict[str, Any]) -> int | None:
-    matching_templates = select_matching_templates(templates, send)
+def find_template_error_code(
+    templates: list[dict[str, Any]], request: dict[str, Any]
+) -> int | None:
+    matching_templates = select_matching_templates(templates, request)
     if not matching_templates:
         return TEMPLATE_NOT_FOUND_CODE
-    values = index_sent_values(send)
+    values = index_sent_values(request)
     if values.keys() != list_expected_parameters(matching_templates[0]):
         return PARAMETER_MISMATCH_CODE
     if any(not value or INVALID_WHITESPACE_PATTERN.search(value) for value in values.values()):
@@ -29,10 +31,14 @@ def find_template_error_code(templates: list[dict[str, Any]], send: dict[str, An
     return None
 
 
-def render_template_text(templates: list[dict[str, Any]], send: dict[str, Any]) -> str:
-    [template] = select_matching_templates(templates, send)
-    texts = {part["type"].lower(): part.get("text", "") for part in template["components"]}
-    for (key, name), value in index_sent_values(send).items():
+def index_component_texts(template: dict[str, Any]) -> dict[str, str]:
+    return {part["type"].lower(): part.get("text", "") for part in template["components"]}
+
+
+def render_template_text(templates: list[dict[str, Any]], request: dict[str, Any]) -> str:
+    [template] = select_matching_templates(templates, request)
+    texts = index_component_texts(template)
+    for (key, name), value in index_sent_values(request).items():
         if key in texts:
             texts[key] = texts[key].replace("{{" + name + "}}", value)
     return "\n".join(filter(None, texts.values()))
@@ -40,7 +46,7 @@ def render_template_text(templates: list[dict[str, Any]], send: dict[str, Any]) 
 
 def list_expected_parameters(template: dict[str, Any]) -> set[tuple[str, str]]:
     """Return each parameter as its component type or button index, and its name or position."""
-    texts = {part["type"].lower(): part.get("text", "") for part in template["components"]}
+    texts = index_component_texts(template)
     for part in template["components"]:
         for index, button in enumerate(part.get("buttons", [])):
             texts[str(index)] = "{{1}}" if button["type"] == "COPY_CODE" else button.get("url", "")
@@ -49,9 +55,9 @@ def list_expected_parameters(template: dict[str, Any]) -> set[tuple[str, str]]:
     }
 
 
-def index_sent_values(send: dict[str, Any]) -> dict[tuple[str, str], str]:
+def index_sent_values(request: dict[str, Any]) -> dict[tuple[str, str], str]:
     values = {}
-    for part in send["components"]:
+    for part in request["components"]:
         for position, parameter in enumerate(part["parameters"], start=1):
             name = parameter.get("parameter_name", str(position))
             values[part.get("index", part["type"]), name] = parameter[parameter["type"]]
