@@ -8,6 +8,7 @@ from dev.simulator.assistant import AssistantBehavior
 
 OUTAGE_SECONDS = 1
 RECOVERY_SECONDS = 2
+BAD_GATEWAY_RESPONSE = PlainTextResponse("Bad Gateway", 502)
 
 
 class FaultyProviders:
@@ -25,14 +26,15 @@ class FaultyProviders:
         if will_be_accepted and self.lost_response_count > 0:
             self.lost_response_count -= 1
             await self._app(scope, receive, discard_message)
-        elif not (path.endswith("/api/push") and self.is_push_gateway_down):
+            await BAD_GATEWAY_RESPONSE(scope, receive, send)
+        elif path.endswith("/api/push") and self.is_push_gateway_down:
+            await BAD_GATEWAY_RESPONSE(scope, receive, send)
+        else:
             await self._app(scope, receive, send)
-            return
-        await PlainTextResponse("Bad Gateway", 502)(scope, receive, send)
 
 
 async def discard_message(message):
-    pass
+    """An ASGI `send` that delivers nothing."""
 
 
 def kill_and_restart(process):

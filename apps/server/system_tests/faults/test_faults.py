@@ -91,7 +91,7 @@ def print_summary(result, fault_count):
 
 
 @pytest.mark.timeout(900)
-def test_messages_survive_faults(cluster, providers, agent_token):
+def test_message_invariants_hold_under_faults(cluster, providers, agent_token):
     result = run_workload_with_faults(cluster, providers, Workload(cluster.api_urls, agent_token))
 
     assert len(result.messages) >= 2000

@@ -13,7 +13,7 @@ from dev.simulator.whatsapp.account import PHONE_NUMBER_ID
 
 CUSTOMER_COUNT = 120
 MESSAGES_PER_CUSTOMER = 10
-MAX_PAUSE_SECONDS = 12
+MAX_MESSAGE_DELAY_SECONDS = 12
 DUPLICATE_PROBABILITY = 0.3
 
 
@@ -60,7 +60,7 @@ class Workload:
         """The agent answers two of every three customers, and the assistant the third."""
         wa_id = f"447700900{customer_index:03}"
         for message_index in range(MESSAGES_PER_CUSTOMER):
-            time.sleep(self._random.uniform(0, MAX_PAUSE_SECONDS))
+            time.sleep(self._random.uniform(0, MAX_MESSAGE_DELAY_SECONDS))
             text = f"question {customer_index}-{message_index}"
             # Random timestamps make the arrival order differ from the provider's order.
             timestamp = int(time.time()) - self._random.randrange(600)

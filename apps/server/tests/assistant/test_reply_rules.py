@@ -57,7 +57,7 @@ def test_take_over_during_call_discards_reply(generate_reply, agent_api, receive
 
 
 def test_take_over_persists_across_restart(
-    generate_reply, app, whatsapp, agent_api, human_conversation_id, receive_text, worker
+    app, whatsapp, agent_api, human_conversation_id, receive_text, worker
 ):
     whatsapp.server_client = TestClient(create_app(app.state.context))
 
@@ -68,6 +68,18 @@ def test_take_over_persists_across_restart(
 
     expected_fields = {"mode": "human", "assignee_member_id": agent_api.member_id}
     assert expected_fields.items() <= agent_api.get_conversation(human_conversation_id).items()
+
+
+def test_assistant_is_not_called_after_restart(
+    generate_reply, app, whatsapp, human_conversation_id, receive_text, worker
+):
+    whatsapp.server_client = TestClient(create_app(app.state.context))
+
+    receive_text("first")
+    receive_text("second")
+    receive_text("third")
+    worker.run_jobs()
+
     assert generate_reply.call_count == 0
 
 
@@ -217,7 +229,9 @@ def test_empty_reply_hands_off(generate_reply, agent_api, receive_text, worker, 
     assert list_handoff_reasons(agent_api, conversation_id) == ["service_error"]
 
 
-def test_long_reply_is_cut_to_the_text_limit(generate_reply, receive_text, worker, list_sent_texts):
+def test_long_reply_is_truncated_to_text_limit(
+    generate_reply, receive_text, worker, list_sent_texts
+):
     generate_reply.side_effect = ["a" * 5000]
     receive_text()
 

@@ -48,7 +48,8 @@ def test_listener_applies_answer_that_it_missed(
 
 def test_second_listener_opens_no_stream(run_listener, call_provider):
     def run_second_listener():
-        yield run_listener([])
+        run_listener([])
+        yield None
 
     run_listener(run_second_listener())
 
@@ -67,7 +68,8 @@ def test_listener_is_connected_only_while_stream_is_open(run_listener, is_connec
     observed_states = []
 
     def observe_then_disconnect():
-        yield observed_states.append(is_connected())
+        observed_states.append(is_connected())
+        yield None
         raise CallProviderError
 
     run_listener(observe_then_disconnect())

@@ -10,6 +10,14 @@ from dev.simulator.whatsapp.account import (
     UNCONNECTED_PHONE_NUMBER_ID,
 )
 
+REFUSED_CREDENTIALS = [
+    ({"access_token": "expired-token"}, "access_token_rejected"),
+    ({"access_token": "line\nbreak"}, "invalid_request"),
+    ({"business_account_id": "42"}, "business_account_not_found"),
+    ({"business_account_id": "../me"}, "invalid_request"),
+    ({"phone_number_id": "42"}, "phone_number_not_found"),
+]
+
 
 def connect_whatsapp(api, **fields):
     body = {
@@ -57,20 +65,15 @@ def test_response_omits_access_token(admin_api):
     assert (response.status_code, "token" in response.text) == (200, False)
 
 
-@pytest.mark.parametrize(
-    ("fields", "expected_code"),
-    [
-        ({"access_token": "expired-token"}, "access_token_rejected"),
-        ({"access_token": "line\nbreak"}, "invalid_request"),
-        ({"business_account_id": "42"}, "business_account_not_found"),
-        ({"business_account_id": "../me"}, "invalid_request"),
-        ({"phone_number_id": "42"}, "phone_number_not_found"),
-    ],
-)
-def test_refused_credentials_keep_current_connection(admin_api, fields, expected_code):
-    response = connect_whatsapp(admin_api, **fields)
+@pytest.mark.parametrize(("fields", "expected_code"), REFUSED_CREDENTIALS)
+def test_refused_credentials_return_error_code(admin_api, fields, expected_code):
+    assert connect_whatsapp(admin_api, **fields).json()["code"] == expected_code
 
-    assert response.json()["code"] == expected_code
+
+@pytest.mark.parametrize("fields", [fields for fields, _code in REFUSED_CREDENTIALS])
+def test_refused_credentials_keep_current_connection(admin_api, fields):
+    connect_whatsapp(admin_api, **fields)
+
     assert get_connection(admin_api)["phone_number_id"] == PHONE_NUMBER_ID
 
 

@@ -11,7 +11,7 @@ from baton.providers.mail.interface import Mail, MailRejectedError
 from baton.providers.mail.smtp import create_mail_sender
 from dev.server.processes import find_free_port
 
-REFUSALS_BY_ADDRESS = {
+ERROR_REPLIES_BY_ADDRESS = {
     "unknown@example.com": "550 No such user",
     "busy@example.com": "451 Try later",
 }
@@ -27,7 +27,7 @@ class RecordingHandler:
 
     async def check_recipient(self, server, session, envelope, address, options):
         envelope.rcpt_tos.append(address)
-        return REFUSALS_BY_ADDRESS.get(address, "250 OK")
+        return ERROR_REPLIES_BY_ADDRESS.get(address, "250 OK")
 
     async def record_envelope(self, server, session, envelope):
         self.envelopes.append(envelope)

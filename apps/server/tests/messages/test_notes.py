@@ -10,7 +10,9 @@ def send_note(api, conversation_id, **fields):
 
 
 @pytest.mark.parametrize("age_seconds", [0, 25 * 3600])
-def test_teammate_sees_note_whatever_the_window(agent_api, admin_api, receive_text, age_seconds):
+def test_teammate_sees_note_inside_and_outside_window(
+    agent_api, admin_api, receive_text, age_seconds
+):
     conversation_id = receive_text(age_seconds=age_seconds)
 
     send_note(agent_api, conversation_id)

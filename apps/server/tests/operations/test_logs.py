@@ -21,13 +21,21 @@ def test_request_log_has_id_of_response(client, capsys, restore_logging):
     assert json.loads(capsys.readouterr().err)["request_id"] == response.headers["X-Request-ID"]
 
 
-def test_request_log_has_route_without_query_or_token(agent_api, capsys, restore_logging):
+def test_request_log_has_route_without_query(agent_api, capsys, restore_logging):
     configure_logging("info")
 
     agent_api.list_conversations(search_query="cracked lid")
 
     entry = json.loads(capsys.readouterr().err)
     assert entry["route"] == "/conversations"
+
+
+def test_request_log_has_no_other_field(agent_api, capsys, restore_logging):
+    configure_logging("info")
+
+    agent_api.list_conversations(search_query="cracked lid")
+
+    entry = json.loads(capsys.readouterr().err)
     assert entry.keys() == {
         "event",
         "level",

@@ -91,7 +91,7 @@ def test_durations_are_medians(admin_api, create_closed_period):
     )
 
 
-def test_member_rows_have_own_figures(admin_api, team, create_closed_period):
+def test_member_rows_have_own_metrics(admin_api, team, create_closed_period):
     create_closed_period(team.second_agent, reply_seconds=60)
     create_closed_period(team.second_agent, reply_seconds=120)
     create_closed_period(team.agent, reply_seconds=30)

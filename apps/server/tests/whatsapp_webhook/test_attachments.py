@@ -3,8 +3,8 @@ import pytest
 
 @pytest.fixture
 def receive_media(post_webhook_file, worker, get_message):
-    def receive_media(name):
-        post_webhook_file(name)
+    def receive_media(file_name):
+        post_webhook_file(file_name)
         worker.run_jobs()
         return get_message()["media"]
 
@@ -12,7 +12,7 @@ def receive_media(post_webhook_file, worker, get_message):
 
 
 @pytest.mark.parametrize(
-    ("name", "expected_mime"),
+    ("file_name", "expected_mime"),
     [
         ("image_with_caption", "image/jpeg"),
         ("video_forwarded", "video/mp4"),
@@ -22,8 +22,8 @@ def receive_media(post_webhook_file, worker, get_message):
         ("sticker_animated", "image/webp"),
     ],
 )
-def test_attachment_is_copied_and_served(receive_media, api, name, expected_mime):
-    media = receive_media(name)
+def test_attachment_is_copied_and_served(receive_media, api, file_name, expected_mime):
+    media = receive_media(file_name)
 
     response = api.get(f"/media/{media['id']}")
 

@@ -4,7 +4,7 @@ from tests.fixtures.webhook_files import read_webhook_item
 
 
 @pytest.mark.parametrize(
-    ("name", "expected_type", "expected_body"),
+    ("file_name", "expected_type", "expected_body"),
     [
         ("text", "text", "Hello, are you open on Sunday?"),
         ("text_rtl_emoji", "text", read_webhook_item("text_rtl_emoji")["text"]["body"]),
@@ -22,15 +22,17 @@ from tests.fixtures.webhook_files import read_webhook_item
         ("unknown_future_type", "unsupported", "This message cannot be shown"),
     ],
 )
-def test_type_and_body(post_webhook_file, get_message, name, expected_type, expected_body):
-    post_webhook_file(name)
+def test_content_sets_type_and_body(
+    post_webhook_file, get_message, file_name, expected_type, expected_body
+):
+    post_webhook_file(file_name)
 
     message = get_message()
     assert (message["type"], message["body"]) == (expected_type, expected_body)
 
 
 @pytest.mark.parametrize(
-    ("name", "expected_preview"),
+    ("file_name", "expected_preview"),
     [
         ("image_with_caption", "Photo · The box arrived like this"),
         ("video_forwarded", "Video"),
@@ -40,22 +42,24 @@ def test_type_and_body(post_webhook_file, get_message, name, expected_type, expe
         ("order", "Order · 2 × TUBE-700C, 1 × PUMP-MINI"),
     ],
 )
-def test_inbox_preview(post_webhook_file, get_conversation, name, expected_preview):
-    post_webhook_file(name)
+def test_content_sets_inbox_preview(
+    post_webhook_file, get_conversation, file_name, expected_preview
+):
+    post_webhook_file(file_name)
 
     assert get_conversation()["last_preview"] == expected_preview
 
 
 @pytest.mark.parametrize(
-    ("name", "key", "expected_value"),
+    ("file_name", "key", "expected_value"),
     [
         ("video_forwarded", "is_forwarded", True),
         ("text_ad_referral", "ad_headline", "Winter bike service"),
         ("button_template_quick_reply", "is_button_reply", True),
     ],
 )
-def test_details_name_origin(post_webhook_file, get_message, name, key, expected_value):
-    post_webhook_file(name)
+def test_details_name_origin(post_webhook_file, get_message, file_name, key, expected_value):
+    post_webhook_file(file_name)
 
     assert get_message()["details"][key] == expected_value
 
@@ -142,14 +146,19 @@ def test_file_that_whatsapp_refused_is_explained(post_webhook_file, get_message)
     assert get_message()["body"] == "The customer’s file could not be received"
 
 
-def test_content_replaces_placeholder_with_same_id(
-    post_webhook_file, get_message, get_conversation
-):
+def test_content_replaces_placeholder_with_same_id(post_webhook_file, get_message):
     post_webhook_file("text", type="unsupported", errors=[{"code": 131060}])
 
     post_webhook_file("text")
 
     assert get_message()["type"] == "text"
+
+
+def test_content_replaces_preview_of_placeholder(post_webhook_file, get_conversation):
+    post_webhook_file("text", type="unsupported", errors=[{"code": 131060}])
+
+    post_webhook_file("text")
+
     assert get_conversation()["last_preview"] == "Hello, are you open on Sunday?"
 
 

@@ -7,6 +7,14 @@ from tests.fixtures.webhook_files import read_webhook_item
 MAYA_USER_ID = "US.90000000000000000001"
 MAYA_NEW_USER_ID = "US.90000000000000000013"
 SAM_USER_ID = "US.90000000000000000007"
+SENDERS_BY_FILE_NAME = {
+    "text": ("Maya Okafor", "+12025550101"),
+    "text_missing_profile_name": ("+12025550104", "+12025550104"),
+    "text_bsuid_only": ("Sam", None),
+    "text_mexico_521": ("Lucía Barragán", "+525555550109"),
+    "contacts_shared": ("Maya Okafor", "+12025550101"),
+    "contacts_phone_request_reply": ("Noor", "+447700900112"),
+}
 
 
 @pytest.fixture
@@ -19,25 +27,20 @@ def post_text_from(whatsapp):
     return post_text_from
 
 
-@pytest.mark.parametrize(
-    ("name", "expected_name", "expected_phone"),
-    [
-        ("text", "Maya Okafor", "+12025550101"),
-        ("text_missing_profile_name", "+12025550104", "+12025550104"),
-        ("text_bsuid_only", "Sam", None),
-        ("text_mexico_521", "Lucía Barragán", "+525555550109"),
-        ("contacts_shared", "Maya Okafor", "+12025550101"),
-        ("contacts_phone_request_reply", "Noor", "+447700900112"),
-    ],
-)
-def test_sender_becomes_contact(
-    post_webhook_file, list_contacts, name, expected_name, expected_phone
-):
-    post_webhook_file(name)
+@pytest.mark.parametrize(("file_name", "expected_sender"), SENDERS_BY_FILE_NAME.items())
+def test_sender_becomes_contact(post_webhook_file, list_contacts, file_name, expected_sender):
+    post_webhook_file(file_name)
 
     [contact] = list_contacts()
-    assert (contact.name, contact.phone) == (expected_name, expected_phone)
-    assert contact.whatsapp_user_id == read_webhook_item(name)["from_user_id"]
+    assert (contact.name, contact.phone) == expected_sender
+
+
+@pytest.mark.parametrize("file_name", SENDERS_BY_FILE_NAME)
+def test_contact_has_user_id_of_sender(post_webhook_file, list_contacts, file_name):
+    post_webhook_file(file_name)
+
+    [contact] = list_contacts()
+    assert contact.whatsapp_user_id == read_webhook_item(file_name)["from_user_id"]
 
 
 def test_profile_name_does_not_replace_edited_name(
@@ -72,18 +75,18 @@ def test_phone_is_added_when_whatsapp_reveals_it(post_webhook_file, list_contact
 
 
 @pytest.mark.parametrize(
-    ("name", "phone", "expected_wa_id"),
+    ("file_name", "phone", "expected_wa_id"),
     [
         ("text_brazil_without_ninth_digit", "+5511985550108", "551185550108"),
         ("text_mexico_521", "+525555550109", "5215555550109"),
     ],
 )
 def test_equivalent_phone_form_matches_contact(
-    post_webhook_file, create_contact, list_contacts, name, phone, expected_wa_id
+    post_webhook_file, create_contact, list_contacts, file_name, phone, expected_wa_id
 ):
     create_contact(phone)
 
-    post_webhook_file(name)
+    post_webhook_file(file_name)
 
     [contact] = list_contacts()
     assert (contact.phone, contact.whatsapp_id) == (phone, expected_wa_id)
@@ -114,12 +117,19 @@ def test_number_change_updates_contact(post_webhook_file, list_contacts):
     assert (contact.phone, contact.whatsapp_user_id) == ("+12025550113", MAYA_NEW_USER_ID)
 
 
-def test_number_change_adds_only_system_event(post_webhook_file, get_conversation, get_message):
+def test_number_change_adds_system_event(post_webhook_file, get_message):
     post_webhook_file("text")
 
     post_webhook_file("system_user_changed_number")
 
     assert get_message("system")["body"] == "The customer changed their number to +12025550113"
+
+
+def test_number_change_does_not_count_as_unread(post_webhook_file, get_conversation):
+    post_webhook_file("text")
+
+    post_webhook_file("system_user_changed_number")
+
     assert get_conversation()["unread_count"] == 1
 
 

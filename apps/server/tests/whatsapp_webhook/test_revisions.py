@@ -33,10 +33,12 @@ def test_reaction_leaves_closed_conversation_unchanged(
     assert get_conversation() == expected_conversation
 
 
-@pytest.mark.parametrize("names", list(permutations(["reaction_added", "reaction_removed"])))
-def test_reaction_is_removed_in_any_order(post_webhook_file, outbound_message, get_message, names):
-    post_webhook_file(names[0])
-    post_webhook_file(names[1])
+@pytest.mark.parametrize("file_names", list(permutations(["reaction_added", "reaction_removed"])))
+def test_reaction_is_removed_in_any_order(
+    post_webhook_file, outbound_message, get_message, file_names
+):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
 
     assert get_message("agent")["reaction"] is None
 
@@ -52,14 +54,29 @@ def test_reaction_before_send_response_appears_with_first_status(
     assert get_message("agent")["reaction"] == "👍"
 
 
-@pytest.mark.parametrize("names", list(permutations(["text", "edit_text"])))
-def test_edit_replaces_body_in_any_order(post_webhook_file, get_message, get_conversation, names):
-    post_webhook_file(names[0])
-    post_webhook_file(names[1])
+@pytest.mark.parametrize("file_names", list(permutations(["text", "edit_text"])))
+def test_edit_replaces_body_in_any_order(post_webhook_file, get_message, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
 
-    message, conversation = get_message(), get_conversation()
+    message = get_message()
     assert (message["body"], message["edited_at"]) == (EDITED_BODY, "2027-01-09T12:01:00Z")
-    assert (conversation["last_preview"], conversation["unread_count"]) == (EDITED_BODY, 1)
+
+
+@pytest.mark.parametrize("file_names", list(permutations(["text", "edit_text"])))
+def test_edit_replaces_preview_in_any_order(post_webhook_file, get_conversation, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
+
+    assert get_conversation()["last_preview"] == EDITED_BODY
+
+
+@pytest.mark.parametrize("file_names", list(permutations(["text", "edit_text"])))
+def test_edit_does_not_count_as_unread(post_webhook_file, get_conversation, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
+
+    assert get_conversation()["unread_count"] == 1
 
 
 def test_delayed_edit_does_not_replace_later_edit(post_webhook_file, get_message):
@@ -85,14 +102,22 @@ def test_edit_replaces_caption(post_webhook_file, get_message):
     assert (message["type"], message["body"]) == ("image", "The lid is cracked")
 
 
-@pytest.mark.parametrize("names", list(permutations(["text", "edit_text", "revoke"])))
-def test_deletion_erases_text_in_any_order(post_webhook_file, get_message, get_conversation, names):
-    post_webhook_file(names[0])
-    post_webhook_file(names[1])
-    post_webhook_file(names[2])
+@pytest.mark.parametrize("file_names", list(permutations(["text", "edit_text", "revoke"])))
+def test_deletion_erases_text_in_any_order(post_webhook_file, get_message, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
+    post_webhook_file(file_names[2])
 
     message = get_message()
     assert (message["body"], message["deleted_at"]) == ("", "2027-01-09T12:15:30Z")
+
+
+@pytest.mark.parametrize("file_names", list(permutations(["text", "edit_text", "revoke"])))
+def test_deletion_replaces_preview_in_any_order(post_webhook_file, get_conversation, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
+    post_webhook_file(file_names[2])
+
     assert get_conversation()["last_preview"] == "This message was deleted"
 
 
@@ -122,20 +147,20 @@ def test_deletion_removes_media(post_webhook_file, get_message):
     assert get_message()["media_id"] is None
 
 
-@pytest.mark.parametrize("names", list(permutations(["text", "revoke"])))
-def test_assistant_does_not_answer_deleted_message(post_webhook_file, worker, whatsapp, names):
-    post_webhook_file(names[0])
-    post_webhook_file(names[1])
+@pytest.mark.parametrize("file_names", list(permutations(["text", "revoke"])))
+def test_assistant_does_not_answer_deleted_message(post_webhook_file, worker, whatsapp, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
 
     worker.run_jobs()
 
     assert whatsapp.accepted_messages == []
 
 
-@pytest.mark.parametrize("names", list(permutations(["text", "revoke"])))
-def test_deletion_of_only_question_ends_waiting(post_webhook_file, get_conversation, names):
-    post_webhook_file(names[0])
-    post_webhook_file(names[1])
+@pytest.mark.parametrize("file_names", list(permutations(["text", "revoke"])))
+def test_deletion_of_only_question_ends_waiting(post_webhook_file, get_conversation, file_names):
+    post_webhook_file(file_names[0])
+    post_webhook_file(file_names[1])
 
     assert get_conversation()["awaiting_reply_since"] is None
 

@@ -8,7 +8,7 @@ from tests.fixtures.webhook_files import read_webhook_item
 
 
 @pytest.mark.parametrize(
-    ("name", "expected_delivery", "expected_failure"),
+    ("file_name", "expected_delivery", "expected_failure"),
     [
         ("status_sent", "sent", None),
         ("status_delivered", "delivered", None),
@@ -21,13 +21,13 @@ def test_status_sets_delivery(
     post_webhook_file,
     create_outbound_message,
     get_message,
-    name,
+    file_name,
     expected_delivery,
     expected_failure,
 ):
-    create_outbound_message(external_id=read_webhook_item(name)["id"])
+    create_outbound_message(external_id=read_webhook_item(file_name)["id"])
 
-    post_webhook_file(name)
+    post_webhook_file(file_name)
 
     message = get_message("agent")
     assert message["delivery"] == expected_delivery

@@ -82,12 +82,13 @@ def test_reply_includes_quoted_message(visitor_api, store_agent_message):
     assert visitor_api.list_messages()[-1]["quote"] == expected_quote
 
 
-def test_assistant_is_answering_until_its_reply(visitor_api, web_conversation_id, worker):
-    state_before_reply = visitor_api.get_state()
+def test_assistant_is_answering_before_its_reply(visitor_api, web_conversation_id):
+    assert visitor_api.get_state()["is_assistant_answering"] is True
 
+
+def test_assistant_is_not_answering_after_its_reply(visitor_api, web_conversation_id, worker):
     worker.run_jobs()
 
-    assert state_before_reply["is_assistant_answering"] is True
     assert visitor_api.get_state()["is_assistant_answering"] is False
 
 

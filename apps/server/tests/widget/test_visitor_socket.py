@@ -28,7 +28,8 @@ def test_note_sends_no_frame(visitor_api, store_agent_message, agent_api):
     with visitor_api.connect_socket() as socket, agent_api.connect_socket() as member_socket:
         store_agent_message(type=MessageType.NOTE, body="Offer no discount")
         # The second member frame shows that the listener has finished with the note's event.
-        member_socket.receive_json(), member_socket.receive_json()
+        member_socket.receive_json()
+        member_socket.receive_json()
         socket.send_json({"type": "heartbeat"})
 
         assert socket.receive_json() == {"type": "heartbeat"}
