@@ -40,11 +40,11 @@ export class Chat {
     this.isCallbackDismissed = createStoredSignal('localStorage', `${prefix}:callback`, false)
     this.isOpen = createStoredSignal('sessionStorage', `${prefix}:open`, false)
     this.draft = createStoredSignal('sessionStorage', `${prefix}:draft`, '')
-    const texts = createStoredSignal<QueuedMessage[]>('localStorage', `${prefix}:queue`, [])
+    const queuedTexts = createStoredSignal<QueuedMessage[]>('localStorage', `${prefix}:queue`, [])
 
     this.api = new WidgetApi(serverUrl, workspaceId, this.token)
     this.history = new MessageHistory(this.api)
-    this.queue = new SendQueue(this.api, texts, (message) => {
+    this.queue = new SendQueue(this.api, queuedTexts, (message) => {
       this.history.addMessages([message])
       this.hasSentMessage.value = true
     })
@@ -81,7 +81,7 @@ export class Chat {
     effect(() => this.guardUnsentAttachments())
   }
 
-  /** Loads and sends whatever an interruption may have held up. */
+  /** Repeats the requests that an interruption can have failed. */
   synchronize(): void {
     if (!this.config.value) void this.loadConfig()
     this.refreshHistory()

@@ -28,7 +28,7 @@ it('reconnects within a second of a close', () => {
   expect(openSocket).toHaveBeenCalledTimes(2)
 })
 
-it('reconnects when a heartbeat gets no answer', () => {
+it('reconnects when a heartbeat gets no response', () => {
   const { openSocket } = openConnection()
 
   vi.advanceTimersByTime(41_000)
@@ -36,7 +36,7 @@ it('reconnects when a heartbeat gets no answer', () => {
   expect(openSocket).toHaveBeenCalledTimes(2)
 })
 
-it('keeps a socket that answers its heartbeat', () => {
+it('keeps a socket that responds to its heartbeat', () => {
   const { socket, openSocket } = openConnection()
 
   vi.advanceTimersByTime(20_000)

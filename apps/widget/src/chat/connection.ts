@@ -1,7 +1,7 @@
 import type { HeartbeatCommand, HeartbeatEvent, VisitorConversationState } from '../api/generated'
 
 const HEARTBEAT_INTERVAL_MS = 20_000
-const FIRST_RECONNECT_DELAY_MS = 1000
+const MIN_RECONNECT_DELAY_MS = 1000
 const MAX_RECONNECT_DELAY_MS = 15_000
 const HEARTBEAT_COMMAND: HeartbeatCommand = { type: 'heartbeat' }
 
@@ -17,12 +17,12 @@ interface ConnectionOptions {
 /** Keeps one socket open until the returned function is called. */
 export function maintainConnection(options: ConnectionOptions): () => void {
   let socket: WebSocket
-  let timer: ReturnType<typeof setTimeout>
+  let timeoutId: ReturnType<typeof setTimeout>
   let failureCount = 0
 
   function scheduleAction(action: () => void, delayMs: number): void {
-    clearTimeout(timer)
-    timer = setTimeout(action, delayMs)
+    clearTimeout(timeoutId)
+    timeoutId = setTimeout(action, delayMs)
   }
 
   function connectSocket(): void {
@@ -48,14 +48,14 @@ export function maintainConnection(options: ConnectionOptions): () => void {
   }
 
   function closeSocket(): void {
-    clearTimeout(timer)
+    clearTimeout(timeoutId)
     socket.onopen = socket.onmessage = socket.onclose = null
     socket.close()
   }
 
   function handleFailure(): void {
     closeSocket()
-    const delayMs = Math.min(FIRST_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS)
+    const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS)
     failureCount += 1
     // Jitter spreads the reconnections that follow a server restart.
     scheduleAction(connectSocket, delayMs * (0.5 + Math.random() / 2))

@@ -7,7 +7,7 @@ it.each([
   ['widget_message', 42, 'Too many messages. Try again in a minute.'],
   ['widget_upload', 601, 'Too many files. Try again in 11 minutes.'],
   ['widget_visitor', 3600, 'Too many new chats from your network. Try again in 60 minutes.'],
-])('explains the limit %s', (limit_name, retry_after_seconds, expectedText) => {
+])('describes the limit %s', (limit_name, retry_after_seconds, expectedText) => {
   const error = new ApiError(429, { details: { limit_name, retry_after_seconds } })
 
   expect(describeFailure(error).text).toBe(expectedText)

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest'
 import { MessageHistory } from './message-history'
 
 /** Each number is both a message's id and its second of arrival. */
-function createPage(messageNumbers: number[], nextCursor: string | null = null) {
+function buildPage(messageNumbers: number[], nextCursor: string | null = null) {
   const items = messageNumbers.map((number) => ({
     id: String(number),
     created_at: new Date(number * 1000).toISOString(),
@@ -11,7 +11,7 @@ function createPage(messageNumbers: number[], nextCursor: string | null = null) 
   return { items, next_cursor: nextCursor, state: {} }
 }
 
-function createHistory(...pages: ReturnType<typeof createPage>[]) {
+function createHistory(...pages: ReturnType<typeof buildPage>[]) {
   const listMessages = vi.fn().mockImplementation(async () => pages.shift())
   return { history: new MessageHistory({ listMessages }), listMessages }
 }
@@ -21,7 +21,7 @@ function listIds(history: MessageHistory) {
 }
 
 it('merges an overlapping page without duplicates', async () => {
-  const { history } = createHistory(createPage([2, 1]), createPage([4, 3, 2], 'before-2'))
+  const { history } = createHistory(buildPage([2, 1]), buildPage([4, 3, 2], 'before-2'))
   await history.refresh()
 
   await history.refresh()
@@ -30,7 +30,7 @@ it('merges an overlapping page without duplicates', async () => {
 })
 
 it('leaves no gap when more than a page was missed', async () => {
-  const { history } = createHistory(createPage([1]), createPage([5, 4], 'before-4'))
+  const { history } = createHistory(buildPage([1]), buildPage([5, 4], 'before-4'))
   await history.refresh()
 
   await history.refresh()
@@ -39,7 +39,7 @@ it('leaves no gap when more than a page was missed', async () => {
 })
 
 it('puts earlier messages first', async () => {
-  const { history } = createHistory(createPage([3], 'before-3'), createPage([2, 1]))
+  const { history } = createHistory(buildPage([3], 'before-3'), buildPage([2, 1]))
   await history.refresh()
 
   await history.loadEarlierMessages()
@@ -48,7 +48,7 @@ it('puts earlier messages first', async () => {
 })
 
 it('refreshes once more for the changes during a request', async () => {
-  const { history, listMessages } = createHistory(createPage([1]), createPage([3, 2, 1]))
+  const { history, listMessages } = createHistory(buildPage([1]), buildPage([3, 2, 1]))
 
   await Promise.all([history.refresh(), history.refresh(), history.refresh()])
 
@@ -56,7 +56,7 @@ it('refreshes once more for the changes during a request', async () => {
 })
 
 it('keeps its messages when a refresh fails', async () => {
-  const { history, listMessages } = createHistory(createPage([1]))
+  const { history, listMessages } = createHistory(buildPage([1]))
   await history.refresh()
   listMessages.mockRejectedValue(new TypeError('Failed to fetch'))
 
