@@ -13,7 +13,7 @@ import { queryClient } from './query-client'
 // Android cannot read a value over 2 MB and stores 6 MB in total, so each query has its own key
 // and the number of queries is limited. Increase the version when a cached response type changes.
 const KEY_NAMESPACE = 'query:'
-const KEY_PREFIX = `${KEY_NAMESPACE}v1:`
+const KEY_PREFIX = `${KEY_NAMESPACE}v2:`
 const MAX_RECENT_QUERY_COUNT = 60
 const WRITE_DELAY_MS = 500
 const CACHE_DURATION_MS = 7 * 24 * 60 * 60 * 1000
@@ -41,6 +41,8 @@ function serializeQuery(query: Query): string {
   return JSON.stringify(
     dehydrate(queryClient, {
       shouldDehydrateQuery: (candidate) => candidate === query,
+      // A restored mutation has no function, so it would block its scope forever.
+      shouldDehydrateMutation: () => false,
       serializeData: limitData,
     }),
   )
