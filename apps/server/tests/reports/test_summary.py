@@ -11,6 +11,13 @@ def get_summary(api, **query):
     return api.get("/reports/summary", params={"period_days": 7} | query).raise_for_status().json()
 
 
+def count_team_periods(summary):
+    return {
+        datetime.fromisoformat(interval["starts_at"]): interval["team_count"]
+        for interval in summary["intervals"]
+    }
+
+
 @pytest.fixture
 def create_closed_period(database, team, receive_text):
     conversation_id = receive_text()
@@ -114,5 +121,29 @@ def test_days_follow_local_midnight_across_clock_change(
 
     summary = get_summary(sign_in_member(team.admin), period_days=3, time_zone="Europe/London")
 
-    counts = {day["date"]: day["team_count"] for day in summary["days"]}
-    assert counts == {"2027-03-27": 1, "2027-03-28": 0, "2027-03-29": 1}
+    assert count_team_periods(summary) == {
+        datetime.fromisoformat("2027-03-27T00:00Z"): 1,
+        datetime.fromisoformat("2027-03-28T00:00Z"): 0,
+        datetime.fromisoformat("2027-03-29T00:00+01:00"): 1,
+    }
+
+
+def test_today_is_counted_by_local_hour(team, sign_in_member, create_closed_period, clock):
+    clock.move_to(datetime.fromisoformat("2027-03-29T18:00+05:30"))
+    create_closed_period(opened_at=datetime.fromisoformat("2027-03-29T09:05+05:30"))
+    create_closed_period(opened_at=datetime.fromisoformat("2027-03-29T09:55+05:30"))
+
+    summary = get_summary(sign_in_member(team.admin), period_days=1, time_zone="Asia/Kolkata")
+
+    assert count_team_periods(summary)[datetime.fromisoformat("2027-03-29T09:00+05:30")] == 2
+
+
+@pytest.mark.parametrize(
+    ("date", "expected_hour_count"), [("2027-03-28", 23), ("2027-03-29", 24), ("2027-10-31", 25)]
+)
+def test_today_has_one_interval_per_hour(team, sign_in_member, clock, date, expected_hour_count):
+    clock.move_to(datetime.fromisoformat(f"{date}T12:00Z"))
+
+    summary = get_summary(sign_in_member(team.admin), period_days=1, time_zone="Europe/London")
+
+    assert len(summary["intervals"]) == expected_hour_count

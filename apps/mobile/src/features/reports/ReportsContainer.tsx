@@ -35,7 +35,10 @@ export function ReportsContainer() {
           onChange={setPeriodDays}
         />
         {summaryQuery.data ? (
-          <ReportsView summary={summaryQuery.data} />
+          <ReportsView
+            summary={summaryQuery.data}
+            intervalUnit={periodDays === 1 ? 'hour' : 'day'}
+          />
         ) : (
           <QueryFallback
             query={summaryQuery}

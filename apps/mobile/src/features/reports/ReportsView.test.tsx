@@ -9,9 +9,9 @@ const summary: ReportSummary = {
   assistant_share: 0.614,
   median_first_reply_seconds: 185,
   median_time_to_close_seconds: 5400,
-  days: [
-    { date: '2027-01-08', assistant_count: 30, team_count: 12 },
-    { date: '2027-01-09', assistant_count: 8, team_count: 3 },
+  intervals: [
+    { starts_at: '2027-01-08T00:00', assistant_count: 30, team_count: 12 },
+    { starts_at: '2027-01-09T00:00', assistant_count: 8, team_count: 3 },
   ],
   members: [
     {
@@ -26,18 +26,32 @@ const summary: ReportSummary = {
 it.each(['1,412', '61%', '3 min', '1.5 h', '71 closed · 42 s'])(
   'shows the figure "%s"',
   (expectedText) => {
-    render(<ReportsView summary={summary} />)
+    render(<ReportsView summary={summary} intervalUnit="day" />)
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   },
 )
 
 it('shows the counts of a pressed day', () => {
-  render(<ReportsView summary={summary} />)
+  render(<ReportsView summary={summary} intervalUnit="day" />)
 
   fireEvent.press(screen.getByRole('button', { name: /Fri 8 Jan/ }))
 
   expect(screen.getByText('Fri 8 Jan: 30 by the assistant, 12 by the team')).toBeOnTheScreen()
+})
+
+it('names the busiest hour of today', () => {
+  const intervals = [
+    { starts_at: '2027-01-09T08:00', assistant_count: 1, team_count: 0 },
+    { starts_at: '2027-01-09T09:00', assistant_count: 4, team_count: 2 },
+    { starts_at: '2027-01-09T10:00', assistant_count: 5, team_count: 0 },
+  ]
+
+  render(<ReportsView summary={{ ...summary, intervals }} intervalUnit="hour" />)
+
+  expect(
+    screen.getByText('Busiest hour, 9:00 to 10:00: 4 by the assistant, 2 by the team'),
+  ).toBeOnTheScreen()
 })
 
 it('shows the empty state without activity', () => {
@@ -47,7 +61,7 @@ it('shows the empty state without activity', () => {
     median_time_to_close_seconds: null,
   }
 
-  render(<ReportsView summary={{ ...summary, ...figures }} />)
+  render(<ReportsView summary={{ ...summary, ...figures }} intervalUnit="day" />)
 
   expect(screen.getByText(/No conversations in this period/)).toBeOnTheScreen()
 })

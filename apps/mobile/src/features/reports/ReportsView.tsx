@@ -9,10 +9,15 @@ import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-import { DailyChart } from './DailyChart'
-import { formatMedian, formatShare } from './report-format'
+import { ConversationChart } from './ConversationChart'
+import { formatMedian, formatMemberFigures, formatShare, type IntervalUnit } from './report-format'
 
-export function ReportsView({ summary }: { summary: ReportSummary }) {
+interface ReportsViewProps {
+  summary: ReportSummary
+  intervalUnit: IntervalUnit
+}
+
+export function ReportsView({ summary, intervalUnit }: ReportsViewProps) {
   const figures = [
     summary.assistant_share,
     summary.median_first_reply_seconds,
@@ -40,13 +45,17 @@ export function ReportsView({ summary }: { summary: ReportSummary }) {
           value={formatMedian(summary.median_time_to_close_seconds)}
         />
       </View>
-      <DailyChart key={summary.days.length} days={summary.days} />
+      <ConversationChart
+        key={summary.intervals.length}
+        intervals={summary.intervals}
+        unit={intervalUnit}
+      />
       <ListGroup title="Team" footer="Chats closed, and median first reply.">
         {summary.members.map((member) => (
           <ListRow
             key={member.member_id}
             title={member.display_name}
-            value={`${member.closed_count} closed · ${formatMedian(member.median_first_reply_seconds)}`}
+            value={formatMemberFigures(member)}
           />
         ))}
       </ListGroup>

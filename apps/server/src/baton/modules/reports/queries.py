@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from baton.models.conversation_period import ConversationPeriod as Period
-from baton.modules.reports.schemas import DayReport
+from baton.modules.reports.schemas import IntervalReport
 
 IS_ASSISTANT_ONLY = and_(
     Period.first_assistant_reply_at.is_not(None),
@@ -36,20 +36,23 @@ class DurationReport:
         return self.by_member.get(member_id, DurationStatistics())
 
 
-def count_periods_by_day(
-    session: Session, workspace_id: UUID, day_starts: list[datetime]
-) -> list[DayReport]:
-    day_number = func.width_bucket(Period.opened_at, array(day_starts)).label("day_number")
+def count_periods_by_interval(
+    session: Session, workspace_id: UUID, interval_starts: list[datetime]
+) -> list[IntervalReport]:
+    bucket = func.width_bucket(Period.opened_at, array(interval_starts)).label("bucket")
     rows = session.execute(
-        select(day_number, func.count().filter(IS_ASSISTANT_ONLY), func.count())
-        .where(Period.workspace_id == workspace_id, Period.opened_at >= day_starts[0])
-        .group_by("day_number")
+        select(bucket, func.count().filter(IS_ASSISTANT_ONLY), func.count())
+        .where(Period.workspace_id == workspace_id, Period.opened_at >= interval_starts[0])
+        .group_by("bucket")
     )
-    days = [DayReport(date=start.date(), assistant_count=0, team_count=0) for start in day_starts]
-    for number, assistant_count, period_count in rows:
-        days[number - 1].assistant_count = assistant_count
-        days[number - 1].team_count = period_count - assistant_count
-    return days
+    intervals = [
+        IntervalReport(starts_at=start, assistant_count=0, team_count=0)
+        for start in interval_starts
+    ]
+    for bucket_number, assistant_count, period_count in rows:
+        intervals[bucket_number - 1].assistant_count = assistant_count
+        intervals[bucket_number - 1].team_count = period_count - assistant_count
+    return intervals
 
 
 def summarize_first_replies(

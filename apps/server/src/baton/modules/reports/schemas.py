@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
@@ -12,8 +12,8 @@ class ReportQuery(RequestModel):
     time_zone: TimeZoneName | None = Field(default=None, description="Default: the workspace's.")
 
 
-class DayReport(ResponseModel):
-    date: date
+class IntervalReport(ResponseModel):
+    starts_at: datetime
     assistant_count: int
     team_count: int
 
@@ -30,5 +30,5 @@ class ReportSummary(ResponseModel):
     assistant_share: float | None = Field(description="From 0 to 1.")
     median_first_reply_seconds: float | None
     median_time_to_close_seconds: float | None
-    days: list[DayReport]
+    intervals: list[IntervalReport] = Field(description="Days, or hours if `period_days` is 1.")
     members: list[MemberReport]
