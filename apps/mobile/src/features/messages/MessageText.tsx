@@ -38,11 +38,15 @@ function FormattedSpan({ text, formats, url }: TextSpan) {
 }
 
 export function MessageText({ text }: { text: string }) {
+  return text === '' ? null : <FormattedText spans={parseFormattedText(text)} />
+}
+
+export function FormattedText({ spans }: { spans: TextSpan[] }) {
   const { textColor } = useBubbleAppearance()
-  if (text === '') return null
+  const text = spans.map((span) => span.text).join('')
   return (
     <Text color={textColor} style={getDirectionStyle(text)}>
-      {parseFormattedText(text).map((span, index) => (
+      {spans.map((span, index) => (
         <FormattedSpan key={index} {...span} />
       ))}
     </Text>

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import type { TemplateSection } from '@/api/generated'
 import { Text } from '@/components/ui/Text'
 import { Bubble } from '@/features/messages/Bubble'
-import { MessageText } from '@/features/messages/MessageText'
+import { FormattedText } from '@/features/messages/MessageText'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
-import { renderSection, type VariableValues } from './template-rendering'
+import { renderSection, renderSectionSpans, type VariableValues } from './template-rendering'
 
 interface SectionProps {
   section: TemplateSection
@@ -15,8 +15,8 @@ interface SectionProps {
 }
 
 function SectionText({ section, values }: SectionProps) {
+  if (section.kind === 'body') return <FormattedText spans={renderSectionSpans(section, values)} />
   const text = renderSection(section, values)
-  if (section.kind === 'body') return <MessageText text={text} />
   if (section.kind === 'header') {
     return (
       <Text color="textInverse" weight="semibold">

@@ -1,6 +1,9 @@
 import type { SendMessageRequest, TemplateResponse, TemplateSection } from '@/api/generated'
+import { parseFormattedText, type TextSpan } from '@/features/messages/text-formatting'
 
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g
+// A private-use character, which passes through the formatting parser as plain text.
+const VARIABLE_DELIMITER = '\uE000'
 
 /** The typed text of each variable, by its `key`. */
 export type VariableValues = Record<string, string>
@@ -12,12 +15,30 @@ export function normalizeValue(value = ''): string {
   return value.replace(/\s+/g, ' ').trim()
 }
 
-/** An empty variable keeps its placeholder. */
-export function renderSection(section: TemplateSection, values: VariableValues): string {
+/** Puts `delimiter` around each variable. An empty variable keeps its placeholder. */
+export function renderSection(
+  section: TemplateSection,
+  values: VariableValues,
+  delimiter = '',
+): string {
   return section.text.replace(PLACEHOLDER_PATTERN, (placeholder, variableName: string) => {
     const variable = section.variables.find(({ name }) => name === variableName)
-    return normalizeValue(variable && values[variable.key]) || placeholder
+    const text = normalizeValue(variable && values[variable.key]) || placeholder
+    return `${delimiter}${text}${delimiter}`
   })
+}
+
+/** Formats the section as WhatsApp does, and its variables in bold. */
+export function renderSectionSpans(section: TemplateSection, values: VariableValues): TextSpan[] {
+  const spans: TextSpan[] = []
+  let isVariable = false
+  for (const span of parseFormattedText(renderSection(section, values, VARIABLE_DELIMITER))) {
+    for (const [index, text] of span.text.split(VARIABLE_DELIMITER).entries()) {
+      if (index > 0) isVariable = !isVariable
+      spans.push({ text, formats: isVariable ? [...span.formats, 'bold'] : span.formats })
+    }
+  }
+  return spans.filter(({ text }) => text !== '')
 }
 
 /** `body` is shown while the message is queued; the server renders the text that it stores. */
