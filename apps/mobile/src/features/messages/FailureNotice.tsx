@@ -2,6 +2,8 @@ import { router } from 'expo-router'
 import LayoutTemplate from 'lucide-react-native/icons/layout-template'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 
+import { ATTACHMENT_FAILURE_TEXTS } from '@/features/attachments/attachment-failure-texts'
+
 import { describeSendFailure } from './failure-texts'
 import { useMessageListContext } from './message-list-context'
 import { UnsentNotice } from './UnsentNotice'
@@ -20,7 +22,9 @@ export function FailureNotice({
   onDiscard,
 }: FailureNoticeProps) {
   const { isWindowOpen } = useMessageListContext()
-  const retryAction = { label: 'Retry', icon: RotateCw, onPress: onRetry }
+  // A retry would send the same file, and be refused for the same reason.
+  const isPermanent = failureCode in ATTACHMENT_FAILURE_TEXTS
+  const retryAction = isPermanent ? undefined : { label: 'Retry', icon: RotateCw, onPress: onRetry }
   const templateAction = {
     label: 'Choose template',
     icon: LayoutTemplate,

@@ -11,7 +11,7 @@ import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 interface UnsentNoticeProps {
   reason: string
   color: ColorName
-  action: { label: string; icon: LucideIcon; onPress: () => void }
+  action?: { label: string; icon: LucideIcon; onPress: () => void }
   onDiscard?: () => void
 }
 
@@ -35,9 +35,11 @@ export function UnsentNotice({ reason, color, action, onDiscard }: UnsentNoticeP
             <Tag label="Discard" />
           </Touchable>
         )}
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Tag label={action.label} icon={action.icon} color={color} />
-        </Touchable>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Tag label={action.label} icon={action.icon} color={color} />
+          </Touchable>
+        )}
       </View>
       <ConfirmSheet
         isOpen={isDiscardOpen}
