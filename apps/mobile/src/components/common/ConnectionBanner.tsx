@@ -17,7 +17,15 @@ export function ConnectionBanner({
   const isOnline = useIsOnline()
   // The first reconnection usually succeeds within a second, so it shows no banner.
   const isReconnecting = useSocketStore((state) => state.failureCount > 1)
-  if (!isOnline) return <Banner icon={WifiOff} message={offlineMessage} isInset={isInset} />
+  if (!isOnline)
+    return <Banner icon={WifiOff} message={offlineMessage} isInset={isInset} isAnnounced />
   if (!isReconnecting) return null
-  return <Banner icon={RefreshCw} message="Can’t reach Baton. Reconnecting…" isInset={isInset} />
+  return (
+    <Banner
+      icon={RefreshCw}
+      message="Can’t reach Baton. Reconnecting…"
+      isInset={isInset}
+      isAnnounced
+    />
+  )
 }

@@ -4,7 +4,6 @@ import type { PropsWithChildren } from 'react'
 import { Banner } from '@/components/ui/Banner'
 import { Screen } from '@/components/ui/Screen'
 import { StackHeader, type StackHeaderProps } from '@/components/ui/StackHeader'
-import { useAnnouncement } from '@/lib/use-announcement'
 
 import { ConnectionBanner } from './ConnectionBanner'
 
@@ -16,12 +15,11 @@ interface StackScreenProps extends StackHeaderProps, PropsWithChildren {
 
 /** A pushed screen: its header, its connection and error banners, and its content. */
 export function StackScreen({ offlineMessage, error, children, ...headerProps }: StackScreenProps) {
-  useAnnouncement(error)
   return (
     <Screen>
       <StackHeader {...headerProps} />
       <ConnectionBanner offlineMessage={offlineMessage} isInset />
-      {error && <Banner icon={CircleAlert} color="error" message={error} isInset />}
+      {error && <Banner icon={CircleAlert} color="error" message={error} isInset isAnnounced />}
       {children}
     </Screen>
   )

@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router'
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
 
+import { useAnnouncement } from '@/lib/use-announcement'
 import { useTheme } from '@/theme/theme-context'
 import { type ColorName, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
@@ -15,14 +17,25 @@ interface BannerProps {
   color?: ColorName
   /** Aligns the banner with the groups of a screen, instead of spanning a surface. */
   isInset?: boolean
+  /** Has a screen reader speak the message when it appears. */
+  isAnnounced?: boolean
   onPress?: () => void
 }
 
-export function Banner({ icon, message, color = 'warning', isInset, onPress }: BannerProps) {
+export function Banner({
+  icon,
+  message,
+  color = 'warning',
+  isInset,
+  isAnnounced,
+  onPress,
+}: BannerProps) {
   const { getTint } = useTheme()
+  // Screens below the focused one stay mounted, with their own copy of a banner.
+  const isFocused = useIsFocused()
+  useAnnouncement(isAnnounced && isFocused ? message : null)
   const banner = (
     <View
-      aria-live="polite"
       style={[
         styles.banner,
         isInset && styles.inset,

@@ -4,7 +4,10 @@ import { ErrorText } from '@/components/ui/ErrorText'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { Bubble } from '@/features/messages/Bubble'
+import { useAnnouncement } from '@/lib/use-announcement'
 import { radius, spacing } from '@/theme/tokens'
+
+const HANDOFF_TEXT = 'The assistant would pass this chat to your team.'
 
 interface PreviewResultProps {
   question: string
@@ -15,8 +18,9 @@ interface PreviewResultProps {
 }
 
 export function PreviewResult({ question, reply, isLoading, error }: PreviewResultProps) {
+  useAnnouncement(reply === null ? HANDOFF_TEXT : reply)
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       <Bubble variant="customer">
         <Text>{question}</Text>
       </Bubble>
@@ -32,7 +36,7 @@ export function PreviewResult({ question, reply, isLoading, error }: PreviewResu
       )}
       {reply === null && (
         <Text variant="label" weight="regular" color="textSecondary" isCentered>
-          The assistant would pass this chat to your team.
+          {HANDOFF_TEXT}
         </Text>
       )}
       <ErrorText message={error} />

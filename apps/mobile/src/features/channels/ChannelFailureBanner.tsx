@@ -12,12 +12,13 @@ export function ChannelFailureBanner() {
   const failure = workspace.whatsapp_failure
   if (!failure) return null
   if (member.role !== 'admin') {
-    return <Banner icon={Unplug} color="error" message={describeSendFailure(failure)} />
+    return <Banner icon={Unplug} color="error" isAnnounced message={describeSendFailure(failure)} />
   }
   return (
     <Banner
       icon={Unplug}
       color="error"
+      isAnnounced
       message={`${CHANNEL_FAILURE_TEXTS[failure].problem}. Tap to fix it.`}
       onPress={() => router.navigate('/settings/channels')}
     />

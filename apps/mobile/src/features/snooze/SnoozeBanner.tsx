@@ -15,6 +15,7 @@ export function SnoozeBanner({ conversation }: { conversation: ConversationRespo
     <Banner
       icon={AlarmClock}
       color="unread"
+      isAnnounced
       message={`Snoozed until ${endText}`}
       onPress={() => openSnoozeSheet(conversation.id)}
     />
