@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react'
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from 'react'
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -16,6 +23,9 @@ const MIN_BACKDROP_HEIGHT = 52
 const DISMISS_DISTANCE = 100
 const DISMISS_VELOCITY = 800
 const sheetSpring = { ...springConfig, overshootClamping: true }
+
+/** Lets a sheet tell the sheet from which it was opened that it covers it. */
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null)
 
 export interface SheetFrameProps extends PropsWithChildren {
   title?: string
@@ -39,10 +49,19 @@ export function SheetFrame({
 }: SheetFrameProps) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const offset = useSharedValue(useWindowDimensions().height)
+  const windowHeight = useWindowDimensions().height
+  const [isCovered, setIsCovered] = useState(false)
+  const setParentCovered = use(SetCoveredContext)
+  const offset = useSharedValue(windowHeight)
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
-  useEffect(() => offset.set(withSpring(0, sheetSpring)), [offset])
+  // A covered sheet slides out, because the one above it can be shorter and would cut it.
+  const restingOffset = isCovered ? windowHeight : 0
+  useEffect(() => offset.set(withSpring(restingOffset, sheetSpring)), [offset, restingOffset])
+  useEffect(() => {
+    setParentCovered?.(true)
+    return () => setParentCovered?.(false)
+  }, [setParentCovered])
   // A toast from before the sheet opened would cover its buttons.
   useEffect(() => hideToast(), [])
 
@@ -65,7 +84,8 @@ export function SheetFrame({
         role="button"
         aria-label="Dismiss"
         onPress={() => onClose()}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        // A covered sheet keeps its backdrop, and a second one would darken the screen twice.
+        style={[StyleSheet.absoluteFill, !setParentCovered && { backgroundColor: colors.backdrop }]}
       />
       <Animated.View
         role="dialog"
@@ -89,20 +109,22 @@ export function SheetFrame({
             {header}
           </View>
         </GestureDetector>
-        {isFullHeight ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[
-              isList ? styles.list : styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        <SetCoveredContext value={setIsCovered}>
+          {isFullHeight ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[
+                isList ? styles.list : styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </SetCoveredContext>
       </Animated.View>
     </KeyboardAvoidingView>
   )
