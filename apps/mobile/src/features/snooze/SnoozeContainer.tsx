@@ -7,7 +7,6 @@ import { showToast } from '@/components/ui/toast-store'
 import { cacheConversation, getConversationQuery } from '@/features/conversation/conversation-cache'
 import { navigateBack } from '@/lib/navigation'
 
-import { formatSnoozeEnd } from './snooze-times'
 import { SnoozeView } from './SnoozeView'
 
 const ERROR_MESSAGES = {
@@ -24,9 +23,9 @@ export function SnoozeContainer({ conversationId }: { conversationId: string }) 
   const snoozeMutation = useMutation({
     ...snoozeConversationMutation(),
     onSuccess: (updatedConversation) => {
-      const until = updatedConversation.snoozed_until
       cacheConversation(updatedConversation)
-      showToast(until ? `Snoozed until ${formatSnoozeEnd(until, now)}` : 'Snooze ended')
+      // The chat's banner confirms a new snooze.
+      if (!updatedConversation.snoozed_until) showToast('Snooze ended')
     },
   })
 

@@ -17,14 +17,16 @@ export function combineDayAndTime(day: Date, time: string): Date {
 }
 
 export function listSnoozePresets(now: Date): { label: string; icon: LucideIcon; until: Date }[] {
+  const tomorrow = addDays(now, 1)
   return [
     { label: 'In 1 hour', icon: Clock1, until: addHours(now, 1) },
     { label: 'In 3 hours', icon: Clock3, until: addHours(now, 3) },
-    { label: 'Tomorrow', icon: Sunrise, until: combineDayAndTime(addDays(now, 1), MORNING_TIME) },
+    { label: 'Tomorrow', icon: Sunrise, until: combineDayAndTime(tomorrow, MORNING_TIME) },
     {
       label: 'Next week',
       icon: CalendarDays,
-      until: combineDayAndTime(nextMonday(now), MORNING_TIME),
+      // Counted from tomorrow, so that on a Sunday it differs from the previous preset.
+      until: combineDayAndTime(nextMonday(tomorrow), MORNING_TIME),
     },
   ]
 }
