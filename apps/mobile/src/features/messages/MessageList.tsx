@@ -92,7 +92,7 @@ export function MessageList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       renderItem={({ item }) => (
-        <View>
+        <View style={item.key === lastKey && styles.lastRow}>
           {scrollTarget?.messageId === item.key && <MessageHighlight />}
           <TimelineRow item={item} />
         </View>
@@ -106,11 +106,11 @@ export function MessageList({
       ListFooterComponent={hasNewerPage ? <HistoryEdgeStatus edge={newerEdge} /> : null}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.sm },
+  // FlashList ignores the content container's padding when it aligns a short list to the bottom.
+  lastRow: { paddingBottom: spacing.sm },
 })

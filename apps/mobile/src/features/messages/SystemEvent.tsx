@@ -26,7 +26,7 @@ export const SystemEvent = memo(function SystemEvent({ message }: { message: Mes
         </Text>
       )}
       <Text variant="caption" color="textSecondary" isCentered>
-        {handoffReason ? HANDOFF_REASON_TEXTS[handoffReason] : message.body} ·{' '}
+        {handoffReason ? HANDOFF_REASON_TEXTS[handoffReason] : message.body}&nbsp;·&nbsp;
         {formatTime(message.created_at)}
       </Text>
     </View>

@@ -14,3 +14,17 @@ it.each([
 
   expect(items.map(({ kind }) => kind)).toEqual(expectedKinds)
 })
+
+it('does not repeat an earlier day above a queued message', () => {
+  const entry = {
+    conversationId: 'conversation-priya',
+    request: { id: 'message-queued', type: 'text', body: 'Hello' } as const,
+    queuedAt: '2027-01-08T23:00:00',
+    attemptCount: 0,
+    failureCode: null,
+  }
+
+  const items = buildTimeline({ messages, queuedMessages: [entry], hasOlderPage: false })
+
+  expect(items.slice(-2).map(({ kind }) => kind)).toEqual(['message', 'queued'])
+})

@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay'
+import { max } from 'date-fns/max'
 
 import type { MessageResponse } from '@/api/generated'
 import type { QueuedMessage } from '@/features/send-queue/send-queue-store'
@@ -47,7 +48,9 @@ export function buildTimeline({
   }
   const storedIds = new Set(messages.map((message) => message.id))
   for (const entry of queuedMessages.filter(({ request }) => !storedIds.has(request.id))) {
-    appendItem({ kind: 'queued', key: entry.request.id, entry }, entry.queuedAt)
+    // The queue follows the stored messages even when it is older, and must not repeat a day.
+    const timestamp = max([entry.queuedAt, previousTimestamp ?? entry.queuedAt]).toISOString()
+    appendItem({ kind: 'queued', key: entry.request.id, entry }, timestamp)
   }
   return items
 }
