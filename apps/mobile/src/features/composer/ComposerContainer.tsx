@@ -9,12 +9,12 @@ import { popDraftQuote, useDraftQuote } from '@/features/quotes/quote-store'
 import { SavedReplySuggestions } from '@/features/saved-replies/SavedReplySuggestions'
 import { enqueueMessage } from '@/features/send-queue/send-queue-store'
 import { useTypingReport } from '@/features/typing/use-typing-report'
-import { getFirstName } from '@/lib/format/names'
 import { playLightHaptic } from '@/lib/haptics'
 
 import { ComposerView } from './ComposerView'
 import { setDraft, useDraft } from './draft-store'
 import { useAutocomplete } from './use-autocomplete'
+import { usePlaceholder } from './use-placeholder'
 
 export function ComposerContainer({ conversation }: { conversation: ConversationResponse }) {
   const draft = useDraft(conversation.id)
@@ -22,6 +22,7 @@ export function ComposerContainer({ conversation }: { conversation: Conversation
   const reportTyping = useTypingReport(conversation.id)
   const inputRef = useRef<TextInput>(null)
   const contactName = conversation.contact.name
+  const placeholder = usePlaceholder(contactName)
 
   useEffect(() => {
     if (quotedMessage) inputRef.current?.focus()
@@ -50,7 +51,7 @@ export function ComposerContainer({ conversation }: { conversation: Conversation
       )}
       <ComposerView
         text={draft}
-        placeholder={`Reply to ${getFirstName(contactName)}`}
+        placeholder={placeholder}
         inputRef={inputRef}
         header={
           quotedMessage && (

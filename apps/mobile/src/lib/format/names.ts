@@ -21,5 +21,5 @@ export function formatContactName(name: string): string {
 }
 
 export function getFirstName(name: string): string {
-  return listWordsWithLetters(name)[0] ?? name
+  return listWordsWithLetters(name)[0] ?? formatContactName(name)
 }
