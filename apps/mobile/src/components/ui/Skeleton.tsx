@@ -25,7 +25,7 @@ interface SkeletonBlockProps {
 
 export function SkeletonBlock({ borderRadius = radius.tag, ...style }: SkeletonBlockProps) {
   const { colors } = useTheme()
-  return <View style={[style, { borderRadius, backgroundColor: colors.backgroundFill }]} />
+  return <View style={[style, { borderRadius, backgroundColor: colors.skeletonFill }]} />
 }
 
 /** The outline of titled groups or labeled fields. */

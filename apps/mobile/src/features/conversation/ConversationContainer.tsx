@@ -1,13 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { QueryFallback } from '@/components/common/QueryFallback'
-import { StackHeader } from '@/components/ui/StackHeader'
 import { MessageListContainer } from '@/features/messages/MessageListContainer'
-import { MessageListSkeleton } from '@/features/messages/MessageListSkeleton'
 import { SnoozeBanner } from '@/features/snooze/SnoozeBanner'
 import { TypingIndicator } from '@/features/typing/TypingIndicator'
 
 import { getConversationQuery } from './conversation-cache'
+import { ConversationFallback } from './ConversationFallback'
 import { ConversationFooter } from './ConversationFooter'
 import { ConversationHeader } from './ConversationHeader'
 import { ConversationToolbar } from './ConversationToolbar'
@@ -25,16 +23,7 @@ export function ConversationContainer({ conversationId, messageId }: Conversatio
   const updateConversation = useConversationUpdate()
   const conversation = conversationQuery.data
 
-  if (!conversation) {
-    return (
-      <ConversationView
-        header={<StackHeader title="Chat" />}
-        toolbar={null}
-        messages={<QueryFallback query={conversationQuery} skeleton={<MessageListSkeleton />} />}
-        footer={null}
-      />
-    )
-  }
+  if (!conversation) return <ConversationFallback query={conversationQuery} />
   return (
     <ConversationView
       header={<ConversationHeader conversation={conversation} />}

@@ -1,9 +1,11 @@
 import { Image } from 'expo-image'
 import ImageOff from 'lucide-react-native/icons/image-off'
+import StickerIcon from 'lucide-react-native/icons/sticker'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
+import { Icon } from '@/components/ui/Icon'
 import { Touchable } from '@/components/ui/Touchable'
 
 import { FileTile } from './FileTile'
@@ -14,6 +16,7 @@ export function Sticker({ mediaId }: { mediaId: string }) {
   const source = useOriginalSource(mediaId)
   const isMotionReduced = useReducedMotion()
   const [hasFailed, setHasFailed] = useState(false)
+  const [isLoaded, setIsLoaded] = useState(false)
 
   if (hasFailed) {
     return (
@@ -23,18 +26,22 @@ export function Sticker({ mediaId }: { mediaId: string }) {
     )
   }
   return (
-    <Image
-      accessible
-      accessibilityLabel="Sticker"
-      source={source}
-      contentFit="contain"
-      autoplay={!isMotionReduced}
-      onError={() => setHasFailed(true)}
-      style={styles.sticker}
-    />
+    <View style={styles.sticker}>
+      {!isLoaded && <Icon icon={StickerIcon} size={32} color="textDisabled" />}
+      <Image
+        accessible
+        accessibilityLabel="Sticker"
+        source={source}
+        contentFit="contain"
+        autoplay={!isMotionReduced}
+        onError={() => setHasFailed(true)}
+        onLoad={() => setIsLoaded(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  sticker: { width: 120, height: 120 },
+  sticker: { width: 120, height: 120, alignItems: 'center', justifyContent: 'center' },
 })
