@@ -24,12 +24,13 @@
         padding: 16px 0;
         list-style: none;
       }
-      li::before {
-        content: '';
+      li svg {
         display: block;
-        height: 160px;
+        width: 100%;
+        height: 180px;
         margin-bottom: 8px;
-        background: var(--bag-color);
+        border-radius: 8px;
+        background: light-dark(#efe6d6, #2e261e);
       }
     </style>
   </head>
@@ -37,10 +38,21 @@
     <main>
       <h1>Fernhill Coffee</h1>
       <p>A sample shop. Open the chat in the corner and ask “When are you open?”</p>
+      <svg width="0" height="0" style="position: absolute" aria-hidden="true">
+        <symbol id="coffee-bag" viewBox="0 0 200 180">
+          <ellipse cx="100" cy="160" rx="54" ry="6" opacity="0.15" />
+          <path d="M64 22h72v16l8 112q0 10-10 10H66q-10 0-10-10l8-112z" fill="currentColor" />
+          <path d="M64 22h72v14H64zM136 38l8 112q0 10-10 10h-4z" opacity="0.15" />
+          <rect x="74" y="66" width="50" height="66" rx="4" fill="#faf6ef" />
+          <ellipse cx="99" cy="90" rx="10" ry="14" fill="#3b2a1d" />
+          <path d="M99 76q-6 7 0 14t0 14" fill="none" stroke="#faf6ef" stroke-width="2" />
+          <path d="M84 114h30M90 122h18" stroke="currentColor" stroke-width="3" />
+        </symbol>
+      </svg>
       <ul>
-        <li style="--bag-color: #a98a68">House espresso, £9.50</li>
-        <li style="--bag-color: #6f7d5c">Ethiopian filter, £11.00</li>
-        <li style="--bag-color: #b5664a">Colombian decaf, £10.00</li>
+        <li><svg color="#a98a68" aria-hidden="true"><use href="#coffee-bag" /></svg>House espresso, £9.50</li>
+        <li><svg color="#6f7d5c" aria-hidden="true"><use href="#coffee-bag" /></svg>Ethiopian filter, £11.00</li>
+        <li><svg color="#b5664a" aria-hidden="true"><use href="#coffee-bag" /></svg>Colombian decaf, £10.00</li>
       </ul>
     </main>
     $script_tag

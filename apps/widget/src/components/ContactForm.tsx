@@ -34,7 +34,7 @@ export function ContactForm({ api, draft, onChange, onSaved, onCancel }: Contact
     } catch (error) {
       // The name input enforces the server's only rule for names, its length.
       if (!(error instanceof ApiError && error.status === 422)) throw error
-      setPhoneError('Enter the full number with its country code, like +447700900123.')
+      setPhoneError('Enter the full number with its country code, like +44\u00a07700\u00a0900123.')
     }
   }
 

@@ -139,6 +139,7 @@ h2 {
   color: var(--text-secondary);
 }
 .empty-state .button {
+  min-width: 104px;
   margin-top: 8px;
 }
 .empty-icon {
@@ -160,7 +161,7 @@ h2 {
   width: 68%;
   height: 64px;
   border-radius: 16px;
-  background: var(--surface-fill);
+  background: var(--border);
 }
 .skeleton span:nth-child(2) {
   justify-self: end;

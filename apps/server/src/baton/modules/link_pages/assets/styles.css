@@ -74,6 +74,10 @@ p {
   color: var(--text-secondary);
 }
 
+h1 + p {
+  margin-block: -8px 4px;
+}
+
 strong,
 label {
   color: var(--text);
