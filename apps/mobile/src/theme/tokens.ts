@@ -85,3 +85,5 @@ export const springConfig = { stiffness: 600, damping: 40, mass: 1 }
 
 export const MIN_TOUCH_SIZE = 44
 export const MAX_FONT_SCALE = 2
+/** For titles, and for bars that do not scroll away, so that the content keeps most of the screen. */
+export const MAX_BAR_FONT_SCALE = 1.5

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -45,7 +45,13 @@ export function Chip({
       >
         {leading}
         {!isLabelHidden && (
-          <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            color={color}
+            numberOfLines={1}
+            style={styles.label}
+          >
             {label}
           </Text>
         )}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { formatBadgeCount } from '@/lib/format/counts'
 import { useTheme } from '@/theme/theme-context'
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
 import { Text } from './Text'
 
@@ -10,7 +11,13 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null
   return (
     <View style={[styles.badge, { backgroundColor: colors.unread }]}>
-      <Text variant="caption" weight="semibold" color="textInverse" isNumeric>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        weight="semibold"
+        color="textInverse"
+        isNumeric
+      >
         {formatBadgeCount(count)}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
@@ -7,6 +7,8 @@ import { radius, spacing } from '@/theme/tokens'
 import { Button } from './Button'
 import { Icon } from './Icon'
 import { Text } from './Text'
+
+const MAX_MESSAGE_WIDTH = 230
 
 interface EmptyStateProps {
   icon: LucideIcon
@@ -16,13 +18,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, message, action }: EmptyStateProps) {
   const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={styles.container}>
       {/* A translucent fill shows on both the surface and the background. */}
       <View style={[styles.iconFrame, { backgroundColor: colors.separator }]}>
         <Icon icon={icon} size={22} />
       </View>
-      <Text color="textSecondary" isCentered style={styles.message}>
+      <Text color="textSecondary" isCentered style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}>
         {message}
       </Text>
       {action && <Button variant="secondary" {...action} />}
@@ -39,5 +42,4 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   iconFrame: { padding: 11, borderRadius: radius.field },
-  message: { maxWidth: 230 },
 })

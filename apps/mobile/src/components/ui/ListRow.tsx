@@ -1,16 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { Pressable, type Role, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Pressable, type Role, StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
 import { type ColorName, spacing } from '@/theme/tokens'
+import { useIsLargeText } from '@/theme/use-is-large-text'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
-
-// Larger text leaves too little width for the title beside the value.
-const MAX_INLINE_VALUE_FONT_SCALE = 1.4
 
 export interface ListRowProps {
   title: string
@@ -22,6 +20,8 @@ export interface ListRowProps {
   iconColor?: ColorName
   leading?: ReactNode
   trailing?: ReactNode
+  /** Trailing content that contains text. Like `value`, it moves below the title in large text. */
+  accessory?: ReactNode
   /** Shows that the row opens another screen. */
   hasChevron?: boolean
   isDisabled?: boolean
@@ -40,6 +40,7 @@ export function ListRow({
   iconColor = color,
   leading,
   trailing,
+  accessory,
   hasChevron,
   isDisabled,
   isChecked,
@@ -47,7 +48,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const { colors } = useTheme()
-  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE
+  const isLargeText = useIsLargeText()
   const content = (
     <>
       {leading}
@@ -56,7 +57,7 @@ export function ListRow({
         <Text
           variant={leading ? 'rowTitle' : 'body'}
           color={isDisabled ? 'textSecondary' : color}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
         >
           {title}
         </Text>
@@ -65,13 +66,15 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {value && !isValueInline && <Text color="textSecondary">{value}</Text>}
+        {value && isLargeText && <Text color="textSecondary">{value}</Text>}
+        {accessory && isLargeText && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
-      {value && isValueInline && (
+      {value && !isLargeText && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
       )}
+      {!isLargeText && accessory}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={16} color="textSecondary" />}
     </>
@@ -102,5 +105,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1 },
+  stackedAccessory: { alignItems: 'flex-start', marginTop: spacing.xs },
   value: { maxWidth: '50%' },
 })

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import { StyleSheet, View } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
-import { type ColorName, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
+import { type ColorName, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -54,7 +54,13 @@ export function SegmentedControl<Value>({
               ]}
             >
               {segment.icon && <Icon icon={segment.icon} size={14} color={color} />}
-              <Text variant="label" color={color} isCentered style={styles.label}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                color={color}
+                isCentered
+                style={styles.label}
+              >
                 {segment.label}
               </Text>
             </View>

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { navigateBack } from '@/lib/navigation'
 import { useTheme } from '@/theme/theme-context'
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -22,6 +22,7 @@ export function StackHeader({ title, action }: StackHeaderProps) {
       <Text
         role="heading"
         variant="rowTitle"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         weight="semibold"
         numberOfLines={1}
         style={styles.title}
@@ -38,7 +39,11 @@ export function StackHeader({ title, action }: StackHeaderProps) {
           {action.isLoading ? (
             <ActivityIndicator color={colors.textSecondary} />
           ) : (
-            <Text variant="rowTitle" color={action.isDisabled ? 'textDisabled' : 'unread'}>
+            <Text
+              variant="rowTitle"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              color={action.isDisabled ? 'textDisabled' : 'unread'}
+            >
               {action.label}
             </Text>
           )}

@@ -1,7 +1,13 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
 import { useTheme } from '@/theme/theme-context'
-import { type ColorName, fontFamilies, MAX_FONT_SCALE, typography } from '@/theme/tokens'
+import {
+  type ColorName,
+  fontFamilies,
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+  typography,
+} from '@/theme/tokens'
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography
@@ -22,9 +28,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme()
+  const isTitle = variant === 'screenTitle' || variant === 'sheetTitle'
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

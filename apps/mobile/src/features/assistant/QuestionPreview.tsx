@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { TextInput } from '@/components/ui/TextInput'
 import { spacing } from '@/theme/tokens'
+import { useIsLargeText } from '@/theme/use-is-large-text'
 
 import { getAssistantErrorMessage } from './assistant-errors'
 import { PreviewResult } from './PreviewResult'
@@ -20,6 +21,7 @@ interface QuestionPreviewProps {
 
 export function QuestionPreview({ knowledge, isDisabled }: QuestionPreviewProps) {
   // The question stays in the input, so that it can be asked again after an edit.
+  const isLargeText = useIsLargeText()
   const [question, setQuestion] = useState('')
   const mutation = useMutation(previewReplyMutation())
   const canAsk = !isDisabled && question.trim() !== ''
@@ -45,7 +47,7 @@ export function QuestionPreview({ knowledge, isDisabled }: QuestionPreviewProps)
         <TextInput
           aria-label="Question to try"
           value={question}
-          placeholder="Ask as a customer would"
+          placeholder={isLargeText ? 'Question' : 'Ask as a customer would'}
           maxLength={MAX_QUESTION_LENGTH}
           returnKeyType="send"
           onChangeText={setQuestion}

@@ -20,7 +20,7 @@ export function UnansweredQuestionRow({ question, onAddAnswer }: UnansweredQuest
     <ListRow
       title={question.text}
       subtitle={`Asked ${frequency}`}
-      trailing={
+      accessory={
         <Touchable
           aria-label={`Add answer: ${question.text}`}
           onPress={() => onAddAnswer()}
@@ -38,7 +38,7 @@ export function UnansweredQuestionRow({ question, onAddAnswer }: UnansweredQuest
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, maxWidth: '45%' },
+  target: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   button: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -19,7 +19,7 @@ export function PeriodRow({ period, onPress }: PeriodRowProps) {
       subtitle={day}
       icon={source.icon}
       iconColor={source.color}
-      trailing={<Tag {...STATUS_APPEARANCES[period.status]} />}
+      accessory={<Tag {...STATUS_APPEARANCES[period.status]} />}
       onPress={onPress}
     />
   )

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text'
 import { openTemplateSheet } from '@/features/templates/template-navigation'
 import { getTemplatesQuery } from '@/features/templates/templates-query'
 import { getFirstName } from '@/lib/format/names'
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens'
 
 export function ClosedWindowPrompt({ conversation }: { conversation: ConversationResponse }) {
   // Saves the templates on the phone, so that the picker also works offline.
@@ -16,7 +17,13 @@ export function ClosedWindowPrompt({ conversation }: { conversation: Conversatio
     : 'has not written yet'
   return (
     <>
-      <Text variant="label" weight="regular" color="textSecondary" isCentered>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        weight="regular"
+        color="textSecondary"
+        isCentered
+      >
         {getFirstName(conversation.contact.name)} {cause}. WhatsApp only allows an approved template
         until they reply.
       </Text>

@@ -11,7 +11,7 @@ import { ContactLink } from '@/features/contact/ContactLink'
 import { useClockValue } from '@/lib/clock'
 import { formatContactName } from '@/lib/format/names'
 import { navigateBack } from '@/lib/navigation'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { ConversationMenu } from './ConversationMenu'
 import { formatWindowStatus } from './reply-window'
@@ -30,6 +30,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         <Text
           role="heading"
           variant="rowTitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           weight="semibold"
           numberOfLines={1}
           style={styles.text}
@@ -38,7 +39,13 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         </Text>
         <View style={styles.subtitle}>
           <Icon icon={source.icon} color={source.color} size={13} />
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.text}
+          >
             {subtitle.charAt(0).toUpperCase() + subtitle.slice(1)}
           </Text>
         </View>

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: 6,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.xs,

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useAccount } from '@/features/session/account-context'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { ClaimConflictSheet } from './ClaimConflictSheet'
 import { useClaim } from './use-claim'
@@ -24,7 +24,13 @@ export function TakeOverPrompt({ conversation }: { conversation: ConversationRes
           size={15}
           color={isAssistantEnabled ? 'assistant' : 'warning'}
         />
-        <Text variant="label" weight="regular" color="textSecondary" style={styles.text}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          weight="regular"
+          color="textSecondary"
+          style={styles.text}
+        >
           {isAssistantEnabled
             ? 'The assistant is answering this chat'
             : 'The assistant is off. Take over to reply.'}

@@ -11,7 +11,8 @@ import { ChipRow } from '@/components/ui/ChipRow'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { formatBadgeCount } from '@/lib/format/counts'
-import { spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/theme-context'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 import { FilterMenuChip } from './FilterMenuChip'
 import { hasActiveFilter, type InboxFilters } from './inbox-filters'
@@ -23,6 +24,7 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ filters, onChange }: FilterBarProps) {
+  const { colors } = useTheme()
   const waitingCount = useInboxCounts()?.awaiting_reply_count
   const waitingBadge = waitingCount ? formatBadgeCount(waitingCount) : undefined
 
@@ -46,6 +48,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
             waitingBadge && (
               <Text
                 variant="label"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 weight="semibold"
                 color={filters.awaiting_reply ? 'textInverse' : 'unread'}
                 isNumeric
@@ -78,6 +81,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
       </ChipRow>
       {hasActiveFilter(filters) && (
         <View style={styles.clearButton}>
+          <View style={[styles.divider, { backgroundColor: colors.border }]} />
           <IconButton icon={X} label="Clear filters" onPress={() => onChange({})} />
         </View>
       )}
@@ -87,5 +91,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  clearButton: { paddingRight: spacing.xs },
+  clearButton: { flexDirection: 'row', paddingRight: spacing.xs },
+  // Marks the edge behind which the chips scroll.
+  divider: { width: 1, marginVertical: 2 },
 })

@@ -2,6 +2,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { SearchField } from '@/components/ui/SearchField'
 import { spacing } from '@/theme/tokens'
+import { useIsLargeText } from '@/theme/use-is-large-text'
+
+const PLACEHOLDERS = {
+  full: { online: 'Search name, phone or message', offline: 'Search needs a connection' },
+  short: { online: 'Search', offline: 'Search is offline' },
+}
 
 interface InboxSearchFieldProps {
   value: string
@@ -10,11 +16,12 @@ interface InboxSearchFieldProps {
 }
 
 export function InboxSearchField({ value, isOnline, onChangeText }: InboxSearchFieldProps) {
+  const placeholders = PLACEHOLDERS[useIsLargeText() ? 'short' : 'full']
   return (
     <View style={styles.container}>
       <SearchField
         value={isOnline ? value : ''}
-        placeholder={isOnline ? 'Search name, phone or message' : 'Search needs a connection'}
+        placeholder={isOnline ? placeholders.online : placeholders.offline}
         isDisabled={!isOnline}
         onChangeText={onChangeText}
       />

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text'
 import { ChannelFailureBanner } from '@/features/channels/ChannelFailureBanner'
 import { NewChatButton } from '@/features/new-chat/NewChatButton'
 import { PermissionPrompt } from '@/features/notifications/PermissionPrompt'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 interface InboxViewProps extends PropsWithChildren {
   workspaceName: string
@@ -23,6 +23,7 @@ export function InboxView({ workspaceName, searchField, filterBar, children }: I
       <TabHeader title="Inbox">
         <Text
           variant="label"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           weight="regular"
           color="textSecondary"
           numberOfLines={1}

@@ -7,6 +7,7 @@ import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
+import { useIsLargeText } from '@/theme/use-is-large-text'
 
 interface UnsentNoticeProps {
   reason: string
@@ -18,6 +19,7 @@ interface UnsentNoticeProps {
 /** Says, below a bubble, why its message has not been sent and what to do next. */
 export function UnsentNotice({ reason, color, action, onDiscard }: UnsentNoticeProps) {
   const [isDiscardOpen, setIsDiscardOpen] = useState(false)
+  const isLargeText = useIsLargeText()
 
   function discardMessage(): void {
     setIsDiscardOpen(false)
@@ -26,7 +28,11 @@ export function UnsentNotice({ reason, color, action, onDiscard }: UnsentNoticeP
 
   return (
     <View style={styles.notice}>
-      <Text variant="caption" color={color} style={styles.reason}>
+      <Text
+        variant="caption"
+        color={color}
+        style={[styles.reason, isLargeText && styles.fullWidth]}
+      >
         {reason}
       </Text>
       <View style={styles.actions}>
@@ -64,6 +70,13 @@ const styles = StyleSheet.create({
   },
   // The actions move to their own line only when the reason would be narrower than its basis.
   reason: { flexGrow: 1, flexBasis: 150, paddingVertical: 6, textAlign: 'right' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  fullWidth: { flexBasis: '100%' },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 })

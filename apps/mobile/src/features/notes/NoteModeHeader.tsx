@@ -5,13 +5,18 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { spacing } from '@/theme/tokens'
+import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens'
 
 export function NoteModeHeader({ onClose }: { onClose: () => void }) {
   return (
     <View style={styles.header}>
       <Icon icon={Lock} size={14} color="warning" />
-      <Text variant="label" color="warning" style={styles.title}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        color="warning"
+        style={styles.title}
+      >
         Private note · team only
       </Text>
       <IconButton icon={X} label="Close note" color="warning" onPress={onClose} />

@@ -6,10 +6,11 @@ import type { IntervalReport } from '@/api/generated'
 import { Dot } from '@/components/ui/Dot'
 import { ListGroup } from '@/components/ui/ListGroup'
 import { Text } from '@/components/ui/Text'
+import { formatCount } from '@/lib/format/counts'
 import { useTheme } from '@/theme/theme-context'
 import { type ColorName, spacing } from '@/theme/tokens'
 
-import { describeInterval, type IntervalUnit } from './report-format'
+import { describeInterval, formatInterval, type IntervalUnit } from './report-format'
 
 const CHART_HEIGHT = 132
 const COUNT_LABEL_HEIGHT = 28
@@ -37,7 +38,7 @@ export function ConversationChart({ intervals, unit }: ConversationChartProps) {
   function getFooter(): string | undefined {
     if (selectedInterval) return describeInterval(selectedInterval, unit)
     if (!busiestInterval || maxCount === 0) return undefined
-    return `Busiest ${unit}, ${describeInterval(busiestInterval, unit)}`
+    return `Busiest: ${formatInterval(busiestInterval.starts_at, unit)}, with ${formatCount(maxCount, 'conversation')}`
   }
 
   return (

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Text } from '@/components/ui/Text'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
+import { useIsLargeText } from '@/theme/use-is-large-text'
 
 import { ConversationChart } from './ConversationChart'
 import { formatMedian, formatMemberFigures, formatShare, type IntervalUnit } from './report-format'
@@ -65,11 +66,16 @@ export function ReportsView({ summary, intervalUnit }: ReportsViewProps) {
 
 function FigureCard({ label, value }: { label: string; value: string }) {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   return (
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+      style={[
+        styles.card,
+        isLargeText && styles.fullWidth,
+        { backgroundColor: colors.surface, borderColor: colors.separator },
+      ]}
     >
       <Text variant="label" weight="regular" color="textSecondary">
         {label}
@@ -83,6 +89,7 @@ function FigureCard({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: -spacing.sm },
+  fullWidth: { flexBasis: '100%' },
   card: {
     flexGrow: 1,
     flexBasis: '40%',

@@ -8,7 +8,7 @@ export type IntervalUnit = 'hour' | 'day'
 
 const NO_VALUE = '–'
 
-function formatInterval(start: string, unit: IntervalUnit): string {
+export function formatInterval(start: string, unit: IntervalUnit): string {
   if (unit === 'day') return format(start, 'EEE d MMM')
   return `${formatTime(start)} to ${formatTime(addHours(start, 1).toISOString())}`
 }

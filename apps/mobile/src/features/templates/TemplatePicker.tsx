@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { getErrorMessage } from '@/api/errors'
 import { syncTemplatesMutation } from '@/api/generated/@tanstack/react-query.gen'
@@ -15,6 +16,7 @@ import { Tag } from '@/components/ui/Tag'
 import { playLightHaptic } from '@/lib/haptics'
 import { navigateBack } from '@/lib/navigation'
 import { queryClient } from '@/lib/query/query-client'
+import { useIsLargeText } from '@/theme/use-is-large-text'
 
 import { listLanguages, type TemplateFilter } from './template-filter'
 import { formatIdentifier, formatLanguage } from './template-labels'
@@ -49,18 +51,21 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
   })
   const templates = templatesQuery.data?.items
   const { template, values } = draft
+  const isLargeText = useIsLargeText()
 
   if (template) {
+    const languageTag = <Tag label={formatLanguage(template.language)} />
     const header = (
       <SheetStepHeader
         title={formatIdentifier(template.name)}
         onBack={() => draft.selectTemplate(null)}
       >
-        <Tag label={formatLanguage(template.language)} />
+        {!isLargeText && languageTag}
       </SheetStepHeader>
     )
     return (
       <SheetFrame header={header} onClose={navigateBack}>
+        {isLargeText && <View style={styles.tagRow}>{languageTag}</View>}
         <TemplateForm
           {...formProps}
           template={template}
@@ -120,3 +125,7 @@ export function TemplatePicker({ draft, onBack, onSend, ...formProps }: Template
     </SheetFrame>
   )
 }
+
+const styles = StyleSheet.create({
+  tagRow: { flexDirection: 'row' },
+})
