@@ -41,6 +41,7 @@ test('reports', async ({ page, openApp }) => {
   await captureScreen(page, 'reports-30-days')
 
   await page.getByRole('radio', { name: 'Today' }).click()
+  await page.getByText('Per hour').waitFor()
   await captureScreen(page, 'reports-today')
 
   const emptyPage = await openApp('admin')
