@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { useFontScale } from '@/theme/font-scale'
 import { useTheme } from '@/theme/theme-context'
 import { radius, spacing } from '@/theme/tokens'
 
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, message, action }: EmptyStateProps) {
   const { colors } = useTheme()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   return (
     <View style={styles.container}>
       {/* A translucent fill shows on both the surface and the background. */}

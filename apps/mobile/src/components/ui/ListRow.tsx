@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { Pressable, type Role, StyleSheet, View } from 'react-native'
 
+import { useIsLargeText } from '@/theme/font-scale'
 import { useTheme } from '@/theme/theme-context'
 import { type ColorName, spacing } from '@/theme/tokens'
-import { useIsLargeText } from '@/theme/use-is-large-text'
 
 import { Icon } from './Icon'
 import { Text } from './Text'

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup'
 import { Text } from '@/components/ui/Text'
 import { TextInput } from '@/components/ui/TextInput'
 import { countCharacters } from '@/lib/text-length'
+import { useFontScale } from '@/theme/font-scale'
 import { spacing, typography } from '@/theme/tokens'
 
 // Keeps the whole input between the header and the keyboard.
@@ -32,7 +33,8 @@ export function TextEditorGroup({
   lineCount,
   ...inputProps
 }: TextEditorGroupProps) {
-  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const windowHeight = useWindowDimensions().height
+  const fontScale = useFontScale()
   const lineHeight = typography.body.lineHeight * fontScale
   const maxLineCount = Math.floor((windowHeight * MAX_WINDOW_HEIGHT_RATIO) / lineHeight)
   const height = Math.min(lineCount, maxLineCount) * lineHeight

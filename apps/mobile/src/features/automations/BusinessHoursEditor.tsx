@@ -1,6 +1,6 @@
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { ErrorText } from '@/components/ui/ErrorText'
 import { Icon } from '@/components/ui/Icon'
@@ -8,12 +8,13 @@ import { Text } from '@/components/ui/Text'
 import { TextInput } from '@/components/ui/TextInput'
 import { Touchable } from '@/components/ui/Touchable'
 import { parseTime } from '@/lib/time-input'
+import { useFontScale } from '@/theme/font-scale'
 import { useTheme } from '@/theme/theme-context'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
 import type { DayForm } from './automations-form'
 
-const TIME_INPUT_WIDTH = 62
+const TIME_TEXT_WIDTH = 46
 
 interface BusinessHoursEditorProps {
   days: DayForm[]
@@ -92,9 +93,9 @@ function TimeInput({
   onChange: (time: string) => void
 }) {
   const { colors, getTint } = useTheme()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   return (
-    <View style={[styles.timeFrame, { width: TIME_INPUT_WIDTH * fontScale }]}>
+    <View style={[styles.timeFrame, { width: TIME_TEXT_WIDTH * fontScale + spacing.lg }]}>
       <TextInput
         aria-label={label}
         value={value}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SearchField } from '@/components/ui/SearchField'
+import { useIsLargeText } from '@/theme/font-scale'
 import { spacing } from '@/theme/tokens'
-import { useIsLargeText } from '@/theme/use-is-large-text'
 
 const PLACEHOLDERS = {
   full: { online: 'Search name, phone or message', offline: 'Search needs a connection' },

@@ -6,8 +6,8 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
+import { useIsLargeText } from '@/theme/font-scale'
 import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
-import { useIsLargeText } from '@/theme/use-is-large-text'
 
 interface UnsentNoticeProps {
   reason: string

@@ -16,7 +16,7 @@ import { Tag } from '@/components/ui/Tag'
 import { playLightHaptic } from '@/lib/haptics'
 import { navigateBack } from '@/lib/navigation'
 import { queryClient } from '@/lib/query/query-client'
-import { useIsLargeText } from '@/theme/use-is-large-text'
+import { useIsLargeText } from '@/theme/font-scale'
 
 import { listLanguages, type TemplateFilter } from './template-filter'
 import { formatIdentifier, formatLanguage } from './template-labels'
