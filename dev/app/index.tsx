@@ -5,7 +5,7 @@ import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
 import { App } from '@/App'
-import { createDeviceServices } from '@/lib/services/device-services'
+import type * as DeviceServicesModule from '@/lib/services/device-services'
 import type { DeviceServices } from '@/lib/services/services-context'
 
 import { createBrowserServices } from './browser-services'
@@ -18,6 +18,11 @@ function createServices(): DeviceServices {
     const apiUrl = localStorage.getItem('dev-api-url') ?? `http://${location.hostname}:${API_PORT}`
     return createBrowserServices(apiUrl)
   }
+  // Importing expo-notifications registers a push token listener, which warns in a browser.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const {
+    createDeviceServices,
+  }: typeof DeviceServicesModule = require('@/lib/services/device-services')
   // The API runs on the computer from which the phone loaded this bundle.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`)
   return createDeviceServices(`http://${hostname}:${API_PORT}`)
