@@ -2,6 +2,7 @@ import { getConversationRow } from './support/app'
 import { expect, test } from './support/fixtures'
 import { signInWithEmail } from './support/workspace'
 
+// The simulator has one call outcome for all workspaces, so only this file places calls.
 test.afterEach(async ({ simulator }) => {
   await simulator.put('/calls', { data: { outcome: 'connected' } })
 })

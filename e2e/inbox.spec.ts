@@ -6,7 +6,7 @@ import { getBubbles, getConversationRow } from './support/app'
 import { expect, test } from './support/fixtures'
 import { dragRow, selectFilter } from './support/inbox'
 
-function getRows(page: Page) {
+function getConversationRows(page: Page) {
   return page.getByTestId('conversation-list').getByRole('button')
 }
 
@@ -56,13 +56,13 @@ test('Acceptance check 8: filters', async ({ openApp, workspace, adminApi }) => 
   await closeConversationWithText(adminApi, 'open today')
   await closeConversationWithText(adminApi, 'open tomorrow')
   const page = await openApp('agent')
-  await expect(getRows(page)).toHaveCount(3)
+  await expect(getConversationRows(page)).toHaveCount(3)
 
   await selectFilter(page, 'Source', 'Web')
   await selectFilter(page, 'Status', 'Closed')
 
-  await expect(getRows(page)).toHaveCount(1)
-  await expect(getRows(page)).toHaveAccessibleName(/, Web, Closed,/)
+  await expect(getConversationRows(page)).toHaveCount(1)
+  await expect(getConversationRows(page)).toHaveAccessibleName(/, Web, Closed,/)
 })
 
 test('Acceptance check 9: search', async ({ openApp, workspace }) => {
@@ -73,7 +73,7 @@ test('Acceptance check 9: search', async ({ openApp, workspace }) => {
   await page.getByRole('searchbox').fill('555-0143')
 
   await expect(page.getByTestId('search-highlight')).toHaveText('555 0143')
-  await expect(getRows(page)).toHaveText([/Tomás Barros/])
+  await expect(getConversationRows(page)).toHaveText([/Tomás Barros/])
 })
 
 test('a swipe closes a waiting chat and Undo returns it to Waiting', async ({

@@ -1,6 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test'
 
 import { getConversationRow } from './support/app'
+import { FAILING_KNOWLEDGE } from './support/assistant'
 import { expect, test } from './support/fixtures'
 
 /** Returns the token of the page's browser stand-in, once the server has stored it. */
@@ -37,11 +38,16 @@ test('Acceptance check 5: assignment push', async ({ openApp, simulator, workspa
     ])
 })
 
-test('Acceptance check 11: assistant failure', async ({ openApp, simulator, workspace }) => {
+test('Acceptance check 11: assistant failure', async ({
+  openApp,
+  simulator,
+  workspace,
+  adminApi,
+}) => {
   const adminToken = await waitForPushToken(await openApp('admin'))
   const page = await openApp('agent')
   const agentToken = await waitForPushToken(page)
-  await simulator.put('/assistant', { data: { mode: 'error' } })
+  await adminApi.patch('/workspace', { data: { assistant_knowledge: FAILING_KNOWLEDGE } })
 
   await workspace.receiveText('When are you open?')
   await getConversationRow(page).click()

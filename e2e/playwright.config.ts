@@ -16,8 +16,6 @@ import {
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: `${REPOSITORY_DIRECTORY}/test-results`,
-  // The simulator's assistant and call settings are global.
-  workers: 1,
   forbidOnly: true,
   timeout: 60_000,
   expect: { timeout: 10_000 },

@@ -12,6 +12,9 @@ from baton.providers.assistant.interface import (
 )
 from dev.simulator.assistant import AssistantBehavior
 
+# Fails the assistant of one workspace, whereas the simulator's setting applies to all of them.
+FAILING_KNOWLEDGE = "Simulate an assistant error."
+
 
 class FakeAssistant:
     """Behaves as the simulator's `/assistant` setting selects."""
@@ -26,7 +29,7 @@ class FakeAssistant:
             time.sleep(ASSISTANT_TIMEOUT_SECONDS)
             raise AssistantTimeoutError(f"no reply in timeout_seconds={ASSISTANT_TIMEOUT_SECONDS}")
         time.sleep(behavior.delay_seconds)
-        if behavior.mode == "error":
+        if behavior.mode == "error" or request.knowledge == FAILING_KNOWLEDGE:
             raise AssistantError("simulated response with status_code=500")
         if behavior.mode == "handoff":
             return HANDOFF_TOKEN

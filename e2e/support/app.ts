@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test'
 
-export function getConversationRow(page: Page, contactName = 'Priya Nair'): Locator {
+import { CUSTOMER } from './workspace'
+
+export function getConversationRow(page: Page, contactName = CUSTOMER.name): Locator {
   return page.getByRole('button', { name: `${contactName},` })
 }
 

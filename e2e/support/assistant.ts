@@ -1,5 +1,8 @@
 import type { Locator, Page } from '@playwright/test'
 
+/** With this knowledge, dev/server/fake_assistant.py fails every request. */
+export const FAILING_KNOWLEDGE = 'Simulate an assistant error.'
+
 export function getKnowledgeInput(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Knowledge' })
 }

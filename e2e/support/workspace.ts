@@ -3,6 +3,7 @@ import { type APIRequestContext, expect, type Page } from '@playwright/test'
 export type Login = 'admin' | 'agent' | 'agent2'
 
 export const PASSWORD = 'baton-dev-password'
+export const CUSTOMER = { name: 'Priya Nair', phone: '+447700900123' }
 
 interface CustomerOptions {
   name?: string
@@ -36,7 +37,7 @@ export class TestWorkspace {
 
   async receiveText(
     text: string,
-    { name = 'Priya Nair', phone = '+447700900123', ageSeconds = 0 }: CustomerOptions = {},
+    { name = CUSTOMER.name, phone = CUSTOMER.phone, ageSeconds = 0 }: CustomerOptions = {},
   ): Promise<void> {
     await this.simulator.post('/whatsapp/inbound', {
       data: { text, name, phone, age_seconds: ageSeconds, phone_number_id: this.phoneNumberId },
