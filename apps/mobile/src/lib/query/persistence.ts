@@ -33,7 +33,7 @@ function listQueries(persistence: Persistence): Query[] {
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
 }
 
-function limitData(data: object | InfiniteData<unknown>): object {
+function truncatePagedData(data: object | InfiniteData<unknown>): object {
   return 'pages' in data ? keepFirstPage(data) : data
 }
 
@@ -43,7 +43,7 @@ function serializeQuery(query: Query): string {
       shouldDehydrateQuery: (candidate) => candidate === query,
       // A restored mutation has no function, so it would block its scope forever.
       shouldDehydrateMutation: () => false,
-      serializeData: limitData,
+      serializeData: truncatePagedData,
     }),
   )
 }
