@@ -20,12 +20,10 @@ function createServices(): DeviceServices {
   }
   // Importing expo-notifications registers a push token listener, which warns in a browser.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const {
-    createDeviceServices,
-  }: typeof DeviceServicesModule = require('@/lib/services/device-services')
+  const deviceServices: typeof DeviceServicesModule = require('@/lib/services/device-services')
   // The API runs on the computer from which the phone loaded this bundle.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`)
-  return createDeviceServices(`http://${hostname}:${API_PORT}`)
+  return deviceServices.createDeviceServices(`http://${hostname}:${API_PORT}`)
 }
 
 const services = createServices()

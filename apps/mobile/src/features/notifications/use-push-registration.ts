@@ -11,7 +11,7 @@ import { useNotificationPermission } from './permission'
 const REGISTRATION_QUERY_NAME = 'push-registration'
 
 async function sendPushToken(pushToken: PushTokenRequest): Promise<PushTokenRequest> {
-  await registerPushToken({ body: pushToken, throwOnError: true })
+  await registerPushToken({ body: pushToken })
   return pushToken
 }
 
