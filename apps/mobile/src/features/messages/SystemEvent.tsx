@@ -34,5 +34,5 @@ export const SystemEvent = memo(function SystemEvent({ message }: { message: Mes
 })
 
 const styles = StyleSheet.create({
-  event: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  event: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 })

@@ -16,7 +16,7 @@ const CHART_HEIGHT = 132
 const COUNT_LABEL_HEIGHT = 28
 const MAX_LABEL_SCALE = 1.3
 const MAX_LABELED_INTERVAL_COUNT = 7
-const DENSE_GROUP_SIZES = { hour: 6, day: 10 }
+const DENSE_GROUP_SIZE = 6
 
 function countConversations(interval: IntervalReport): number {
   return interval.assistant_count + interval.team_count
@@ -96,25 +96,27 @@ export function ConversationChart({ intervals, unit }: ConversationChartProps) {
 /** A label spans a group of columns. With several columns per group, it marks the first. */
 function AxisLabels({ intervals, unit }: ConversationChartProps) {
   const isDense = intervals.length > MAX_LABELED_INTERVAL_COUNT
-  const groupSize = isDense ? DENSE_GROUP_SIZES[unit] : 1
+  const groupSize = isDense ? DENSE_GROUP_SIZE : 1
   const dayPattern = isDense ? 'd MMM' : 'EEE'
+  // Rounding gives the 25th hour of a clock change no label of its own.
+  const labeledIntervals = intervals
+    .filter((_, index) => index % groupSize === 0)
+    .slice(0, Math.round(intervals.length / groupSize))
   return (
     <View aria-hidden style={styles.labels}>
-      {intervals
-        .filter((_, index) => index % groupSize === 0 && index + groupSize / 2 <= intervals.length)
-        .map(({ starts_at }) => (
-          <Text
-            key={starts_at}
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            numberOfLines={1}
-            isCentered={!isDense}
-            style={styles.label}
-          >
-            {format(starts_at, unit === 'hour' ? 'H:mm' : dayPattern)}
-          </Text>
-        ))}
+      {labeledIntervals.map(({ starts_at }) => (
+        <Text
+          key={starts_at}
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          numberOfLines={1}
+          isCentered={!isDense}
+          style={styles.label}
+        >
+          {format(starts_at, unit === 'hour' ? 'H:mm' : dayPattern)}
+        </Text>
+      ))}
     </View>
   )
 }
