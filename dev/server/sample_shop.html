@@ -50,9 +50,18 @@
         </symbol>
       </svg>
       <ul>
-        <li><svg color="#a98a68" aria-hidden="true"><use href="#coffee-bag" /></svg>House espresso, £9.50</li>
-        <li><svg color="#6f7d5c" aria-hidden="true"><use href="#coffee-bag" /></svg>Ethiopian filter, £11.00</li>
-        <li><svg color="#b5664a" aria-hidden="true"><use href="#coffee-bag" /></svg>Colombian decaf, £10.00</li>
+        <li>
+          <svg color="#a98a68" aria-hidden="true"><use href="#coffee-bag" /></svg>House espresso,
+          £9.50
+        </li>
+        <li>
+          <svg color="#6f7d5c" aria-hidden="true"><use href="#coffee-bag" /></svg>Ethiopian filter,
+          £11.00
+        </li>
+        <li>
+          <svg color="#b5664a" aria-hidden="true"><use href="#coffee-bag" /></svg>Colombian decaf,
+          £10.00
+        </li>
       </ul>
     </main>
     $script_tag
