@@ -23,19 +23,26 @@ class Database:
         import_models()
         self.engine = engine
         self.job_publisher = job_publisher
-        self._autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._prepared_engine = engine.execution_options(is_prepared=True)
+        self._autocommit_engine = self._prepared_engine.execution_options(
+            isolation_level="AUTOCOMMIT"
+        )
 
     @contextmanager
-    def begin(self) -> Iterator[Session]:
-        """Run one transaction: its events commit with it, and its jobs are published after it."""
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+    def begin(self, is_prepared: bool = False) -> Iterator[Session]:
+        """Run one transaction: its events commit with it, and its jobs are published after it.
+
+        `is_prepared` prepares its statements, which must all find their rows by key.
+        """
+        engine = self._prepared_engine if is_prepared else self.engine
+        with Session(engine, expire_on_commit=False) as session, session.begin():
             yield session
             flush_events(session)
         for job in list_due_jobs(session):
             self.job_publisher.publish_job(job.id, job.queue)
 
     def create_autocommit_session(self) -> Session:
-        """Save the BEGIN and COMMIT round trips. The session publishes no events or jobs."""
+        """Run prepared statements without BEGIN and COMMIT. No event or job is published."""
         return Session(self._autocommit_engine)
 
     def connect_in_autocommit(self) -> Connection:

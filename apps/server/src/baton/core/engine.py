@@ -3,6 +3,7 @@ from typing import Any
 
 import psycopg
 from sqlalchemy import Engine, create_engine, event, make_url
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.exc import DisconnectionError
 
 # TCP keepalive detects a lost connection, which otherwise looks like an idle one.
@@ -25,7 +26,21 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         connect_args={"options": "-c timezone=UTC -c jit=off", **KEEPALIVE_PARAMETERS},
     )
     event.listen(engine, "checkout", reject_closed_connection)
+    event.listen(engine, "do_execute", execute_statement)
     return engine
+
+
+def execute_statement(
+    cursor: psycopg.Cursor, statement: Any, parameters: Any, context: DefaultExecutionContext
+) -> bool:
+    """Prepare a statement only on request, with the execution option `is_prepared`.
+
+    Preparing halves PostgreSQL's CPU time for a lookup by key. But a prepared statement can get one
+    plan for all workspaces and search terms, which makes a search 10 times slower.
+    """
+    is_prepared = context.execution_options.get("is_prepared", False)
+    cursor.execute(statement, parameters, prepare=is_prepared)
+    return True
 
 
 def reject_closed_connection(connection: psycopg.Connection, *_pool_arguments: object) -> None:

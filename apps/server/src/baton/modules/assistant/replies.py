@@ -62,7 +62,7 @@ def determine_outcome(context: AppContext, question: Question, turns: list[ChatT
 
 
 def store_outcome(context: AppContext, job: AnswerMessageJob, outcome: Outcome) -> None:
-    with context.database.begin() as session:
+    with context.database.begin(is_prepared=True) as session:
         conversation, question = lock_message(session, job.message_id)
         # A take-over or close during the assistant call cleared the flag.
         if not question.is_awaiting_assistant:

@@ -108,6 +108,8 @@ def build_result_statement(selection: Selection) -> Select[*tuple[Any, ...]]:
         .add_columns(NEWEST_MATCH, IS_CONTACT_MATCH.label("has_contact_match"))
         .where(
             Viewer.id == bindparam("member_id"),
+            # Through the join alone, the planner assumes an average workspace and scans all of it.
+            Conversation.workspace_id == bindparam("workspace_id"),
             Conversation.id.in_(bindparam("conversation_ids", expanding=True)),
         )
         .order_by(*selection.build_order(selection.sort_column, Conversation.id))

@@ -1,18 +1,38 @@
+from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
+from sqlalchemy import Executable, bindparam
 from sqlalchemy.orm import Session
 
+from baton.core.database import execute_without_orm
 from baton.core.jobs import enqueue_job
 from baton.models.conversation import Conversation
 from baton.models.member import Member, MemberRole
 from baton.models.notification import Notification, NotificationKind
-from baton.modules.members.service import list_active_members
+from baton.modules.members.service import ACTIVE_MEMBERS_STATEMENT, list_active_members
 from baton.modules.notifications.channels import NotificationChannel, get_notification_channel
 from baton.modules.notifications.events import publish_notification
 from baton.modules.notifications.jobs import SendPushJob
 
 
-def is_notification_enabled(member: Member, kind: NotificationKind) -> bool:
+class Recipient(NamedTuple):
+    """The columns of a member that a notification needs. Entities load much more slowly."""
+
+    id: UUID
+    display_name: str
+    push_token: str | None
+    notify_messages: bool
+    notify_assignments: bool
+
+
+RECIPIENTS_STATEMENT = ACTIVE_MEMBERS_STATEMENT.with_only_columns(
+    *Member.__table__.columns[Recipient._fields]
+)
+ASSIGNEE_STATEMENT = RECIPIENTS_STATEMENT.where(Member.id == bindparam("assignee_member_id"))
+
+
+def is_notification_enabled(member: Member | Recipient, kind: NotificationKind) -> bool:
     channel = get_notification_channel(kind)
     if channel is NotificationChannel.ASSIGNMENTS:
         return member.notify_assignments
@@ -21,16 +41,26 @@ def is_notification_enabled(member: Member, kind: NotificationKind) -> bool:
     return True
 
 
-def list_responsible_members(session: Session, conversation: Conversation) -> list[Member]:
+def list_responsible_members(session: Session, conversation: Conversation) -> list[Recipient]:
     """Return the assignee or, in an unassigned conversation that needs a person, every member."""
-    if conversation.assignee_member_id:
-        assignee = session.get_one(Member, conversation.assignee_member_id)
-        # An assignment that commits during the assignee's removal is not released by it.
-        if assignee.removed_at is None:
-            return [assignee]
+    # An assignment that commits during the assignee's removal is not released by it.
+    if conversation.assignee_member_id and (
+        assignees := list_recipients(session, ASSIGNEE_STATEMENT, conversation)
+    ):
+        return assignees
     if conversation.is_assistant_active:
         return []
-    return list_active_members(session, conversation.workspace_id)
+    return list_recipients(session, RECIPIENTS_STATEMENT, conversation)
+
+
+def list_recipients(
+    session: Session, statement: Executable, conversation: Conversation
+) -> list[Recipient]:
+    parameters = {
+        "workspace_id": conversation.workspace_id,
+        "assignee_member_id": conversation.assignee_member_id,
+    }
+    return [Recipient(*row) for row in execute_without_orm(session, statement, parameters)]
 
 
 def list_admins(session: Session, workspace_id: UUID) -> list[Member]:
@@ -38,7 +68,9 @@ def list_admins(session: Session, workspace_id: UUID) -> list[Member]:
     return [member for member in members if member.role is MemberRole.ADMIN]
 
 
-def send_notification(session: Session, members: list[Member], notification: Notification) -> None:
+def send_notification(
+    session: Session, members: Sequence[Member | Recipient], notification: Notification
+) -> None:
     """Deliver `notification` to those of `members` who have its kind enabled."""
     recipients = [
         member for member in members if is_notification_enabled(member, notification.kind)
@@ -60,7 +92,7 @@ def send_notification(session: Session, members: list[Member], notification: Not
 
 def notify_members(
     session: Session,
-    members: list[Member],
+    members: Sequence[Member | Recipient],
     conversation: Conversation,
     kind: NotificationKind,
     body: str,

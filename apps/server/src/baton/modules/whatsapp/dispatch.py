@@ -53,7 +53,7 @@ def start_dispatch(
     context: AppContext, message_id: UUID, provider_media_id: str | None
 ) -> tuple[WhatsAppCredentials, OutboundMessage] | None:
     """Commit the attempt and return its request, or return None if nothing must be sent."""
-    with context.database.begin() as session:
+    with context.database.begin(is_prepared=True) as session:
         conversation, message = lock_message(session, message_id)
         if message.delivery is not DeliveryStatus.PENDING:
             return None
@@ -74,7 +74,7 @@ def start_dispatch(
 
 
 def record_acceptance(context: AppContext, message_id: UUID, external_id: str) -> None:
-    with context.database.begin() as session:
+    with context.database.begin(is_prepared=True) as session:
         conversation, message = lock_message(session, message_id)
         if external_id in (message.previous_external_ids or []):
             # A status webhook failed this attempt during the call, and a member has retried it.

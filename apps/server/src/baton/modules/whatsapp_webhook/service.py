@@ -62,7 +62,7 @@ def process_messages_value(context: AppContext, value: MessagesValue) -> None:
     ]
     # One transaction per item, so that a request never holds two conversation locks.
     for item in items:
-        with context.database.begin() as session:
+        with context.database.begin(is_prepared=True) as session:
             workspace_id = find_workspace_id(session, value.phone_number_id)
             if workspace_id is None:
                 logger.warning("webhook_workspace_not_found", phone_number_id=value.phone_number_id)
