@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import Select, and_, bindparam, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from baton.core.errors import NotFoundError
@@ -29,6 +29,31 @@ from baton.modules.widget.tokens import Visitor
 IS_UNREAD_REPLY = and_(
     Message.sender != MessageSender.CUSTOMER, Message.delivery != DeliveryStatus.READ
 )
+CONVERSATION_ID_STATEMENT = (
+    select(Conversation.id)
+    .join(Contact)
+    .where(
+        Contact.workspace_id == bindparam("workspace_id"),
+        Contact.web_visitor_id == bindparam("visitor_id"),
+        Conversation.source == ConversationSource.WEB,
+    )
+    .correlate(None)
+)
+IS_VISIBLE = and_(
+    Message.conversation_id == CONVERSATION_ID_STATEMENT.scalar_subquery(),
+    Message.type.not_in(INTERNAL_MESSAGE_TYPES),
+)
+MESSAGE_COUNT = select(func.count()).select_from(Message).where(IS_VISIBLE)
+STATE_STATEMENT = (
+    select(
+        Conversation,
+        MESSAGE_COUNT.where(IS_UNREAD_REPLY).scalar_subquery(),
+        MESSAGE_COUNT.where(Message.is_awaiting_assistant).scalar_subquery(),
+    )
+    .options(joinedload(Conversation.workspace), joinedload(Conversation.contact))
+    .where(Conversation.id == CONVERSATION_ID_STATEMENT.scalar_subquery())
+)
+MESSAGES_STATEMENT = select(Message).options(joinedload(Message.media)).where(IS_VISIBLE)
 
 
 def build_external_id(visitor: Visitor, client_id: str) -> str:
@@ -36,32 +61,16 @@ def build_external_id(visitor: Visitor, client_id: str) -> str:
     return f"web:{visitor.id}:{client_id}"
 
 
-def select_conversation_id(visitor: Visitor) -> Select[UUID]:
-    return (
-        select(Conversation.id)
-        .join(Contact)
-        .where(
-            Contact.workspace_id == visitor.workspace_id,
-            Contact.web_visitor_id == visitor.id,
-            Conversation.source == ConversationSource.WEB,
-        )
-        .correlate(None)
-    )
-
-
-def is_visible_to(visitor: Visitor) -> ColumnElement[bool]:
-    return and_(
-        Message.conversation_id == select_conversation_id(visitor).scalar_subquery(),
-        Message.type.not_in(INTERNAL_MESSAGE_TYPES),
-    )
+def build_parameters(visitor: Visitor) -> dict[str, object]:
+    return {"workspace_id": visitor.workspace_id, "visitor_id": visitor.id}
 
 
 def select_messages(visitor: Visitor) -> Select[Message]:
-    return select(Message).options(joinedload(Message.media)).where(is_visible_to(visitor))
+    return MESSAGES_STATEMENT.params(build_parameters(visitor))
 
 
 def get_conversation_id(session: Session, visitor: Visitor) -> UUID:
-    conversation_id = session.scalar(select_conversation_id(visitor))
+    conversation_id = session.scalar(CONVERSATION_ID_STATEMENT, build_parameters(visitor))
     if conversation_id is None:
         raise NotFoundError(f"visitor_id={visitor.id} has no conversation")
     return conversation_id
@@ -69,7 +78,8 @@ def get_conversation_id(session: Session, visitor: Visitor) -> UUID:
 
 def get_media(session: Session, visitor: Visitor, media_id: UUID) -> Media:
     media = session.scalar(
-        select(Media).join(Message).where(Media.id == media_id, is_visible_to(visitor))
+        select(Media).join(Message).where(Media.id == media_id, IS_VISIBLE),
+        build_parameters(visitor),
     )
     if media is None:
         raise NotFoundError(f"media_id={media_id} does not exist")
@@ -77,16 +87,7 @@ def get_media(session: Session, visitor: Visitor, media_id: UUID) -> Media:
 
 
 def load_conversation_state(session: Session, visitor: Visitor) -> VisitorConversationState:
-    message_count = select(func.count()).select_from(Message).where(is_visible_to(visitor))
-    row = session.execute(
-        select(
-            Conversation,
-            message_count.where(IS_UNREAD_REPLY).scalar_subquery(),
-            message_count.where(Message.is_awaiting_assistant).scalar_subquery(),
-        )
-        .options(joinedload(Conversation.workspace), joinedload(Conversation.contact))
-        .where(Conversation.id == select_conversation_id(visitor).scalar_subquery())
-    ).first()
+    row = session.execute(STATE_STATEMENT, build_parameters(visitor)).first()
     if row is None:
         return VisitorConversationState()
     conversation, unread_count, question_count = row

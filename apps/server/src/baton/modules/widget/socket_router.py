@@ -18,7 +18,7 @@ router = APIRouter()
 
 
 def load_state_frame(database: Database, visitor: Visitor) -> str:
-    with database.begin() as session:
+    with database.create_autocommit_session() as session:
         return queries.load_conversation_state(session, visitor).model_dump_json()
 
 
