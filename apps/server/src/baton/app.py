@@ -18,6 +18,8 @@ from baton.modules.widget.middleware import WidgetMiddleware
 
 # Routes that accept larger bodies set their own `max_body_size`.
 DEFAULT_MAX_BODY_SIZE_BYTES = 256 * 1024
+# At the default of 700, 1,000 open sockets cause a pause of 0.2 s every few seconds.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
 
 
 class BatonApp(FastAPI):
@@ -53,4 +55,5 @@ def create_app(context: AppContext) -> FastAPI:
     describe_socket_protocol(app)
     # Full collections would otherwise traverse every imported module, pausing all requests.
     gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     return app
