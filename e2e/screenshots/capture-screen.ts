@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test'
 import { REPOSITORY_DIRECTORY } from '../support/environment'
 
 const ANIMATION_DURATION_MS = 350
-const BOARD_STYLE =
+const MONTAGE_STYLE =
   'main { display: flex; align-items: start; gap: 12px; width: max-content; background: #888 }'
 // The last variant restores the default viewport and theme.
 const VARIANTS = [
@@ -21,21 +21,21 @@ export async function captureImageTag(page: Page): Promise<string> {
 }
 
 /** Lays out the HTML `elements` with the CSS `style`, and saves `screenshots/<name>.png`. */
-export async function saveBoard(
+export async function saveMontage(
   page: Page,
   name: string,
   elements: string[],
   style: string,
 ): Promise<void> {
-  const boardPage = await page.context().newPage()
-  await boardPage.setContent(`<style>${style}</style><main>${elements.join('')}</main>`)
-  await boardPage
+  const montagePage = await page.context().newPage()
+  await montagePage.setContent(`<style>${style}</style><main>${elements.join('')}</main>`)
+  await montagePage
     .getByRole('main')
     .screenshot({ path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${name}.png`) })
-  await boardPage.close()
+  await montagePage.close()
 }
 
-/** Saves a board of the page in dark and light, at 390 and 320 pt, side by side. */
+/** Saves a montage of the page in dark and light, at 390 and 320 pt, side by side. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const imageTags: string[] = []
   for (const { colorScheme, ...viewport } of VARIANTS) {
@@ -43,5 +43,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.setViewportSize(viewport)
     imageTags.push(await captureImageTag(page))
   }
-  await saveBoard(page, name, imageTags, BOARD_STYLE)
+  await saveMontage(page, name, imageTags, MONTAGE_STYLE)
 }

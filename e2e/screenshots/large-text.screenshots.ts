@@ -4,12 +4,7 @@ import { createHumanChat, openNoteComposer } from '../support/human-chat'
 import { signInWithEmail } from '../support/workspace'
 import { captureScreen } from './capture-screen'
 import { emulateFontScale } from './font-scale'
-
-const SAMPLE_CHATS = [
-  { name: 'handoff', contactName: 'Priya Nair' },
-  { name: 'bot-mode', contactName: 'Tomás Barros' },
-  { name: 'voice-note', contactName: 'Omar Aziz' },
-]
+import { SAMPLE_CHATS } from './sample-screens'
 
 const SETTINGS_SCREENS = [
   { name: 'assistant', loadedText: 'Add answer' },
@@ -38,7 +33,7 @@ test('sign-in and inbox', async ({ page }) => {
 
 test('sample chats', async ({ page }) => {
   await signInWithEmail(page, 'agent2@example.com')
-  for (const { name, contactName } of SAMPLE_CHATS) {
+  for (const { name, contactName } of SAMPLE_CHATS.slice(0, 3)) {
     await page.goto('/')
     await getConversationRow(page, contactName).click()
     await page

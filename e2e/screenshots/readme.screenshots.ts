@@ -5,10 +5,10 @@ import { test } from '../support/fixtures'
 import { openNoteComposer } from '../support/human-chat'
 import { readSampleFile } from '../support/media'
 import { signInWithEmail } from '../support/workspace'
-import { captureImageTag, saveBoard } from './capture-screen'
+import { captureImageTag, saveMontage } from './capture-screen'
 
 // A figure's padding replaces the status bar and the home indicator of an 844 pt phone.
-const BOARD_STYLE = `
+const MONTAGE_STYLE = `
   main { display: flex; gap: 28px; width: max-content; padding: 40px; background: #e4e0ee }
   figure { margin: 0; padding: 28px 0 20px; border-radius: 44px; outline: 1px solid #cfc9dd }
   figure.light { background: #f5f5f5 }
@@ -43,7 +43,7 @@ async function continueBotChat(page: Page, simulator: APIRequestContext): Promis
   await page.getByRole('button', { name: 'Open photo' }).locator('img').waitFor()
 }
 
-// docs/images/screens.png is this board after Pillow's `quantize(method=MAXCOVERAGE, kmeans=3)`.
+// docs/images/screens.png is this montage after Pillow's `quantize(method=MAXCOVERAGE, kmeans=3)`.
 test('README image', async ({ page, simulator }) => {
   await signInWithEmail(page, 'admin@example.com')
   await getConversationRow(page).waitFor()
@@ -63,5 +63,5 @@ test('README image', async ({ page, simulator }) => {
   await page.getByText('Per day').waitFor()
   const reports = await captureFigure(page, 'dark')
 
-  await saveBoard(page, 'readme', [inbox, conversation, assistant, reports], BOARD_STYLE)
+  await saveMontage(page, 'readme', [inbox, conversation, assistant, reports], MONTAGE_STYLE)
 })

@@ -2,15 +2,7 @@ import { getConversationRow } from '../support/app'
 import { test } from '../support/fixtures'
 import { signInWithEmail } from '../support/workspace'
 import { captureScreen } from './capture-screen'
-
-const SAMPLE_CHATS = [
-  { name: 'handoff', contactName: 'Priya Nair' },
-  { name: 'bot-mode', contactName: 'Tomás Barros' },
-  { name: 'voice-note', contactName: 'Omar Aziz' },
-  { name: 'right-to-left', contactName: 'ليلى حداد' },
-  { name: 'unnamed-contact', contactName: '900148' },
-  { name: 'expired-window', contactName: 'Inês Carvalho' },
-]
+import { SAMPLE_CHATS } from './sample-screens'
 
 const SAMPLE_SETTINGS = [
   { name: 'assistant', loadedText: 'Add answer' },
@@ -18,7 +10,7 @@ const SAMPLE_SETTINGS = [
   { name: 'saved-replies', loadedText: 'Your team shares this list' },
 ]
 
-// Opening a chat marks it as read, and the other boards show the admin's unread counts.
+// Opening a chat marks it as read, and the other montages show the admin's unread counts.
 test('sample chats', async ({ page }) => {
   await signInWithEmail(page, 'agent2@example.com')
   for (const { name, contactName } of SAMPLE_CHATS) {
