@@ -48,6 +48,15 @@ it('follows messages that arrive faster than the list scrolls', () => {
   expect(scrollToEnd).toHaveBeenCalled()
 })
 
+it('keeps following when the offset is corrected for taller rows', () => {
+  const { listProps, reportScroll, scrollToEnd } = renderList()
+  reportScroll({ offset: 1499, contentHeight: 2031 })
+
+  listProps.onContentSizeChange()
+
+  expect(scrollToEnd).toHaveBeenCalled()
+})
+
 it('stops following after a scroll up', () => {
   const { listProps, reportScroll, scrollToEnd } = renderList()
   reportScroll({ offset: 1480 })

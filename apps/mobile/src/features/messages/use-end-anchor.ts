@@ -29,9 +29,9 @@ export function useEndAnchor<Item>(
     const offset = nativeEvent.contentOffset.y
     const contentHeight = nativeEvent.contentSize.height
     const endDistance = contentHeight - offset - nativeEvent.layoutMeasurement.height
-    // The offset also decreases when FlashList measures the items above as smaller.
-    const heightDecrease = Math.max(lastScroll.current.contentHeight - contentHeight, 0)
-    const isScrollingUp = offset < lastScroll.current.offset - heightDecrease
+    // The offset can also decrease when FlashList measures items again and corrects it.
+    const heightChange = Math.abs(contentHeight - lastScroll.current.contentHeight)
+    const isScrollingUp = offset < lastScroll.current.offset - heightChange
     lastScroll.current = { offset, contentHeight }
 
     if (isScrollingUp && endDistance > MAX_ROUNDING_ERROR) isAnchored.current = false
