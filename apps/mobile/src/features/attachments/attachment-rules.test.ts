@@ -13,9 +13,9 @@ it.each([
 })
 
 it.each([
-  ['image', 5, 'Photos can be up to 5 MB. This one is 5.1 MB.'],
-  ['video', 16, 'Videos can be up to 16 MB. This one is 16.1 MB.'],
-  ['document', 100, 'Documents can be up to 100 MB. This one is 100.1 MB.'],
+  ['image', 5, 'Photos can be up to 5\u00a0MB. This one is 5.1\u00a0MB.'],
+  ['video', 16, 'Videos can be up to 16\u00a0MB. This one is 16.1\u00a0MB.'],
+  ['document', 100, 'Documents can be up to 100\u00a0MB. This one is 100.1\u00a0MB.'],
 ] as const)('refuses type %s at one byte over %d MB', (type, sizeMb, expectedText) => {
   const attachment = { type, sizeBytes: sizeMb * MEGABYTE + 1, ...dimensions }
 
