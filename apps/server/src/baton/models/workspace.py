@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from baton.models.base import Base, CreatedAt, PrimaryKey
 
-DEFAULT_HANDOFF_NOTICE = "Thanks for your message. Someone from our team will reply here soon."
+DEFAULT_HANDOFF_NOTICE = "Thanks for your message. Someone from our team will reply here."
 
 
 class ChannelFailure(StrEnum):
