@@ -5,6 +5,8 @@ from starlette.testclient import WebSocketDenialResponse
 from starlette.websockets import WebSocketDisconnect
 
 from baton.models.message import MessageType
+from baton.modules.conversations.locking import lock_conversation
+from baton.modules.conversations.outbound import send_notice
 from baton.modules.widget.limits import MAX_SOCKET_COUNT
 
 
@@ -22,6 +24,16 @@ def test_reply_sends_new_state(visitor_api, store_agent_message):
         state = socket.receive_json()
 
     assert (state["last_message_id"], state["unread_count"]) == (str(reply.id), 1)
+
+
+def test_notice_is_the_last_message_of_the_state(visitor_api, database, team, web_conversation_id):
+    with visitor_api.connect_socket() as socket:
+        with database.begin() as session:
+            conversation = lock_conversation(session, team.workspace.id, web_conversation_id)
+            send_notice(session, conversation, "We are closed")
+        state = socket.receive_json()
+
+    assert state["last_message_id"] == visitor_api.list_messages()[-1]["id"]
 
 
 def test_note_sends_no_frame(visitor_api, store_agent_message, agent_api):

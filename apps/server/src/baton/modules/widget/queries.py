@@ -44,9 +44,12 @@ IS_VISIBLE = and_(
     Message.type.not_in(INTERNAL_MESSAGE_TYPES),
 )
 MESSAGE_COUNT = select(func.count()).select_from(Message).where(IS_VISIBLE)
+# Unlike `Conversation.last_message_id`, it includes notices.
+LAST_MESSAGE_ID = select(Message.id).where(IS_VISIBLE).order_by(Message.created_at.desc()).limit(1)
 STATE_STATEMENT = (
     select(
         Conversation,
+        LAST_MESSAGE_ID.scalar_subquery(),
         MESSAGE_COUNT.where(IS_UNREAD_REPLY).scalar_subquery(),
         MESSAGE_COUNT.where(Message.is_awaiting_assistant).scalar_subquery(),
     )
@@ -90,9 +93,9 @@ def load_conversation_state(session: Session, visitor: Visitor) -> VisitorConver
     row = session.execute(STATE_STATEMENT, build_parameters(visitor)).first()
     if row is None:
         return VisitorConversationState()
-    conversation, unread_count, question_count = row
+    conversation, last_message_id, unread_count, question_count = row
     return VisitorConversationState(
-        last_message_id=conversation.last_message_id,
+        last_message_id=last_message_id,
         unread_count=unread_count,
         is_assistant_answering=conversation.is_assistant_active and question_count > 0,
         is_callback_offered=(
