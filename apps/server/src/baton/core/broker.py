@@ -42,6 +42,10 @@ class PostgresTransport(pgmq.Transport):
 
     client: Any
 
+    def verify_connection(self, _connection: Any) -> bool:
+        """The base method queries before each read and send. The pool checks its connections."""
+        return True
+
     def _create_pgmq_client(self) -> PGMQueue:
         pool = ConnectionPool(
             self.client.transport_options["conn_string"],
