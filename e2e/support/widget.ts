@@ -35,6 +35,18 @@ export function getStoredMessages(page: Page): Locator {
   return page.getByRole('log').getByRole('article')
 }
 
+/** Returns the position, size and every computed property of each element of the panel. */
+export function listComputedStyles(page: Page): Promise<object[]> {
+  return page.getByRole('dialog').evaluate(async (panel) => {
+    await document.fonts.ready
+    return [panel, ...panel.querySelectorAll('*')].map((element) => {
+      const style = getComputedStyle(element)
+      const properties = [...style].map((name) => [name, style.getPropertyValue(name)])
+      return { ...element.getBoundingClientRect().toJSON(), ...Object.fromEntries(properties) }
+    })
+  })
+}
+
 export async function openWidget(page: Page, shopUrl: string): Promise<void> {
   await page.goto(shopUrl)
   await getLauncher(page).click()
