@@ -8,7 +8,7 @@ from baton.providers.whatsapp.cloud_api import REQUEST_TIMEOUT
 from dev.server.config import SIMULATOR_URL, create_dev_settings, get_database_url
 from dev.server.providers import create_dev_providers
 
-# Uvicorn closes a connection after 5 idle seconds; reusing it at that instant fails the request.
+# Uvicorn's default closes a connection after 5 idle seconds; reusing it then fails the request.
 CONNECTION_LIMITS = httpx2.Limits(keepalive_expiry=2)
 
 
