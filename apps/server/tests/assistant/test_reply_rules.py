@@ -56,29 +56,28 @@ def test_take_over_during_call_discards_reply(generate_reply, agent_api, receive
     ]
 
 
-def test_take_over_persists_across_restart(
-    app, whatsapp, agent_api, human_conversation_id, receive_text, worker
-):
-    whatsapp.server_client = TestClient(create_app(app.state.context))
+@pytest.fixture
+def receive_texts_after_restart(app, whatsapp, human_conversation_id, receive_text, worker):
+    def receive_texts_after_restart():
+        whatsapp.server_client = TestClient(create_app(app.state.context))
+        for text in ("first", "second", "third"):
+            receive_text(text)
+        worker.run_jobs()
 
-    receive_text("first")
-    receive_text("second")
-    receive_text("third")
-    worker.run_jobs()
+    return receive_texts_after_restart
+
+
+def test_take_over_persists_across_restart(
+    agent_api, human_conversation_id, receive_texts_after_restart
+):
+    receive_texts_after_restart()
 
     expected_fields = {"mode": "human", "assignee_member_id": agent_api.member_id}
     assert expected_fields.items() <= agent_api.get_conversation(human_conversation_id).items()
 
 
-def test_assistant_is_not_called_after_restart(
-    generate_reply, app, whatsapp, human_conversation_id, receive_text, worker
-):
-    whatsapp.server_client = TestClient(create_app(app.state.context))
-
-    receive_text("first")
-    receive_text("second")
-    receive_text("third")
-    worker.run_jobs()
+def test_assistant_is_not_called_after_restart(generate_reply, receive_texts_after_restart):
+    receive_texts_after_restart()
 
     assert generate_reply.call_count == 0
 
